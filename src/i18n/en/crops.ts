@@ -1,0 +1,1 @@
+export const crops = {} as const;
