@@ -13,7 +13,10 @@ export interface FrostDates<DateType = MonthDay> {
 export interface GardenClimate {
   hemisphere: Hemisphere;
   frostPattern: FrostPattern;
-  /** Null where frost is rare. For the `yearRound` pattern the dates refer to -4 C. */
+  /**
+   * For the `rare` pattern: null, unless the gardener's own dates or logs give both medians.
+   * For `yearRound`: the dates refer to -4 C, and are null where that is rare.
+   */
   frostDates: FrostDates | null;
   /** From the earliest to the latest known frost of the frost year; null when none is known. */
   frostPeriod: { start: MonthDay; end: MonthDay } | null;
