@@ -1,1 +1,11 @@
-export const tasks = {} as const;
+export const tasks = {
+  kinds: {
+    startIndoors: 'Start indoors',
+    transplant: 'Plant out',
+    directSow: 'Sow outside',
+    lastSow: 'Last safe sow',
+    harvestStart: 'First harvest',
+  },
+  title: '{{kind}}: {{planting}}',
+  plantingName: '{{crop}} ‘{{variety}}’',
+} as const;
