@@ -1,6 +1,7 @@
 export type PhotoSource = 'camera' | 'library';
 
 export const MAX_PHOTO_SIDE_PX = 1280;
+export const PHOTO_QUALITY_PERCENT = 80;
 
 export type PhotoPickResult =
   { status: 'picked'; path: string } | { status: 'cancelled' | 'permissionDenied' | 'cameraUnavailable' };
