@@ -33,7 +33,7 @@ export interface SowingSchedule {
   windows: SowingWindow[];
   noWindowReason: NoWindowReason | null;
   /** When only the harvest window fails to fit: the first outdoor date and the days of harvest it leaves. */
-  partialHarvest: { outdoorDate: IsoDate; dayCount: number } | null;
+  partialHarvest: { outdoorDate: IsoDate; dayCount: number; harvestLimitDate: IsoDate } | null;
   /** For a tender crop, when nights typically reach 10 C, if that is after the first outdoor date. */
   warmNightsDate: IsoDate | null;
 }

@@ -1,0 +1,55 @@
+import type { GardenClimate } from '../frost/gardenClimate';
+import type { DayRange, EpochDay } from './dayRange';
+import { filterByOpeningDay, type OutdoorPeriods } from './outdoorPeriod';
+import type { SeasonCalendar } from './seasonCalendar';
+import type { SowingTraits } from './sowingWindow';
+
+const PLANTING_DAYS_AFTER_AUTUMN_MEDIAN = 42;
+const FIRST_PLANTING_DAYS_BEFORE_COLDEST = 90;
+const LAST_PLANTING_DAYS_BEFORE_COLDEST = 30;
+const HARVEST_DAYS_AFTER_COLDEST = 150;
+const HOT_CLIMATE_HARVEST_DAYS_AFTER_COLDEST = 110;
+
+/** Without a month below this mean, the crop lacks the cold spell that makes it bulb or flower. */
+const CHILLING_MEAN_C = 20;
+
+function listPlantingRanges({ basis, frostFreeRanges, winterAnchorDays }: SeasonCalendar): DayRange[] {
+  if (basis === 'temperature') {
+    return winterAnchorDays.map((coldestDay) => ({
+      startDay: coldestDay - FIRST_PLANTING_DAYS_BEFORE_COLDEST,
+      endDay: coldestDay - LAST_PLANTING_DAYS_BEFORE_COLDEST,
+    }));
+  }
+  return (frostFreeRanges ?? []).map(({ endDay: autumnMedianDay }) => ({
+    startDay: autumnMedianDay,
+    endDay: autumnMedianDay + PLANTING_DAYS_AFTER_AUTUMN_MEDIAN,
+  }));
+}
+
+export function computeOverwinteredPeriods(climate: GardenClimate, calendar: SeasonCalendar): OutdoorPeriods {
+  if (Math.min(...climate.monthlyMeanC) >= CHILLING_MEAN_C) {
+    return 'tooWarm';
+  }
+  const ranges = filterByOpeningDay(listPlantingRanges(calendar), calendar.seasonRange);
+  return ranges.length === 0
+    ? 'tooCold'
+    : ranges.map((range) => ({ ...range, harvestLimitDay: null, isMarginal: false }));
+}
+
+function countDaysAfterAnchor({ basis, hotMonthCount }: SeasonCalendar, dtm: number): number {
+  if (basis === 'frost') {
+    return dtm;
+  }
+  return hotMonthCount > 0 ? HOT_CLIMATE_HARVEST_DAYS_AFTER_COLDEST : HARVEST_DAYS_AFTER_COLDEST;
+}
+
+/** The crop ripens with the season, whenever it went in, provided that half of its spring growth is ahead. */
+export function computeOverwinteredHarvestDay(
+  calendar: SeasonCalendar,
+  { dtm }: SowingTraits,
+  outdoorDay: EpochDay,
+): EpochDay {
+  const dayCount = countDaysAfterAnchor(calendar, dtm);
+  const anchorDay = calendar.winterAnchorDays.find((day) => day + dayCount / 2 > outdoorDay);
+  return (anchorDay ?? outdoorDay) + dayCount;
+}

@@ -1,0 +1,21 @@
+import type { GardenClimate } from '../frost/gardenClimate';
+import type { SowingSchedule } from './sowingWindow';
+
+const HOT_MONTH_MIN_HEAT_DAYS = 15;
+const HOT_CLIMATE_MIN_HOT_MONTHS = 3;
+const HOT_CLIMATE_WINTER_MIN_C = -6;
+
+export function listHotMonthFlags(climate: GardenClimate): boolean[] {
+  return climate.monthlyHeatDays.map((heatDays) => heatDays >= HOT_MONTH_MIN_HEAT_DAYS);
+}
+
+/** Frost alone gives wrong advice where it is rare or summers are hot, such as lettuce in a Phoenix July. */
+export function getSowingBasis(climate: GardenClimate): SowingSchedule['basis'] {
+  if (climate.frostPattern !== 'regular') {
+    return climate.frostPattern === 'rare' ? 'temperature' : 'frost';
+  }
+  const hotMonthCount = listHotMonthFlags(climate).filter(Boolean).length;
+  const isHotClimate =
+    climate.winterMinC > HOT_CLIMATE_WINTER_MIN_C && hotMonthCount >= HOT_CLIMATE_MIN_HOT_MONTHS;
+  return isHotClimate ? 'temperature' : 'frost';
+}

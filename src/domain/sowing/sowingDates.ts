@@ -1,0 +1,44 @@
+import { daysInWeek } from 'date-fns/constants';
+import type { IsoDate } from '../dates/isoDate';
+import { getSeasonOfDate } from '../dates/season';
+import type { GardenClimate } from '../frost/gardenClimate';
+import { formatEpochDay, toEpochDay } from './dayRange';
+import { AUTUMN_SLOWDOWN_DAYS } from './lastSafeSow';
+import { computeOverwinteredHarvestDay } from './overwinteredPeriods';
+import { getSeasonCalendar } from './seasonCalendar';
+import type { SowingTraits } from './sowingWindow';
+
+/** Returns the days from an indoor start to the outdoor date: 0 for a crop that goes straight into the bed. */
+export function countIndoorDays({ weeksIndoors, germDays }: SowingTraits): number {
+  return weeksIndoors === 0 ? 0 : weeksIndoors * daysInWeek + germDays;
+}
+
+export function computeIndoorStartDate(traits: SowingTraits, outdoorDate: IsoDate): IsoDate | null {
+  return traits.weeksIndoors === 0 ? null : formatEpochDay(toEpochDay(outdoorDate) - countIndoorDays(traits));
+}
+
+export function computeHarvestStartDate(
+  climate: GardenClimate,
+  traits: SowingTraits,
+  outdoorDate: IsoDate,
+): IsoDate {
+  const outdoorDay = toEpochDay(outdoorDate);
+  if (traits.lifecycle !== 'overwintered') {
+    return formatEpochDay(outdoorDay + traits.dtm);
+  }
+  const calendar = getSeasonCalendar(climate, getSeasonOfDate(climate.hemisphere, outdoorDate));
+  return formatEpochDay(computeOverwinteredHarvestDay(calendar, traits, outdoorDay));
+}
+
+/**
+ * Returns the days of harvest left to an annual that goes outside on `outdoorDate`, from 0 to
+ * `harvestWindowDays`. `harvestLimitDate` is that of its window, or of the schedule's `partialHarvest`.
+ */
+export function countPossibleHarvestDays(
+  traits: SowingTraits,
+  outdoorDate: IsoDate,
+  harvestLimitDate: IsoDate,
+): number {
+  const dayCount = toEpochDay(harvestLimitDate) - toEpochDay(outdoorDate) - traits.dtm - AUTUMN_SLOWDOWN_DAYS;
+  return Math.min(Math.max(dayCount, 0), traits.harvestWindowDays);
+}
