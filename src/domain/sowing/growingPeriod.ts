@@ -1,0 +1,72 @@
+import { getMonthIndex, getYear } from '../dates/isoDate';
+import { formatEpochDay, getMonthRange, toEpochDay, type DayRange } from './dayRange';
+import type { SeasonCalendar } from './seasonCalendar';
+import type { SowingSchedule, SowingTraits, SowingWindow } from './sowingWindow';
+
+const MONTH_COUNT = 12;
+
+/** The frost-free months that a crop spends in the ground, which decide whether a bed has enough light. */
+export interface GrowingPeriod {
+  /** 0 for January. */
+  firstMonthIndex: number;
+  /** From the first month on, at most twelve: the days of the period that fall in each month. */
+  monthlyDayCounts: number[];
+}
+
+function buildGrowingPeriod({ startDay, endDay }: DayRange): GrowingPeriod {
+  const startDate = formatEpochDay(startDay);
+  const year = getYear(startDate);
+  const firstMonthIndex = getMonthIndex(startDate);
+  const monthlyDayCounts: number[] = [];
+  for (let day = startDay; day <= endDay && monthlyDayCounts.length < MONTH_COUNT;) {
+    const nextMonthDay = getMonthRange(year, firstMonthIndex + monthlyDayCounts.length).endDay + 1;
+    monthlyDayCounts.push(Math.min(nextMonthDay, endDay + 1) - day);
+    day = nextMonthDay;
+  }
+  return { firstMonthIndex, monthlyDayCounts };
+}
+
+function getGrowingRange(calendar: SeasonCalendar, traits: SowingTraits, window: SowingWindow): DayRange {
+  const { frostDays, seasonRange, winterAnchorDays } = calendar;
+  const outdoorDay = toEpochDay(window.outdoorDate);
+  switch (traits.lifecycle) {
+    case 'perennial':
+      return frostDays ? { startDay: frostDays.springMedian, endDay: frostDays.autumnMedian } : seasonRange;
+    case 'overwintered':
+      return {
+        startDay: winterAnchorDays.find((anchorDay) => anchorDay > outdoorDay) ?? outdoorDay,
+        endDay: toEpochDay(window.harvestStartDate),
+      };
+    case 'annual': {
+      const lastHarvestDay = toEpochDay(window.lastSafeSowDate) + traits.dtm + traits.harvestWindowDays;
+      return { startDay: outdoorDay, endDay: Math.min(lastHarvestDay, toEpochDay(window.harvestLimitDate)) };
+    }
+  }
+}
+
+/** Returns one period a window, or that of the partial harvest; none when the crop cannot be grown. */
+export function listGrowingPeriods(
+  calendar: SeasonCalendar,
+  traits: SowingTraits,
+  { windows, partialHarvest }: SowingSchedule,
+): GrowingPeriod[] {
+  const ranges = partialHarvest
+    ? [
+        {
+          startDay: toEpochDay(partialHarvest.outdoorDate),
+          endDay: toEpochDay(partialHarvest.harvestLimitDate),
+        },
+      ]
+    : windows.map((window) => getGrowingRange(calendar, traits, window));
+  return ranges.map(buildGrowingPeriod);
+}
+
+export function computeMeanHours(period: GrowingPeriod, monthlyHours: readonly number[]): number {
+  let totalHours = 0;
+  let totalDayCount = 0;
+  period.monthlyDayCounts.forEach((dayCount, monthOffset) => {
+    totalHours += dayCount * (monthlyHours[(period.firstMonthIndex + monthOffset) % MONTH_COUNT] ?? 0);
+    totalDayCount += dayCount;
+  });
+  return totalHours / totalDayCount;
+}
