@@ -1,0 +1,80 @@
+import type { Crop } from '../records/crop';
+import { foldText } from '../text/foldText';
+import { OTHER_NAMES } from './catalog/otherNames';
+
+/** Lower is better. */
+const MATCH_RANKS = { wholeName: 0, wholeWords: 1, nameStart: 2, wordStarts: 3, insideName: 4 };
+const NO_MATCH_RANK = Infinity;
+
+/** Shorter text inside a word matches too many unrelated names. */
+const MIN_INSIDE_MATCH_LENGTH = 4;
+
+/** Endings that differ between singular and plural: tomato(es), radish(es), berr(y|ies), chill(i|ies). */
+const NUMBER_ENDING = /(ies|es|s|ie|e|i|y)$/;
+
+interface SearchName {
+  text: string;
+  words: string[];
+  stems: string[];
+}
+
+function parseName(name: string): SearchName {
+  const text = foldText(name);
+  const words = text.split(' ');
+  return { text, words, stems: words.map((word) => word.replace(NUMBER_ENDING, '') || word) };
+}
+
+const searchNamesByCrop = new WeakMap<Crop, SearchName[]>();
+
+function getSearchNames(crop: Crop): SearchName[] {
+  let searchNames = searchNamesByCrop.get(crop);
+  if (!searchNames) {
+    const scientificNames = crop.scientificName === null ? [] : [crop.scientificName];
+    searchNames = [crop.name, ...(OTHER_NAMES.get(crop.id) ?? []), ...scientificNames].map(parseName);
+    searchNamesByCrop.set(crop, searchNames);
+  }
+  return searchNames;
+}
+
+function rankMatch(name: SearchName, query: SearchName): number {
+  // Joined without spaces, so that "black currants" equals "Blackcurrant".
+  if (name.stems.join('') === query.stems.join('') || name.words.join('') === query.words.join('')) {
+    return MATCH_RANKS.wholeName;
+  }
+  if (query.stems.every((stem) => name.stems.includes(stem))) {
+    return MATCH_RANKS.wholeWords;
+  }
+  if (name.text.startsWith(query.text)) {
+    return MATCH_RANKS.nameStart;
+  }
+  const isEveryWordStarted = query.words.every(
+    (queryWord, index) =>
+      name.stems.includes(query.stems[index]) || name.words.some((word) => word.startsWith(queryWord)),
+  );
+  if (isEveryWordStarted) {
+    return MATCH_RANKS.wordStarts;
+  }
+  const queryStem = query.stems.join(' ');
+  const isInsideName = queryStem.length >= MIN_INSIDE_MATCH_LENGTH && name.text.includes(queryStem);
+  return isInsideName ? MATCH_RANKS.insideName : NO_MATCH_RANK;
+}
+
+/**
+ * Returns the crops whose name, other names or scientific name match `text`, best match first and otherwise
+ * in the order of `crops`. Case, accents and plurals make no difference. Blank `text` returns every crop.
+ */
+export function searchCrops(crops: readonly Crop[], text: string): readonly Crop[] {
+  const query = parseName(text);
+  if (query.text === '') {
+    return crops;
+  }
+  return crops
+    .map((crop, index) => ({
+      crop,
+      index,
+      rank: Math.min(...getSearchNames(crop).map((name) => rankMatch(name, query))),
+    }))
+    .filter(({ rank }) => rank !== NO_MATCH_RANK)
+    .sort((first, second) => first.rank - second.rank || first.index - second.index)
+    .map(({ crop }) => crop);
+}
