@@ -19,7 +19,13 @@ export function buildClimate(overrides: Partial<GardenClimate> = {}): GardenClim
 }
 
 export function buildFrostlessClimate(overrides: Partial<GardenClimate> = {}): GardenClimate {
-  return buildClimate({ frostPattern: 'rare', frostDates: null, frostPeriod: null, winterMinC: 2, ...overrides });
+  return buildClimate({
+    frostPattern: 'rare',
+    frostDates: null,
+    frostPeriod: null,
+    winterMinC: 2,
+    ...overrides,
+  });
 }
 
 /** May to October are hot. */

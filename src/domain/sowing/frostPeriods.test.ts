@@ -32,7 +32,12 @@ describe('computeSowingSchedule on the frost basis', () => {
   });
 
   it('runs a southern window into the next calendar year', () => {
-    const frostDates = { springMedian: '10-10', springSafe: '10-30', autumnSafe: '04-10', autumnMedian: '04-25' };
+    const frostDates = {
+      springMedian: '10-10',
+      springSafe: '10-30',
+      autumnSafe: '04-10',
+      autumnMedian: '04-25',
+    };
     const southernClimate = buildClimate({ hemisphere: 'south', frostDates });
 
     expect(computeSowingSchedule(southernClimate, LETTUCE_TRAITS, 2026).windows).toMatchObject([

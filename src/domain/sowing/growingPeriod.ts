@@ -1,5 +1,6 @@
 import { getMonthIndex, getYear } from '../dates/isoDate';
 import { formatEpochDay, getMonthRange, toEpochDay, type DayRange } from './dayRange';
+import { countLateSowingDays } from './lastSafeSow';
 import type { SeasonCalendar } from './seasonCalendar';
 import type { SowingSchedule, SowingTraits, SowingWindow } from './sowingWindow';
 
@@ -38,7 +39,7 @@ function getGrowingRange(calendar: SeasonCalendar, traits: SowingTraits, window:
         endDay: toEpochDay(window.harvestStartDate),
       };
     case 'annual': {
-      const lastHarvestDay = toEpochDay(window.lastSafeSowDate) + traits.dtm + traits.harvestWindowDays;
+      const lastHarvestDay = toEpochDay(window.lastSafeSowDate) + countLateSowingDays(traits);
       return { startDay: outdoorDay, endDay: Math.min(lastHarvestDay, toEpochDay(window.harvestLimitDate)) };
     }
   }

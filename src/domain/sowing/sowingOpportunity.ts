@@ -18,7 +18,12 @@ export function getOutdoorMethod({ lifecycle, weeksIndoors }: SowingTraits): Sow
 
 function listOpportunities(traits: SowingTraits, { season, window }: SeasonWindow): SowingOpportunity[] {
   const { indoorStartDate, lastIndoorStartDate, outdoorDate, lastSafeSowDate } = window;
-  const outdoor = { method: getOutdoorMethod(traits), season, startDate: outdoorDate, endDate: lastSafeSowDate };
+  const outdoor = {
+    method: getOutdoorMethod(traits),
+    season,
+    startDate: outdoorDate,
+    endDate: lastSafeSowDate,
+  };
   return indoorStartDate && lastIndoorStartDate
     ? [{ method: 'startIndoors', season, startDate: indoorStartDate, endDate: lastIndoorStartDate }, outdoor]
     : [outdoor];
@@ -32,7 +37,8 @@ export function findNextOpportunity(
 ): SowingOpportunity | null {
   let next: SowingOpportunity | null = null;
   for (const opportunity of windows.flatMap((window) => listOpportunities(traits, window))) {
-    const isSooner = !next || getLaterDate(opportunity.startDate, today) < getLaterDate(next.startDate, today);
+    const isSooner =
+      !next || getLaterDate(opportunity.startDate, today) < getLaterDate(next.startDate, today);
     if (opportunity.endDate >= today && isSooner) {
       next = opportunity;
     }

@@ -110,7 +110,9 @@ describe('computeSowingSchedule for any climate and crop', () => {
         const nextSeason = getSeasonOfDate(climate.hemisphere, date) + 1;
         fc.pre(computeSowingSchedule(climate, traits, nextSeason).windows.length > 0);
 
-        expect((findOpenOrNextWindow(climate, traits, date)?.window.lastSafeSowDate ?? '') >= date).toBe(true);
+        expect((findOpenOrNextWindow(climate, traits, date)?.window.lastSafeSowDate ?? '') >= date).toBe(
+          true,
+        );
       }),
     );
   });
@@ -123,7 +125,9 @@ describe('computeSowingSchedule for any climate and crop', () => {
         const rankVerdict = (hours: number[]) =>
           SUITABILITY_VERDICTS.indexOf(assessBedSuitability(requirements, hours).verdict);
 
-        expect(rankVerdict(monthlyHours.map((hours) => hours + 1))).toBeLessThanOrEqual(rankVerdict(monthlyHours));
+        expect(rankVerdict(monthlyHours.map((hours) => hours + 1))).toBeLessThanOrEqual(
+          rankVerdict(monthlyHours),
+        );
       }),
     );
   });

@@ -87,7 +87,10 @@ export function computeTemperaturePeriods(calendar: SeasonCalendar, traits: Sowi
   const growingRanges = excludeFrost(calendar, traits, constraints.growingRanges);
   const periods = listPeriods(calendar, { ...constraints, growingRanges });
   if (periods.length > 0) {
-    return keepLongestPeriods(periods);
+    const isPerennial = traits.lifecycle === 'perennial';
+    return keepLongestPeriods(periods).map((period) =>
+      isPerennial ? { ...period, harvestLimitDay: null } : period,
+    );
   }
   if (!isCoolSeason) {
     return growingRanges.length === 0 ? 'tooCold' : 'seasonTooShort';
