@@ -1,0 +1,45 @@
+import { getCanonicalWord, splitPlaceWords } from './placeKey';
+
+/** One way to read the text: a town's name, then the words that name its region or country. */
+export interface PlaceQuery {
+  nameKey: string;
+  qualifierWords: string[];
+}
+
+/** More than the longest town name followed by its region and country. */
+const MAX_WORD_COUNT = 14;
+
+const LEADING_POSTCODE = /^\s*\d{4,}\s/;
+
+/** Words in an address that do not identify its region. */
+const IGNORED_QUALIFIER_WORDS = new Set(['the', 'county', 'province', 'state', 'region']);
+
+/** Returns every reading of `text`, longest name first. A comma ends the name; without one, any word may. */
+export function parsePlaceQueries(text: string): PlaceQuery[] {
+  const [firstPart = [], ...laterParts] = text
+    .replace(LEADING_POSTCODE, '')
+    .split(/[,;，、]/)
+    .map(splitPlaceWords)
+    .filter((part) => part.length > 0);
+  const words = [...firstPart, ...laterParts.flat()].slice(0, MAX_WORD_COUNT);
+  const canonicalWords = words.map(getCanonicalWord);
+
+  const queries: PlaceQuery[] = [];
+  // The last word may be unfinished: "st" begins "stockholm" as well as standing for "saint".
+  const lastWord = words[words.length - 1];
+  if (laterParts.length === 0 && lastWord !== canonicalWords[words.length - 1]) {
+    queries.push({ nameKey: [...canonicalWords.slice(0, -1), lastWord].join(' '), qualifierWords: [] });
+  }
+  for (let wordCount = Math.min(firstPart.length, words.length); wordCount > 0; wordCount--) {
+    queries.push({
+      nameKey: canonicalWords.slice(0, wordCount).join(' '),
+      qualifierWords: words.slice(wordCount).filter(isQualifierWord),
+    });
+  }
+  return queries;
+}
+
+function isQualifierWord(word: string): boolean {
+  const isPostcode = /\d/.test(word);
+  return !isPostcode && !IGNORED_QUALIFIER_WORDS.has(word);
+}
