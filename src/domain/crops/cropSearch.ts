@@ -6,11 +6,14 @@ import { OTHER_NAMES } from './catalog/otherNames';
 const MATCH_RANKS = { wholeName: 0, wholeWords: 1, nameStart: 2, wordStarts: 3, insideName: 4 };
 const NO_MATCH_RANK = Infinity;
 
+/** Puts a partial match on another name after every match on a name that the list displays. */
+const OTHER_NAME_RANK_OFFSET = MATCH_RANKS.insideName;
+
 /** Shorter text inside a word matches too many unrelated names. */
 const MIN_INSIDE_MATCH_LENGTH = 4;
 
 /** Endings that differ between singular and plural: tomato(es), radish(es), berr(y|ies), chill(i|ies). */
-const NUMBER_ENDING = /(ies|es|s|ie|e|i|y)$/;
+const STEM_AND_NUMBER_ENDING = /^(.{3,}?)(?:ies|es|s|ie|e|i|y)$/;
 
 interface SearchName {
   text: string;
@@ -21,7 +24,7 @@ interface SearchName {
 function parseName(name: string): SearchName {
   const text = foldText(name);
   const words = text.split(' ');
-  return { text, words, stems: words.map((word) => word.replace(NUMBER_ENDING, '') || word) };
+  return { text, words, stems: words.map((word) => word.replace(STEM_AND_NUMBER_ENDING, '$1')) };
 }
 
 const searchNamesByCrop = new WeakMap<Crop, SearchName[]>();
@@ -59,6 +62,14 @@ function rankMatch(name: SearchName, query: SearchName): number {
   return isInsideName ? MATCH_RANKS.insideName : NO_MATCH_RANK;
 }
 
+function rankCrop(crop: Crop, query: SearchName): number {
+  const [nameRank, ...otherRanks] = getSearchNames(crop).map((name) => rankMatch(name, query));
+  const otherRank = Math.min(...otherRanks);
+  return otherRank === MATCH_RANKS.wholeName
+    ? otherRank
+    : Math.min(nameRank, otherRank + OTHER_NAME_RANK_OFFSET);
+}
+
 /**
  * Returns the crops whose name, other names or scientific name match `text`, best match first and otherwise
  * in the order of `crops`. Case, accents and plurals make no difference. Blank `text` returns every crop.
@@ -69,11 +80,7 @@ export function searchCrops(crops: readonly Crop[], text: string): readonly Crop
     return crops;
   }
   return crops
-    .map((crop, index) => ({
-      crop,
-      index,
-      rank: Math.min(...getSearchNames(crop).map((name) => rankMatch(name, query))),
-    }))
+    .map((crop, index) => ({ crop, index, rank: rankCrop(crop, query) }))
     .filter(({ rank }) => rank !== NO_MATCH_RANK)
     .sort((first, second) => first.rank - second.rank || first.index - second.index)
     .map(({ crop }) => crop);
