@@ -6,7 +6,7 @@ export type ReminderPermission = 'granted' | 'denied';
 export interface ReminderOptions {
   /** The last day that has had its reminder. It gets no second one. */
   lastReminderDate: IsoDate | null;
-  /** Returns the task's line in a notification, such as "Plant out Tomato (Kitchen bed)". */
+  /** Returns the task's line in a notification, such as "Transplant: Tomato (Kitchen bed)". */
   describeTask(task: Task): string;
 }
 

@@ -1,7 +1,7 @@
 export const tasks = {
   kinds: {
     startIndoors: 'Start indoors',
-    transplant: 'Plant out',
+    transplant: 'Transplant',
     directSow: 'Sow outside',
     lastSow: 'Last safe sow',
     harvestStart: 'First harvest',

@@ -1,0 +1,71 @@
+import { createSelector } from 'reselect';
+import { isCurrentPlanting } from '../domain/plantings/plantingStatus';
+import type { Bed } from '../domain/records/bed';
+import { groupBy, indexById } from '../domain/records/collections';
+import type { Crop } from '../domain/records/crop';
+import type { Planting } from '../domain/records/planting';
+import { buildRotationHistory } from '../domain/tools/rotationGuard';
+import { computeLearnedDtms } from '../domain/tools/learnedDtm';
+import type { AppState } from './appContext';
+import { selectCropsById } from './cropSelectors';
+import { selectBedsById, selectCurrentSeason, selectHemisphere } from './gardenSelectors';
+
+const selectPlantings = (state: AppState) => state.records.plantings;
+const selectHarvests = (state: AppState) => state.records.harvests;
+
+export const selectPlantingsById = createSelector([selectPlantings], indexById<Planting>);
+
+export const selectPlantingsByBedId = createSelector([selectPlantings], (plantings) =>
+  groupBy(plantings, (planting) => planting.bedId),
+);
+
+export const selectHarvestsByPlantingId = createSelector([selectHarvests], (harvests) =>
+  groupBy(harvests, (harvest) => harvest.plantingId),
+);
+
+export interface BedPlantings {
+  /** Planned or in the ground, in insertion order. */
+  current: readonly Planting[];
+  /** Latest season first. */
+  past: readonly Planting[];
+}
+
+export const selectBedPlantings = createSelector(
+  [
+    (state: AppState, bedId: string) => selectPlantingsByBedId(state).get(bedId),
+    selectCropsById,
+    selectCurrentSeason,
+  ],
+  (plantings = [], cropsById, currentSeason): BedPlantings => {
+    const isCurrent = (planting: Planting) =>
+      isCurrentPlanting(planting, cropsById.get(planting.cropId)?.lifecycle ?? 'annual', currentSeason);
+    return {
+      current: plantings.filter(isCurrent),
+      past: plantings.filter((planting) => !isCurrent(planting)).sort((a, b) => b.season - a.season),
+    };
+  },
+);
+
+export interface PlantingDetails {
+  planting: Planting;
+  crop: Crop;
+  bed: Bed;
+}
+
+/** Joins one row; subscribe through `useShallow`. Null once the planting has been deleted. */
+export function selectPlantingDetails(state: AppState, plantingId: string): PlantingDetails | null {
+  const planting = selectPlantingsById(state).get(plantingId);
+  const crop = planting && selectCropsById(state).get(planting.cropId);
+  const bed = planting && selectBedsById(state).get(planting.bedId);
+  return planting && crop && bed ? { planting, crop, bed } : null;
+}
+
+export const selectRotationHistory = createSelector(
+  [selectPlantings, selectCropsById, selectHemisphere, selectCurrentSeason],
+  buildRotationHistory,
+);
+
+export const selectLearnedDtms = createSelector(
+  [selectPlantings, (state: AppState) => state.records.tasks, selectHarvests, selectCropsById],
+  (plantings, tasks, harvests, cropsById) => computeLearnedDtms({ plantings, tasks, harvests }, cropsById),
+);

@@ -1,0 +1,117 @@
+import { createSelector } from 'reselect';
+import type { IsoDate } from '../domain/dates/isoDate';
+import { buildTaskIndex, updateTaskIndex } from '../domain/plantings/taskIndex';
+import {
+  compareTasks,
+  getTaskDate,
+  getTaskStatus,
+  isDeadlineTask,
+  isOpenStatus,
+  isPendingTask,
+  type TaskStatus,
+} from '../domain/plantings/taskStatus';
+import type { Planting, Task } from '../domain/records/planting';
+import type { AppState } from './appContext';
+import { selectPlantingDetails, selectPlantingsById, type PlantingDetails } from './plantingSelectors';
+
+const NO_TASKS: readonly Task[] = [];
+
+const selectTasks = (state: AppState) => state.records.tasks;
+const selectToday = (state: AppState) => state.today;
+
+let taskIndex = buildTaskIndex(NO_TASKS);
+
+/** A planting's array keeps its identity while other plantings' tasks are updated. */
+export function selectTasksByPlantingId(state: AppState): ReadonlyMap<string, readonly Task[]> {
+  taskIndex = updateTaskIndex(taskIndex, state.records.tasks);
+  return taskIndex.tasksByPlantingId;
+}
+
+/** In insertion order. */
+export function selectPlantingTasks(state: AppState, plantingId: string): readonly Task[] {
+  return selectTasksByPlantingId(state).get(plantingId) ?? NO_TASKS;
+}
+
+function createStatusResolver(
+  plantingsById: ReadonlyMap<string, Planting>,
+  tasksByPlantingId: ReadonlyMap<string, readonly Task[]>,
+  today: IsoDate,
+): (task: Task) => TaskStatus {
+  return (task) => {
+    const planting = plantingsById.get(task.plantingId);
+    const plantingTasks = tasksByPlantingId.get(task.plantingId) ?? NO_TASKS;
+    return planting ? getTaskStatus(task, planting, plantingTasks, today) : 'obsolete';
+  };
+}
+
+const selectStatusResolver = createSelector(
+  [selectPlantingsById, selectTasksByPlantingId, selectToday],
+  createStatusResolver,
+);
+
+export function selectTaskStatus(state: AppState, task: Task): TaskStatus {
+  return selectStatusResolver(state)(task);
+}
+
+/** The overdue, due and upcoming tasks, in date order. Past seasons' tasks are dropped before any lookup. */
+export const selectOpenTasks = createSelector(
+  [selectTasks, selectStatusResolver, selectToday],
+  (tasks, getStatus, today): readonly Task[] =>
+    tasks
+      .filter(
+        (task) =>
+          isPendingTask(task) &&
+          !(isDeadlineTask(task) && task.plannedDate < today) &&
+          isOpenStatus(getStatus(task)),
+      )
+      .sort(compareTasks),
+);
+
+export interface TaskCounts {
+  /** Planned for today and not done. Excludes the overdue tasks. */
+  dueCount: number;
+  overdueCount: number;
+}
+
+export const selectTaskCounts = createSelector(
+  [selectOpenTasks, selectToday],
+  (openTasks, today): TaskCounts => ({
+    dueCount: openTasks.filter((task) => task.plannedDate === today).length,
+    overdueCount: openTasks.filter((task) => task.plannedDate < today).length,
+  }),
+);
+
+/** The done, skipped and open tasks whose `getTaskDate` is in the inclusive range, in date order. */
+export const selectTasksInRange = createSelector(
+  [
+    selectTasks,
+    selectStatusResolver,
+    (_state: AppState, startDate: IsoDate) => startDate,
+    (_state: AppState, _startDate: IsoDate, endDate: IsoDate) => endDate,
+  ],
+  (tasks, getStatus, startDate, endDate): readonly Task[] =>
+    tasks
+      .filter((task) => {
+        const date = getTaskDate(task);
+        return date >= startDate && date <= endDate && getStatus(task) !== 'obsolete';
+      })
+      .sort(compareTasks),
+);
+
+/** The planting's earliest open task other than its deadline, or null when it has none. */
+export function selectNextTask(state: AppState, plantingId: string): Task | null {
+  const openTasks = selectPlantingTasks(state, plantingId).filter(
+    (task) => !isDeadlineTask(task) && isOpenStatus(selectTaskStatus(state, task)),
+  );
+  return openTasks.sort(compareTasks)[0] ?? null;
+}
+
+export interface TaskDetails extends PlantingDetails {
+  status: TaskStatus;
+}
+
+/** Joins one row; subscribe through `useShallow`. Null once the task's planting has been deleted. */
+export function selectTaskDetails(state: AppState, task: Task): TaskDetails | null {
+  const plantingDetails = selectPlantingDetails(state, task.plantingId);
+  return plantingDetails && { ...plantingDetails, status: selectTaskStatus(state, task) };
+}
