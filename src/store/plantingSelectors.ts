@@ -1,14 +1,17 @@
 import { createSelector } from 'reselect';
 import { isCurrentPlanting } from '../domain/plantings/plantingStatus';
+import { buildTaskIndex, updateTaskIndex } from '../domain/plantings/taskIndex';
 import type { Bed } from '../domain/records/bed';
 import { groupBy, indexById } from '../domain/records/collections';
 import type { Crop } from '../domain/records/crop';
-import type { Planting } from '../domain/records/planting';
+import type { Planting, Task } from '../domain/records/planting';
 import { buildRotationHistory } from '../domain/tools/rotationGuard';
 import { computeLearnedDtms } from '../domain/tools/learnedDtm';
 import type { AppState } from './appContext';
 import { selectCropsById } from './cropSelectors';
 import { selectBedsById, selectCurrentSeason, selectHemisphere } from './gardenSelectors';
+
+const NO_TASKS: readonly Task[] = [];
 
 const selectPlantings = (state: AppState) => state.records.plantings;
 const selectHarvests = (state: AppState) => state.records.harvests;
@@ -23,6 +26,19 @@ export const selectHarvestsByPlantingId = createSelector([selectHarvests], (harv
   groupBy(harvests, (harvest) => harvest.plantingId),
 );
 
+let taskIndex = buildTaskIndex(NO_TASKS);
+
+/** A planting's array keeps its identity while other plantings' tasks are updated. */
+export function selectTasksByPlantingId(state: AppState): ReadonlyMap<string, readonly Task[]> {
+  taskIndex = updateTaskIndex(taskIndex, state.records.tasks);
+  return taskIndex.tasksByPlantingId;
+}
+
+/** In insertion order. */
+export function selectPlantingTasks(state: AppState, plantingId: string): readonly Task[] {
+  return selectTasksByPlantingId(state).get(plantingId) ?? NO_TASKS;
+}
+
 export interface BedPlantings {
   /** Planned or in the ground, in insertion order. */
   current: readonly Planting[];
@@ -33,16 +49,23 @@ export interface BedPlantings {
 export const selectBedPlantings = createSelector(
   [
     (state: AppState, bedId: string) => selectPlantingsByBedId(state).get(bedId),
+    selectTasksByPlantingId,
     selectCropsById,
     selectCurrentSeason,
+    (state: AppState) => state.today,
   ],
-  (plantings = [], cropsById, currentSeason): BedPlantings => {
-    const isCurrent = (planting: Planting) =>
-      isCurrentPlanting(planting, cropsById.get(planting.cropId)?.lifecycle ?? 'annual', currentSeason);
-    return {
-      current: plantings.filter(isCurrent),
-      past: plantings.filter((planting) => !isCurrent(planting)).sort((a, b) => b.season - a.season),
-    };
+  (plantings, tasksByPlantingId, cropsById, currentSeason, today): BedPlantings => {
+    const groups = groupBy(plantings ?? [], (planting) =>
+      isCurrentPlanting({
+        planting,
+        tasks: tasksByPlantingId.get(planting.id) ?? [],
+        lifecycle: cropsById.get(planting.cropId)?.lifecycle ?? 'annual',
+        currentSeason,
+        today,
+      }),
+    );
+    const past = (groups.get(false) ?? []).sort((first, second) => second.season - first.season);
+    return { current: groups.get(true) ?? [], past };
   },
 );
 

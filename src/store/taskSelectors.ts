@@ -1,6 +1,5 @@
 import { createSelector } from 'reselect';
 import type { IsoDate } from '../domain/dates/isoDate';
-import { buildTaskIndex, updateTaskIndex } from '../domain/plantings/taskIndex';
 import {
   compareTasks,
   getTaskDate,
@@ -12,25 +11,10 @@ import {
 } from '../domain/plantings/taskStatus';
 import type { Planting, Task } from '../domain/records/planting';
 import type { AppState } from './appContext';
-import { selectPlantingDetails, selectPlantingsById, type PlantingDetails } from './plantingSelectors';
-
-const NO_TASKS: readonly Task[] = [];
+import { selectPlantingDetails, selectPlantingsById, selectPlantingTasks, selectTasksByPlantingId, type PlantingDetails } from './plantingSelectors';
 
 const selectTasks = (state: AppState) => state.records.tasks;
 const selectToday = (state: AppState) => state.today;
-
-let taskIndex = buildTaskIndex(NO_TASKS);
-
-/** A planting's array keeps its identity while other plantings' tasks are updated. */
-export function selectTasksByPlantingId(state: AppState): ReadonlyMap<string, readonly Task[]> {
-  taskIndex = updateTaskIndex(taskIndex, state.records.tasks);
-  return taskIndex.tasksByPlantingId;
-}
-
-/** In insertion order. */
-export function selectPlantingTasks(state: AppState, plantingId: string): readonly Task[] {
-  return selectTasksByPlantingId(state).get(plantingId) ?? NO_TASKS;
-}
 
 function createStatusResolver(
   plantingsById: ReadonlyMap<string, Planting>,
@@ -39,7 +23,7 @@ function createStatusResolver(
 ): (task: Task) => TaskStatus {
   return (task) => {
     const planting = plantingsById.get(task.plantingId);
-    const plantingTasks = tasksByPlantingId.get(task.plantingId) ?? NO_TASKS;
+    const plantingTasks = tasksByPlantingId.get(task.plantingId) ?? [];
     return planting ? getTaskStatus(task, planting, plantingTasks, today) : 'obsolete';
   };
 }

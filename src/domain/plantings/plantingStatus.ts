@@ -1,10 +1,29 @@
+import { addDays, type IsoDate } from '../dates/isoDate';
 import type { CropLifecycle } from '../records/crop';
-import type { Planting } from '../records/planting';
+import type { Planting, Task } from '../records/planting';
+import { getTaskDate } from './taskStatus';
 
-/** How many seasons after its own a planting stays in its bed unless it is finished. */
-const EXTRA_SEASON_COUNT: Record<CropLifecycle, number> = { annual: 0, overwintered: 1, perennial: Infinity };
+/** How long a crop with no harvest window, such as leek, is assumed to stand in its bed once mature. */
+const STANDING_DAYS = 120;
 
-/** True when the planting is planned or in the ground in `currentSeason`. */
-export function isCurrentPlanting(planting: Planting, lifecycle: CropLifecycle, currentSeason: number): boolean {
-  return planting.finishedDate === null && currentSeason <= planting.season + EXTRA_SEASON_COUNT[lifecycle];
+interface CurrentPlantingInput {
+  planting: Planting;
+  tasks: readonly Task[];
+  lifecycle: CropLifecycle;
+  currentSeason: number;
+  today: IsoDate;
+}
+
+/** True until the planting is finished, or until both its season and its harvest are over. */
+export function isCurrentPlanting(input: CurrentPlantingInput): boolean {
+  const { planting, tasks, lifecycle, currentSeason, today } = input;
+  if (planting.finishedDate !== null) {
+    return false;
+  }
+  if (lifecycle === 'perennial' || planting.season >= currentSeason) {
+    return true;
+  }
+  const harvestTask = tasks.find((task) => task.kind === 'harvestStart');
+  const harvestDayCount = planting.harvestWindowDays || STANDING_DAYS;
+  return harvestTask !== undefined && addDays(getTaskDate(harvestTask), harvestDayCount) >= today;
 }

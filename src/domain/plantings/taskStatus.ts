@@ -1,5 +1,5 @@
 import type { IsoDate } from '../dates/isoDate';
-import { TASK_KINDS, type Planting, type Task } from '../records/planting';
+import { TASK_KINDS, type Planting, type Task, type TaskKind } from '../records/planting';
 
 /** `obsolete` is an undone task that no longer applies: a passed deadline, or any task of a finished planting. */
 export type TaskStatus = 'done' | 'skipped' | 'obsolete' | 'overdue' | 'due' | 'upcoming';
@@ -10,8 +10,24 @@ export type SchedulableTask = Pick<
   'id' | 'plantingId' | 'kind' | 'plannedDate' | 'actualDate' | 'isSkipped'
 >;
 
-export function isOutdoorTask({ kind }: Pick<Task, 'kind'>): boolean {
-  return kind === 'transplant' || kind === 'directSow';
+/** A planting has at most one task of each stage. */
+export const TASK_STAGES = ['indoor', 'outdoor', 'deadline', 'harvest'] as const;
+export type TaskStage = (typeof TASK_STAGES)[number];
+
+const STAGE_BY_KIND: Record<TaskKind, TaskStage> = {
+  startIndoors: 'indoor',
+  transplant: 'outdoor',
+  directSow: 'outdoor',
+  lastSow: 'deadline',
+  harvestStart: 'harvest',
+};
+
+export function getTaskStage({ kind }: Pick<Task, 'kind'>): TaskStage {
+  return STAGE_BY_KIND[kind];
+}
+
+export function isOutdoorTask(task: Pick<Task, 'kind'>): boolean {
+  return getTaskStage(task) === 'outdoor';
 }
 
 export function isDoneOutdoorTask(task: SchedulableTask): boolean {

@@ -1,0 +1,79 @@
+import { buildPlantingDeletion } from '../domain/plantings/deletions';
+import type { PlantingDraft } from '../domain/plantings/plantingDraft';
+import { planPlanting, type PlantingPlan } from '../domain/plantings/plantingPlan';
+import { plantingSchema, type Planting } from '../domain/records/planting';
+import type { AppContext, AppState } from './appContext';
+import { selectGardenClimate } from './climateSelectors';
+import { commitChanges, type Commit } from './commitChanges';
+import { selectCropsById } from './cropSelectors';
+import { selectPlantingsById, selectPlantingTasks } from './plantingSelectors';
+
+function getStoredPlanting(state: AppState, plantingId: string): Planting {
+  const planting = selectPlantingsById(state).get(plantingId);
+  if (!planting) {
+    throw new Error(`No planting with id ${plantingId} exists`);
+  }
+  return planting;
+}
+
+function buildSavablePlan(state: AppState, draft: PlantingDraft, plantingId?: string): PlantingPlan {
+  const climate = selectGardenClimate(state);
+  if (!climate) {
+    throw new Error('Saving a planting requires a climate summary, found none');
+  }
+  const crop = selectCropsById(state).get(draft.cropId);
+  if (!crop) {
+    throw new Error(`No crop with id ${draft.cropId} exists`);
+  }
+  const existing =
+    plantingId === undefined
+      ? undefined
+      : { planting: getStoredPlanting(state, plantingId), tasks: selectPlantingTasks(state, plantingId) };
+  const plan = planPlanting({ climate, crop, draft, today: state.today, existing });
+  if (!plan.canSave) {
+    throw new RangeError(`Crop ${crop.id} has no sowing window left in season ${plan.planting.season}`);
+  }
+  return { ...plan, planting: plantingSchema.parse(plan.planting) };
+}
+
+/** Saves every draft with its tasks in one transaction. The new records are in `commit.changes.saved`. */
+export function createPlantings(context: AppContext, drafts: readonly PlantingDraft[]): Promise<Commit> {
+  return commitChanges(context, (state) => {
+    const plans = drafts.map((draft) => buildSavablePlan(state, draft));
+    return { saved: { plantings: plans.map((plan) => plan.planting), tasks: plans.flatMap((plan) => plan.tasks) } };
+  });
+}
+
+/** Replans the planting's tasks and keeps their actual dates and notes. */
+export function updatePlanting(context: AppContext, plantingId: string, draft: PlantingDraft): Promise<Commit> {
+  return commitChanges(context, (state) => {
+    const { planting, tasks } = buildSavablePlan(state, draft, plantingId);
+    const droppedTasks = selectPlantingTasks(state, plantingId).filter(
+      (storedTask) => !tasks.some((task) => task.id === storedTask.id),
+    );
+    return { saved: { plantings: [planting], tasks }, deleted: { tasks: droppedTasks } };
+  });
+}
+
+function patchPlanting(context: AppContext, plantingId: string, patch: Partial<Planting>): Promise<Commit> {
+  return commitChanges(context, (state) => ({
+    saved: { plantings: [plantingSchema.parse({ ...getStoredPlanting(state, plantingId), ...patch })] },
+  }));
+}
+
+export function savePlantingNotes(context: AppContext, plantingId: string, notes: string): Promise<Commit> {
+  return patchPlanting(context, plantingId, { notes: notes.trim() });
+}
+
+/** Clears the planting from its bed. Its undone tasks stay stored but are no longer due. */
+export function finishPlanting(context: AppContext, plantingId: string): Promise<Commit> {
+  return patchPlanting(context, plantingId, { finishedDate: context.store.getState().today });
+}
+
+export function reopenPlanting(context: AppContext, plantingId: string): Promise<Commit> {
+  return patchPlanting(context, plantingId, { finishedDate: null });
+}
+
+export function deletePlanting(context: AppContext, plantingId: string): Promise<Commit> {
+  return commitChanges(context, (state) => buildPlantingDeletion(state.records, plantingId));
+}
