@@ -1,5 +1,8 @@
 import type { Clock } from '../../src/services/clock';
-import { buildReminderNotifications, type ReminderNotification } from '../../src/services/reminderNotifications';
+import {
+  buildReminderNotifications,
+  type ReminderNotification,
+} from '../../src/services/reminderNotifications';
 import type { ReminderPermission, ReminderScheduler } from '../../src/services/reminderScheduler';
 import { respondInMode, type FakeControls, type FakeMode } from './fakeMode';
 
@@ -27,7 +30,11 @@ export function createFakeReminderScheduler(clock: Clock, mode: FakeMode = 'work
     registered = notifications;
   }
 
-  async function recordCall<Value>(name: keyof ReminderScheduler, getValue: () => Value, refusedValue: Value) {
+  async function recordCall<Value>(
+    name: keyof ReminderScheduler,
+    getValue: () => Value,
+    refusedValue: Value,
+  ) {
     scheduler.calls.push(name);
     const result = await respondInMode(scheduler.mode, getValue);
     return result.isOk ? result.value : refusedValue;

@@ -37,13 +37,15 @@ export function buildReminderNotifications(
     return line;
   }
 
-  return buildReminderPlan({ tasks, reminderHour: hour, now, lastReminderDate }).map(({ fireAt, taskIds }) => {
-    const date = toIsoDate(fireAt);
-    const listedTasks = taskIds.slice(0, MAX_LISTED_TASK_COUNT).flatMap((id) => tasksById.get(id) ?? []);
-    const lines = listedTasks.map((task) => buildLine(task, date));
-    if (taskIds.length > lines.length) {
-      lines.push(i18n.t('reminders:moreTasks', { count: taskIds.length - lines.length }));
-    }
-    return { date, fireAt, title: i18n.t('reminders:title', { count: taskIds.length }), lines, taskIds };
-  });
+  return buildReminderPlan({ tasks, reminderHour: hour, now, lastReminderDate }).map(
+    ({ fireAt, taskIds }) => {
+      const date = toIsoDate(fireAt);
+      const listedTasks = taskIds.slice(0, MAX_LISTED_TASK_COUNT).flatMap((id) => tasksById.get(id) ?? []);
+      const lines = listedTasks.map((task) => buildLine(task, date));
+      if (taskIds.length > lines.length) {
+        lines.push(i18n.t('reminders:moreTasks', { count: taskIds.length - lines.length }));
+      }
+      return { date, fireAt, title: i18n.t('reminders:title', { count: taskIds.length }), lines, taskIds };
+    },
+  );
 }

@@ -18,7 +18,9 @@ export function saveHarvest(context: AppContext, draft: HarvestDraft): Promise<C
     }
     const task = findStageTask(selectPlantingTasks(state, harvest.plantingId), 'harvest');
     const isFirstHarvest = task && (task.actualDate === null || harvest.date < task.actualDate);
-    const tasks = isFirstHarvest ? listEditedTasks(state, task, { actualDate: harvest.date, isSkipped: false }) : [];
+    const tasks = isFirstHarvest
+      ? listEditedTasks(state, task, { actualDate: harvest.date, isSkipped: false })
+      : [];
     return { saved: { harvests: [harvest], tasks } };
   });
 }

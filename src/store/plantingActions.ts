@@ -40,12 +40,18 @@ function buildSavablePlan(state: AppState, draft: PlantingDraft, plantingId?: st
 export function createPlantings(context: AppContext, drafts: readonly PlantingDraft[]): Promise<Commit> {
   return commitChanges(context, (state) => {
     const plans = drafts.map((draft) => buildSavablePlan(state, draft));
-    return { saved: { plantings: plans.map((plan) => plan.planting), tasks: plans.flatMap((plan) => plan.tasks) } };
+    return {
+      saved: { plantings: plans.map((plan) => plan.planting), tasks: plans.flatMap((plan) => plan.tasks) },
+    };
   });
 }
 
 /** Replans the planting's tasks and keeps their actual dates and notes. */
-export function updatePlanting(context: AppContext, plantingId: string, draft: PlantingDraft): Promise<Commit> {
+export function updatePlanting(
+  context: AppContext,
+  plantingId: string,
+  draft: PlantingDraft,
+): Promise<Commit> {
   return commitChanges(context, (state) => {
     const { planting, tasks } = buildSavablePlan(state, draft, plantingId);
     const droppedTasks = selectPlantingTasks(state, plantingId).filter(

@@ -13,5 +13,8 @@ export function formatPlantingName({ planting, crop }: NamedPlanting): string {
 
 /** Returns "Transplant: Tomato ‘Sungold’". */
 export function formatTaskTitle(task: Pick<Task, 'kind'>, details: NamedPlanting): string {
-  return i18n.t('tasks:title', { kind: i18n.t(`tasks:kinds.${task.kind}`), planting: formatPlantingName(details) });
+  return i18n.t('tasks:title', {
+    kind: i18n.t(`tasks:kinds.${task.kind}`),
+    planting: formatPlantingName(details),
+  });
 }

@@ -3,7 +3,11 @@ import { refillReminders } from './reminderSync';
 import { updateSettings } from './settingsActions';
 
 /** True from the first task until the gardener has answered, unless the phone already allows notifications. */
-export function selectShouldAskReminderPermission({ records, settings, reminderPermission }: AppState): boolean {
+export function selectShouldAskReminderPermission({
+  records,
+  settings,
+  reminderPermission,
+}: AppState): boolean {
   return records.tasks.length > 0 && reminderPermission === 'denied' && !settings.hasAskedReminderPermission;
 }
 

@@ -127,7 +127,12 @@ describe('refillReminders', () => {
 
     await Promise.all([refillReminders(context), refillReminders(context)]);
 
-    expect(scheduler.calls).toEqual(['getPermission', 'scheduleReminders', 'getPermission', 'scheduleReminders']);
+    expect(scheduler.calls).toEqual([
+      'getPermission',
+      'scheduleReminders',
+      'getPermission',
+      'scheduleReminders',
+    ]);
   });
 });
 

@@ -11,7 +11,11 @@ import { selectPlantingDetails, selectPlantingTasks } from './plantingSelectors'
 export type TaskReference = Pick<Task, 'id' | 'plantingId'>;
 
 /** Returns the edited task and the tasks of its planting that move with it. */
-export function listEditedTasks(state: AppState, { id, plantingId }: TaskReference, edit: Partial<Task>): Task[] {
+export function listEditedTasks(
+  state: AppState,
+  { id, plantingId }: TaskReference,
+  edit: Partial<Task>,
+): Task[] {
   const storedTasks = selectPlantingTasks(state, plantingId);
   const storedTask = storedTasks.find((task) => task.id === id);
   const details = selectPlantingDetails(state, plantingId);
@@ -50,7 +54,11 @@ export function skipTask(context: AppContext, task: TaskReference): Promise<Comm
   return editTask(context, task, { actualDate: null, isSkipped: true });
 }
 
-export function rescheduleTask(context: AppContext, task: TaskReference, plannedDate: IsoDate): Promise<Commit> {
+export function rescheduleTask(
+  context: AppContext,
+  task: TaskReference,
+  plannedDate: IsoDate,
+): Promise<Commit> {
   return editTask(context, task, { plannedDate, actualDate: null, isSkipped: false, isRescheduled: true });
 }
 

@@ -11,7 +11,13 @@ import {
 } from '../domain/plantings/taskStatus';
 import type { Planting, Task } from '../domain/records/planting';
 import type { AppState } from './appContext';
-import { selectPlantingDetails, selectPlantingsById, selectPlantingTasks, selectTasksByPlantingId, type PlantingDetails } from './plantingSelectors';
+import {
+  selectPlantingDetails,
+  selectPlantingsById,
+  selectPlantingTasks,
+  selectTasksByPlantingId,
+  type PlantingDetails,
+} from './plantingSelectors';
 
 const selectTasks = (state: AppState) => state.records.tasks;
 const selectToday = (state: AppState) => state.today;

@@ -62,7 +62,11 @@ function resolveEarliestOutdoorDate(input: PlantingPlanInput, indoorDayCount: nu
   return getLaterDate(readyDate, subtractDays(planting.earliestOutdoorDate, savedDayCount - indoorDayCount));
 }
 
-function resolveSeason({ climate, draft }: PlantingPlanInput, traits: SowingTraits, outdoorDate: IsoDate): number {
+function resolveSeason(
+  { climate, draft }: PlantingPlanInput,
+  traits: SowingTraits,
+  outdoorDate: IsoDate,
+): number {
   const dateSeason = getSeasonOfDate(climate.hemisphere, outdoorDate);
   const windowSeason = findOpenOrNextWindow(climate, traits, outdoorDate)?.season;
   // A winter window belongs to the season in which it opened.
@@ -85,7 +89,9 @@ function listInitialTasks({ draft, existing }: PlantingPlanInput, planting: Plan
       : existing.tasks.map((task) => ({ ...task, isRescheduled: false }));
   }
   const { pastStart } = draft;
-  return pastStart ? [{ ...createTask(planting, pastStart.stage, pastStart.date), actualDate: pastStart.date }] : [];
+  return pastStart
+    ? [{ ...createTask(planting, pastStart.stage, pastStart.date), actualDate: pastStart.date }]
+    : [];
 }
 
 /** Builds the planting and the tasks that saving `draft` writes. The editor previews the same result. */
@@ -109,6 +115,7 @@ export function planPlanting(input: PlantingPlanInput): PlantingPlan {
   const schedule = computeSowingSchedule(climate, traits, planting.season);
   const outdoorTask = findStageTask(tasks, 'outdoor');
   const windowFit = assessWindowFit(schedule, traits, outdoorTask ? getTaskDate(outdoorTask) : today);
-  const canSave = isHarvestPossible(windowFit) || hasStarted(tasks) || existing?.planting.season === planting.season;
+  const canSave =
+    isHarvestPossible(windowFit) || hasStarted(tasks) || existing?.planting.season === planting.season;
   return { planting, tasks, traits, schedule, windowFit, canSave };
 }

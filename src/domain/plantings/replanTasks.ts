@@ -24,6 +24,8 @@ export function replanTasks(records: Records, today: IsoDate): Task[] {
     if (!crop || planting.finishedDate !== null || !hasMovableTask) {
       return [];
     }
-    return moveTasks({ climate, crop, planting, tasks, today }).filter((task, index) => task !== tasks[index]);
+    return moveTasks({ climate, crop, planting, tasks, today }).filter(
+      (task, index) => task !== tasks[index],
+    );
   });
 }

@@ -39,7 +39,11 @@ function clampToPresent(date: IsoDate, task: Task | undefined, today: IsoDate): 
 }
 
 /** Returns the outdoor date that the window and any indoor date set by the gardener lead to. */
-function computeTargetOutdoorDate(input: TaskPlanInput, window: PlantingWindow | null, indoorDayCount: number) {
+function computeTargetOutdoorDate(
+  input: TaskPlanInput,
+  window: PlantingWindow | null,
+  indoorDayCount: number,
+) {
   const { climate, planting, tasks, today } = input;
   const indoorTask = findStageTask(tasks, 'indoor');
   const indoorDate = indoorDayCount === 0 || indoorTask?.isSkipped ? null : getFixedDate(indoorTask);
@@ -67,7 +71,8 @@ export function computeTaskDates(input: TaskPlanInput): TaskDates {
 
   const fixedOutdoorDate = getFixedDate(outdoorTask);
   let outdoorDate =
-    fixedOutdoorDate ?? clampToPresent(computeTargetOutdoorDate(input, window, indoorDayCount), outdoorTask, today);
+    fixedOutdoorDate ??
+    clampToPresent(computeTargetOutdoorDate(input, window, indoorDayCount), outdoorTask, today);
 
   let indoorDate = indoorDayCount > 0 ? getFixedDate(indoorTask) : null;
   if (indoorDayCount > 0 && indoorDate === null && !outdoorTask?.actualDate) {

@@ -17,7 +17,8 @@ export function applyTaskEdit(plantingTasks: readonly Task[], editedTask: Task):
     if (task.id === editedTask.id) {
       return editedTask;
     }
-    const isSuperseded = editedTask.actualDate !== null && isPendingTask(task) && isEarlierStage(task, editedTask);
+    const isSuperseded =
+      editedTask.actualDate !== null && isPendingTask(task) && isEarlierStage(task, editedTask);
     return isSuperseded ? { ...task, isSkipped: true } : task;
   });
 }

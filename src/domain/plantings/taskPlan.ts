@@ -1,10 +1,19 @@
 import type { IsoDate } from '../dates/isoDate';
 import type { Planting, Task, TaskKind } from '../records/planting';
 import { createRecordId } from '../records/recordId';
-import { computeTaskDates, findStageTask, isMovableTask, type TaskDates, type TaskPlanInput } from './taskDates';
+import {
+  computeTaskDates,
+  findStageTask,
+  isMovableTask,
+  type TaskDates,
+  type TaskPlanInput,
+} from './taskDates';
 import { getTaskStage, isDeadlineTask, isDoneOutdoorTask, TASK_STAGES, type TaskStage } from './taskStatus';
 
-export function getTaskKind(planting: Pick<Planting, 'startMethod' | 'weeksIndoors'>, stage: TaskStage): TaskKind {
+export function getTaskKind(
+  planting: Pick<Planting, 'startMethod' | 'weeksIndoors'>,
+  stage: TaskStage,
+): TaskKind {
   const isTransplanted = planting.startMethod === 'boughtPlants' || planting.weeksIndoors > 0;
   const kinds: Record<TaskStage, TaskKind> = {
     indoor: 'startIndoors',

@@ -113,7 +113,9 @@ describe('buildReminderPlan', () => {
   });
 
   it('skips a day that has had its reminder', () => {
-    const plan = buildDailyPlan([buildTask({ plannedDate: '2027-03-01' })], { lastReminderDate: '2027-03-01' });
+    const plan = buildDailyPlan([buildTask({ plannedDate: '2027-03-01' })], {
+      lastReminderDate: '2027-03-01',
+    });
 
     expect(plan[0]?.date).toBe('2027-03-02');
   });

@@ -48,7 +48,9 @@ describe('computeActualDtms', () => {
       buildTask({ kind: 'harvestStart', actualDate: '2026-07-10' }),
     ];
 
-    expect(computeActualDtms({ tasks, harvests: [buildHarvest({ date: '2026-07-20' })] }).get('planting')).toBe(70);
+    expect(
+      computeActualDtms({ tasks, harvests: [buildHarvest({ date: '2026-07-20' })] }).get('planting'),
+    ).toBe(70);
   });
 
   it('has no value without an actual outdoor date', () => {

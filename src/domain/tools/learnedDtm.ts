@@ -25,7 +25,10 @@ export function getVarietyKey(cropId: string, variety: string | null): string {
  * Maps a planting's id to the days from its actual outdoor date to its first harvest, which is the
  * earlier of its first logged harvest and its done `harvestStart` task. Values outside `RANGES.dtm` are dropped.
  */
-export function computeActualDtms({ tasks, harvests }: Pick<Records, 'tasks' | 'harvests'>): Map<string, number> {
+export function computeActualDtms({
+  tasks,
+  harvests,
+}: Pick<Records, 'tasks' | 'harvests'>): Map<string, number> {
   const outdoorDates = new Map<string, IsoDate>();
   const firstHarvestDates = new Map<string, IsoDate>();
   const addHarvestDate = (plantingId: string, date: IsoDate) =>
