@@ -2,7 +2,6 @@ import { getHemisphere } from '../domain/dates/season';
 import { CLIMATE_YEAR_COUNT } from '../domain/frost/climateHistory';
 import { estimateClimate } from '../domain/frost/estimateClimate';
 import type { ClimateSummary, Garden } from '../domain/records/garden';
-import { createRecordId } from '../domain/records/recordId';
 import { awaitServiceResult, type ServiceResult } from '../services/serviceResult';
 import type { AppContext } from './appContext';
 
@@ -17,7 +16,7 @@ export async function requestClimateSummary(
   if (!result.isOk) {
     return result;
   }
-  const id = store.getState().records.climateSummaries[0]?.id ?? createRecordId();
+  const id = store.getState().records.climateSummaries[0]?.id ?? garden.id;
   const estimate = estimateClimate(getHemisphere(garden.lat), result.value);
   return { isOk: true, value: { id, gardenId: garden.id, ...estimate } };
 }
