@@ -1,0 +1,121 @@
+import { median, quantile } from 'simple-statistics';
+import type { ClimateEstimate } from '../../src/domain/frost/estimateClimate';
+import { groupBy } from '../../src/domain/records/collections';
+import { FROST_KINDS, type FrostKind } from '../../src/domain/records/garden';
+import { computeDateErrors, hasRegularFrost } from './stationErrors';
+import { getRegionName, isCalibrationStation, type Station } from './stations';
+
+const MAX_MEDIAN_ERROR_DAYS = 7.5;
+const MAX_P90_ERROR_DAYS = 22;
+const MAX_UNSAFE_PERCENT = 18;
+/** A safe date is unsafe when the station's own lies more than this far beyond it. */
+const UNSAFE_TOLERANCE_DAYS = 7;
+
+export interface StationResult {
+  station: Station;
+  estimate: ClimateEstimate;
+}
+
+interface DateAccuracy {
+  stationCount: number;
+  medianErrorDays: number;
+  p90ErrorDays: number;
+  /** Positive on the safe side. */
+  biasDays: number;
+  unsafePercent: number;
+}
+
+function computeDateAccuracy(results: StationResult[], kind: FrostKind): DateAccuracy | null {
+  const errors = results.map(({ station, estimate }) => computeDateErrors(station, estimate));
+  const medianErrors = errors.map((error) => error[`${kind}Median`]).filter((days) => days !== null);
+  const safeErrors = errors.map((error) => error[`${kind}Safe`]).filter((days) => days !== null);
+  if (medianErrors.length === 0 || safeErrors.length === 0) {
+    return null;
+  }
+  const absoluteErrors = medianErrors.map(Math.abs);
+  return {
+    stationCount: medianErrors.length,
+    medianErrorDays: median(absoluteErrors),
+    p90ErrorDays: quantile(absoluteErrors, 0.9),
+    biasDays: median(medianErrors),
+    unsafePercent:
+      (100 * safeErrors.filter((days) => days < -UNSAFE_TOLERANCE_DAYS).length) / safeErrors.length,
+  };
+}
+
+function formatDateAccuracy(accuracy: DateAccuracy | null): string {
+  if (accuracy === null) {
+    return '-';
+  }
+  const days = [accuracy.medianErrorDays, accuracy.p90ErrorDays, accuracy.biasDays].map((value) =>
+    value.toFixed(1),
+  );
+  return `${days.join(' / ')} / ${accuracy.unsafePercent.toFixed(0)}%`;
+}
+
+function formatMedianError(pairs: [observed: number | null, estimated: number][]): string {
+  const errors = pairs.flatMap(([observed, estimated]) =>
+    observed === null ? [] : [Math.abs(estimated - observed)],
+  );
+  return errors.length === 0 ? '-' : median(errors).toFixed(1);
+}
+
+function buildReportRow(results: StationResult[]) {
+  const spring = computeDateAccuracy(results, 'spring');
+  return {
+    stations: results.length,
+    dated: spring?.stationCount ?? 0,
+    spring: formatDateAccuracy(spring),
+    autumn: formatDateAccuracy(computeDateAccuracy(results, 'autumn')),
+    calledRare: results.filter(
+      ({ station, estimate }) => hasRegularFrost(station) && estimate.frostPattern === 'rare',
+    ).length,
+    winterMinC: formatMedianError(
+      results.map(({ station, estimate }) => [station.winter_min_c, estimate.winterMinC]),
+    ),
+    heatDays: formatMedianError(
+      results.map(({ station, estimate }) => [station.heat_days, estimate.heatDays]),
+    ),
+  };
+}
+
+/** Returns the stations that the calibration never saw, then all stations. */
+export function getReportGroups(results: StationResult[]): [name: string, results: StationResult[]][] {
+  return [
+    ['Held-out half', results.filter(({ station }) => !isCalibrationStation(station))],
+    ['All stations', results],
+  ];
+}
+
+export function printErrorTable(groupName: string, results: StationResult[]): void {
+  const regions = [...groupBy(results, ({ station }) => getRegionName(station))].sort(([first], [second]) =>
+    first.localeCompare(second),
+  );
+  console.log(
+    `\n${groupName}. Dates: median error / 90th percentile / bias toward safety in days / unsafe share`,
+  );
+  console.table({
+    World: buildReportRow(results),
+    ...Object.fromEntries(regions.map(([name, regionResults]) => [name, buildReportRow(regionResults)])),
+  });
+}
+
+/** Returns one message per missed threshold. */
+export function findMissedThresholds(groupName: string, results: StationResult[]): string[] {
+  return FROST_KINDS.flatMap((kind) => {
+    const accuracy = computeDateAccuracy(results, kind);
+    if (accuracy === null) {
+      return [];
+    }
+    const checks = [
+      { name: 'medianErrorDays', limit: MAX_MEDIAN_ERROR_DAYS },
+      { name: 'p90ErrorDays', limit: MAX_P90_ERROR_DAYS },
+      { name: 'unsafePercent', limit: MAX_UNSAFE_PERCENT },
+    ] as const;
+    return checks
+      .filter(({ name, limit }) => accuracy[name] > limit)
+      .map(
+        ({ name, limit }) => `${groupName}: ${kind} ${name} is ${accuracy[name].toFixed(1)}, limit ${limit}`,
+      );
+  });
+}

@@ -1,0 +1,47 @@
+import type { MonthDay } from '../../src/domain/dates/isoDate';
+import { getHemisphere } from '../../src/domain/dates/season';
+import { MAX_REGULAR_SEASON_DAYS, type ClimateEstimate } from '../../src/domain/frost/estimateClimate';
+import { countDaysTowardSafety } from '../../src/domain/frost/frostRange';
+import { countSeasonDays, toDayOffset } from '../../src/domain/frost/frostYear';
+import type { FrostKind } from '../../src/domain/records/garden';
+import type { Station } from './stations';
+
+/** Days by which each estimated date is safer than the observed one; null when either is missing. */
+export interface DateErrors {
+  springMedian: number | null;
+  springSafe: number | null;
+  autumnMedian: number | null;
+  autumnSafe: number | null;
+}
+
+export function computeDateErrors(station: Station, estimate: ClimateEstimate): DateErrors {
+  const hemisphere = getHemisphere(station.lat);
+  function computeError(
+    kind: FrostKind,
+    observed: MonthDay | null,
+    estimated: MonthDay | null,
+  ): number | null {
+    // The dates of the yearRound pattern refer to -4 C and the stations' to 0 C.
+    if (observed === null || estimated === null || estimate.frostPattern === 'yearRound') {
+      return null;
+    }
+    return countDaysTowardSafety(kind, toDayOffset(hemisphere, observed), toDayOffset(hemisphere, estimated));
+  }
+  return {
+    springMedian: computeError('spring', station.spring_p50, estimate.lastSpringMedian),
+    springSafe: computeError('spring', station.spring_p90, estimate.lastSpringSafe),
+    autumnMedian: computeError('autumn', station.autumn_p50, estimate.firstAutumnMedian),
+    autumnSafe: computeError('autumn', station.autumn_p10, estimate.firstAutumnSafe),
+  };
+}
+
+export function hasRegularFrost({ lat, spring_p50, autumn_p50 }: Station): boolean {
+  if (spring_p50 === null || autumn_p50 === null) {
+    return false;
+  }
+  const hemisphere = getHemisphere(lat);
+  return (
+    countSeasonDays(toDayOffset(hemisphere, spring_p50), toDayOffset(hemisphere, autumn_p50)) <=
+    MAX_REGULAR_SEASON_DAYS
+  );
+}
