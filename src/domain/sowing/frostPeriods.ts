@@ -1,22 +1,40 @@
 import type { FrostDates } from '../frost/gardenClimate';
-import type { EpochDay } from './dayRange';
+import { intersectRanges, mergeRanges, shiftRanges, type DayRange, type EpochDay } from './dayRange';
 import { countLateSowingDays } from './lastSafeSow';
-import { ESTABLISHMENT_DAYS, type OutdoorPeriods } from './outdoorPeriod';
+import { countMaturingDays, ESTABLISHMENT_DAYS, getSpringOpening, type OutdoorPeriods } from './outdoorPeriod';
+import type { SeasonCalendar } from './seasonCalendar';
 import type { SowingTraits } from './sowingWindow';
+
+const SUMMER_BREAK_MIN_HOT_MONTHS = 2;
 
 export function getFirstOutdoorDay(frostDays: FrostDates<EpochDay>, traits: SowingTraits): EpochDay {
   return traits.frostTender ? frostDays.springSafe : frostDays.springMedian;
 }
 
+/** A cool-season crop that matures in a hot month bolts, so a hot summer splits its window in two. */
+function excludeSummer(calendar: SeasonCalendar, traits: SowingTraits, range: DayRange): DayRange[] {
+  if (traits.temperatureClass !== 'cool' || calendar.hotMonthCount < SUMMER_BREAK_MIN_HOT_MONTHS) {
+    return [range];
+  }
+  const coolMaturityRanges = shiftRanges(calendar.nonHotRanges, -countMaturingDays(traits));
+  return intersectRanges([range], mergeRanges([getSpringOpening(range), ...coolMaturityRanges]));
+}
+
 /** Applies to annuals and perennials. */
-export function computeFrostPeriods(frostDays: FrostDates<EpochDay>, traits: SowingTraits): OutdoorPeriods {
+export function computeFrostPeriods(calendar: SeasonCalendar, traits: SowingTraits): OutdoorPeriods {
+  const { frostDays, warmNightRanges } = calendar;
+  if (!frostDays) {
+    return 'tooCold';
+  }
   const isPerennial = traits.lifecycle === 'perennial';
   const startDay = getFirstOutdoorDay(frostDays, traits);
   const endDay = frostDays.autumnMedian - (isPerennial ? ESTABLISHMENT_DAYS : countLateSowingDays(traits));
   if (endDay < startDay) {
     return 'seasonTooShort';
   }
-  return [
-    { startDay, endDay, harvestLimitDay: isPerennial ? null : frostDays.autumnMedian, isMarginal: false },
-  ];
+  return excludeSummer(calendar, traits, { startDay, endDay }).map((range) => ({
+    ...range,
+    harvestLimitDay: isPerennial ? null : frostDays.autumnMedian,
+    isMarginal: traits.temperatureClass === 'warm' && warmNightRanges.length === 0,
+  }));
 }

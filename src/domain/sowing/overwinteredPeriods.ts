@@ -7,8 +7,10 @@ import type { SowingTraits } from './sowingWindow';
 const PLANTING_DAYS_AFTER_AUTUMN_MEDIAN = 42;
 const FIRST_PLANTING_DAYS_BEFORE_COLDEST = 90;
 const LAST_PLANTING_DAYS_BEFORE_COLDEST = 30;
-const HARVEST_DAYS_AFTER_COLDEST = 150;
-const HOT_CLIMATE_HARVEST_DAYS_AFTER_COLDEST = 110;
+
+/** These stand in for the spring median, so that garlic (DTM 80) ripens 150 or 110 days after the coldest day. */
+const SPRING_DAYS_AFTER_COLDEST = 70;
+const HOT_CLIMATE_SPRING_DAYS_AFTER_COLDEST = 30;
 
 /** Without a month below this mean, the crop lacks the cold spell that makes it bulb or flower. */
 const CHILLING_MEAN_C = 20;
@@ -40,7 +42,7 @@ function countDaysAfterAnchor({ basis, hotMonthCount }: SeasonCalendar, dtm: num
   if (basis === 'frost') {
     return dtm;
   }
-  return hotMonthCount > 0 ? HOT_CLIMATE_HARVEST_DAYS_AFTER_COLDEST : HARVEST_DAYS_AFTER_COLDEST;
+  return dtm + (hotMonthCount > 0 ? HOT_CLIMATE_SPRING_DAYS_AFTER_COLDEST : SPRING_DAYS_AFTER_COLDEST);
 }
 
 /** The crop ripens with the season, whenever it went in, provided that half of its spring growth is ahead. */

@@ -20,10 +20,7 @@ function computePeriods(
   if (traits.lifecycle === 'overwintered') {
     return computeOverwinteredPeriods(climate, calendar);
   }
-  if (calendar.basis === 'temperature') {
-    return computeTemperaturePeriods(calendar, traits);
-  }
-  return calendar.frostDays ? computeFrostPeriods(calendar.frostDays, traits) : 'tooCold';
+  return calendar.basis === 'frost' ? computeFrostPeriods(calendar, traits) : computeTemperaturePeriods(calendar, traits);
 }
 
 function buildWindow(climate: GardenClimate, traits: SowingTraits, period: OutdoorPeriod): SowingWindow {

@@ -1,17 +1,16 @@
-import { countRangeDays, intersectRanges, mergeRanges, shiftRanges, type DayRange } from './dayRange';
+import { intersectRanges, mergeRanges, shiftRanges, type DayRange } from './dayRange';
 import { countLateSowingDays } from './lastSafeSow';
 import {
-  ESTABLISHMENT_DAYS,
-  filterByOpeningDay,
+  countMaturingDays,
+ filterByOpeningDay, getSpringOpening, keepLongestRanges,
   type OutdoorPeriod,
   type OutdoorPeriods,
 } from './outdoorPeriod';
 import type { SeasonCalendar } from './seasonCalendar';
 import type { SowingTraits } from './sowingWindow';
 
-/** A warm-season crop flowers about this long after it goes out, and sets no fruit in a hot month. */
-const FLOWERING_DAYS = 60;
-const MAX_WINDOW_COUNT = 2;
+/** A warm-season crop flowers between these days after it goes out, and sets no fruit if both are hot. */
+const FLOWERING_DAYS = [30, 60];
 const MONTH_COUNT = 12;
 
 interface PeriodConstraints {
@@ -23,16 +22,17 @@ interface PeriodConstraints {
 }
 
 function getWarmSeasonConstraints(calendar: SeasonCalendar, traits: SowingTraits): PeriodConstraints {
-  const { nonHotRanges, hotMonthCount } = calendar;
-  const growingRanges = traits.frostTender ? calendar.warmNightRanges : calendar.mildMeanRanges;
+  const { nonHotRanges, hotMonthCount, warmNightRanges, mildMeanRanges } = calendar;
+  const growingRanges = excludeFrost(calendar, traits, traits.frostTender ? warmNightRanges : mildMeanRanges);
   const endsInCoolAutumn = hotMonthCount === 0 && traits.lifecycle === 'annual';
+  const coolFloweringRanges = FLOWERING_DAYS.flatMap((dayCount) => shiftRanges(nonHotRanges, -dayCount));
   return {
     growingRanges,
     requiredDays: endsInCoolAutumn ? countLateSowingDays(traits) : countMaturingDays(traits),
     outdoorRanges:
       hotMonthCount === MONTH_COUNT
         ? growingRanges
-        : mergeRanges([...nonHotRanges, ...shiftRanges(nonHotRanges, -FLOWERING_DAYS)]),
+        : mergeRanges([...growingRanges.map(getSpringOpening), ...coolFloweringRanges]),
   };
 }
 
@@ -40,14 +40,10 @@ function getCoolSeasonConstraints(calendar: SeasonCalendar, traits: SowingTraits
   const { nonHotRanges, mildMeanRanges } = calendar;
   const requiredDays = countMaturingDays(traits);
   return {
-    growingRanges: nonHotRanges,
+    growingRanges: excludeFrost(calendar, traits, nonHotRanges),
     requiredDays,
     outdoorRanges: intersectRanges(mildMeanRanges, shiftRanges(mildMeanRanges, -requiredDays)),
   };
-}
-
-function countMaturingDays({ lifecycle, dtm }: SowingTraits): number {
-  return lifecycle === 'perennial' ? ESTABLISHMENT_DAYS : dtm;
 }
 
 function excludeFrost(
@@ -73,27 +69,19 @@ function listPeriods(calendar: SeasonCalendar, constraints: PeriodConstraints): 
     : filterByOpeningDay(periods, seasonRange);
 }
 
-function keepLongestPeriods(periods: OutdoorPeriod[]): OutdoorPeriod[] {
-  return periods
-    .sort((first, second) => countRangeDays(second) - countRangeDays(first))
-    .slice(0, MAX_WINDOW_COUNT)
-    .sort((first, second) => first.startDay - second.startDay);
-}
-
 /** Applies to annuals and perennials. */
 export function computeTemperaturePeriods(calendar: SeasonCalendar, traits: SowingTraits): OutdoorPeriods {
   const isCoolSeason = traits.temperatureClass === 'cool';
   const constraints = (isCoolSeason ? getCoolSeasonConstraints : getWarmSeasonConstraints)(calendar, traits);
-  const growingRanges = excludeFrost(calendar, traits, constraints.growingRanges);
-  const periods = listPeriods(calendar, { ...constraints, growingRanges });
+  const periods = listPeriods(calendar, constraints);
   if (periods.length > 0) {
     const isPerennial = traits.lifecycle === 'perennial';
-    return keepLongestPeriods(periods).map((period) =>
+    return keepLongestRanges(periods).map((period) =>
       isPerennial ? { ...period, harvestLimitDay: null } : period,
     );
   }
   if (!isCoolSeason) {
-    return growingRanges.length === 0 ? 'tooCold' : 'seasonTooShort';
+    return constraints.growingRanges.length === 0 ? 'tooCold' : 'seasonTooShort';
   }
   const fallbackRanges = excludeFrost(calendar, traits, calendar.fallbackRanges);
   const fallbackPeriods = filterByOpeningDay(fallbackRanges, calendar.seasonRange).map((range) => ({
