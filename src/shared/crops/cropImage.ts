@@ -8,6 +8,8 @@ const IMAGES_BY_CROP_ID = new Map<string, ImageSourcePropType>(
     'alpine-strawberry': CROP_IMAGES.strawberry,
     'autumn-onion': CROP_IMAGES.onion,
     'elephant-garlic': CROP_IMAGES.garlic,
+    'herb-fennel': CROP_IMAGES.dill,
+    marjoram: CROP_IMAGES.oregano,
     'sugar-snap-pea': CROP_IMAGES.pea,
   }),
 );
