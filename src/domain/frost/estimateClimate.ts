@@ -1,6 +1,7 @@
 import { mean, median, sum } from 'simple-statistics';
 import type { Hemisphere } from '../dates/season';
 import type { ClimateSummary, FrostPattern } from '../records/garden';
+import { roundToDecimals } from '../units/measures';
 import type { ClimateHistory } from './climateHistory';
 import { computeFrostRange, type FrostRange } from './frostRange';
 import {
@@ -109,8 +110,7 @@ function getFrostPattern(isYearRound: boolean, season: FrostSeason | null): Fros
 }
 
 function roundToTenth(value: number): number {
-  // Adding 0 turns -0 into 0, which is how the value reads back from storage.
-  return Math.round(value * 10) / 10 + 0;
+  return roundToDecimals(value, 1);
 }
 
 export function estimateClimate(hemisphere: Hemisphere, history: ClimateHistory): ClimateEstimate {

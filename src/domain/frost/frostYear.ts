@@ -7,6 +7,7 @@ import {
   type MonthDay,
 } from '../dates/isoDate';
 import type { Hemisphere } from '../dates/season';
+import { clampValue } from '../units/measures';
 
 // A frost year runs from midsummer to midsummer, so each winter lies inside one. Frost dates are
 // computed as day offsets from its start, which keeps them ordered across New Year.
@@ -42,7 +43,7 @@ export function toDayOffset(hemisphere: Hemisphere, monthDay: MonthDay): number 
 
 /** Rounds `dayOffset` and clamps it to the frost year. */
 export function toMonthDay(hemisphere: Hemisphere, dayOffset: number): MonthDay {
-  const clampedOffset = Math.min(Math.max(Math.round(dayOffset), 0), LAST_DAY_OFFSET);
+  const clampedOffset = clampValue(Math.round(dayOffset), 0, LAST_DAY_OFFSET);
   return getMonthDay(addDays(getReferenceStartDate(hemisphere), clampedOffset));
 }
 

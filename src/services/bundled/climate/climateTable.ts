@@ -1,4 +1,5 @@
 import type { Coordinates } from '../../../domain/records/garden';
+import { clampValue } from '../../../domain/units/measures';
 
 /** Hermes provides this global, but React Native's type definitions omit it. */
 declare function atob(base64: string): string;
@@ -42,7 +43,7 @@ export interface RegionalClimate {
 
 /** Rows clamp at the poles and columns wrap at the antimeridian. */
 export function getCellIndex(row: number, column: number): number {
-  const clampedRow = Math.min(Math.max(row, 0), ROW_COUNT - 1);
+  const clampedRow = clampValue(row, 0, ROW_COUNT - 1);
   return clampedRow * COLUMN_COUNT + ((column + COLUMN_COUNT) % COLUMN_COUNT);
 }
 

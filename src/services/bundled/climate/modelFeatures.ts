@@ -2,28 +2,23 @@ import coefficients from '../../../../assets/data/climateCoefficients.json';
 import { getHemisphere } from '../../../domain/dates/season';
 import { computeDistanceKm } from '../../../domain/places/distance';
 import type { Coordinates } from '../../../domain/records/garden';
+import { clampValue } from '../../../domain/units/measures';
+import type { SiteFeatures } from '../gazetteerSiteFeatures';
 import type { RegionalClimate } from './climateTable';
 
-export interface Site extends Coordinates {
-  /** Null when no town is near enough to give one; the cell mean applies. */
-  elevationM: number | null;
-  nearbyPopulation: number;
-}
+/** Without a town near enough to give `elevationM`, the cell's mean elevation applies. */
+export type Site = Coordinates & SiteFeatures;
 
 export interface Region extends Coordinates {
   radiusKm: number;
 }
 
 /** The table's July and December values, named by the site's seasons. */
-export interface SeasonalMeans {
+interface SeasonalMeans {
   summerMeanC: number;
   winterMeanC: number;
   summerPrecipitation: number;
   winterPrecipitation: number;
-}
-
-function clamp(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
 }
 
 /** Near 1 inside the region, 0.37 at its radius and near 0 beyond, so that no border shows in the dates. */
@@ -59,12 +54,12 @@ export function computeModelFeatures(site: Site, regional: RegionalClimate) {
     cellSeaFraction: regional.cellSeaFraction,
     regionSeaFraction: regional.regionSeaFraction,
     elevationKm: Math.min(elevationM, 3000) / 1000,
-    elevationAboveCellKm: clamp(heightAboveCellKm, 0, 2.5),
-    elevationBelowCellKm: clamp(-heightAboveCellKm, 0, 2.5),
-    winterMeanAboveZero: clamp(winterMeanC, 0, 25) / 10,
-    winterMeanBelowZero: clamp(-winterMeanC, 0, 45) / 10,
-    tropicalWeight: clamp(1 - Math.abs(site.lat) / 30, 0, 1),
-    southernWeight: clamp(-site.lat / 20, 0, 1),
+    elevationAboveCellKm: clampValue(heightAboveCellKm, 0, 2.5),
+    elevationBelowCellKm: clampValue(-heightAboveCellKm, 0, 2.5),
+    winterMeanAboveZero: clampValue(winterMeanC, 0, 25) / 10,
+    winterMeanBelowZero: clampValue(-winterMeanC, 0, 45) / 10,
+    tropicalWeight: clampValue(1 - Math.abs(site.lat) / 30, 0, 1),
+    southernWeight: clampValue(-site.lat / 20, 0, 1),
     logNearbyPopulation: Math.log10(1 + site.nearbyPopulation / 20_000),
     northAmerica: computeRegionWeight(site, regions.northAmerica),
     eastAsia: computeRegionWeight(site, regions.eastAsia),
