@@ -18,7 +18,7 @@ const addressSchema = z.object({
 
 const environmentSchema = addressSchema.extend({
   RECOGNITION_MODEL_DIRECTORY: z.string({ error: 'Required: the directory that holds the model files' }),
-  RATE_LIMIT_PER_MINUTE: positiveInteger.default(20),
+  RATE_LIMIT_PER_MINUTE: positiveInteger.default(60),
   WORKER_COUNT: positiveInteger.default(Math.min(availableParallelism(), MAX_DEFAULT_WORKER_COUNT)),
   MAX_PENDING_REQUESTS: positiveInteger.default(16),
   TRUSTED_PROXIES: commaSeparatedList,

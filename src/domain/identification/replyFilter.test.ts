@@ -1,4 +1,7 @@
 import fc from 'fast-check';
+import genusNames from '../../../server/data/genusNames.json';
+import nameOverrides from '../../../server/data/nameOverrides.json';
+import speciesNames from '../../../server/data/speciesNames.json';
 import { identificationSchema, type RecognitionReply } from '../records/identification';
 import { filterRecognitionReply } from './replyFilter';
 
@@ -222,4 +225,10 @@ describe('properties', () => {
       ),
     );
   });
+});
+
+it('keeps every English name in the tables of the recognition server whole', () => {
+  const names = Object.values({ ...genusNames, ...speciesNames, ...nameOverrides.commonNameOverrides });
+
+  expect(names.map((name) => filterSpeciesReply('Rosa canina', name).commonName)).toEqual(names);
 });

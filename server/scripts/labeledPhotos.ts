@@ -1,0 +1,32 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { parse } from 'csv-parse/sync';
+import { z } from 'zod';
+import { IDENTIFICATIONS_PATH } from '../src/http/app.ts';
+import { normalizeClassName, type ClassName } from '../src/models/classNames.ts';
+
+const labelRowsSchema = z.array(z.object({ file: z.string(), scientific_name: z.string() })).min(1);
+
+export interface LabeledPhoto {
+  fileName: string;
+  /** Null for a photo without a plant. */
+  expectedName: ClassName;
+  bytes: Uint8Array<ArrayBuffer>;
+}
+
+/** Reads the photos that `labels.csv` lists in the columns `file` and `scientific_name`. */
+export async function readLabeledPhotos(photoDirectory: string): Promise<LabeledPhoto[]> {
+  const csvText = await readFile(join(photoDirectory, 'labels.csv'));
+  const rows = labelRowsSchema.parse(parse(csvText, { columns: true, bom: true }));
+  return Promise.all(
+    rows.map(async (row) => ({
+      fileName: row.file,
+      expectedName: normalizeClassName(row.scientific_name),
+      bytes: new Uint8Array(await readFile(join(photoDirectory, row.file))),
+    })),
+  );
+}
+
+export function postPhoto(serverUrl: string, photo: LabeledPhoto): Promise<Response> {
+  return fetch(serverUrl + IDENTIFICATIONS_PATH, { method: 'POST', body: photo.bytes });
+}
