@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import { KeyboardAvoidingView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing } from '../theme/metrics';
+import { createStyles } from '../theme/theme';
+import { ScreenBackground } from '../ui/ScreenBackground';
+import { ModalFrame, type ModalFrameProps } from './ModalFrame';
+
+/** The modal frame as a whole page, for the routes that hide the tab bar. */
+export function ModalPage(frameProps: Omit<ModalFrameProps, 'onClose' | 'isFullHeight'>) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: insets.top + spacing.xs }]}>
+      <ScreenBackground />
+      <ModalFrame isFullHeight onClose={navigation.goBack} {...frameProps} />
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({ page: { flex: 1, backgroundColor: colors.background } }));

@@ -1,0 +1,96 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { createContext, useContext, type ReactNode, type Ref } from 'react';
+import {
+  FlatList,
+  KeyboardAvoidingView,
+  ScrollView,
+  View,
+  type FlatListProps,
+  type ScrollViewProps,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radii, sizes, spacing } from '../theme/metrics';
+import { createStyles } from '../theme/theme';
+import { Icon } from './Icon';
+import { ScreenBackground } from './ScreenBackground';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { Touchable } from './Touchable';
+
+/** The height at the bottom of the screen that the tab bar and the add button cover. */
+const CoveredHeightContext = createContext(0);
+
+interface ScreenProps extends ScreenHeaderProps {
+  /** The floating add button. */
+  addAction?: { label: string; onPress(): void };
+  /** One `ScreenScrollView` or `ScreenList`. */
+  children: ReactNode;
+}
+
+export function Screen({ addAction, children, ...headerProps }: ScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const bottomBarHeight = useContext(BottomTabBarHeightContext) ?? insets.bottom;
+  const coveredHeight = bottomBarHeight + (addAction ? sizes.addButton + spacing.sm : 0);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <ScreenBackground />
+      <ScreenHeader {...headerProps} />
+      <View style={styles.body}>
+        <CoveredHeightContext value={coveredHeight}>{children}</CoveredHeightContext>
+      </View>
+      {addAction && (
+        <Touchable
+          label={addAction.label}
+          onPress={() => addAction.onPress()}
+          style={[styles.addButton, { bottom: bottomBarHeight + spacing.lg }]}
+        >
+          <Icon name="plus" size={sizes.iconLarge} tone="onPrimary" />
+        </Touchable>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+function useScrollProps() {
+  const styles = useStyles();
+  const coveredHeight = useContext(CoveredHeightContext);
+  return {
+    contentContainerStyle: [styles.content, { paddingBottom: coveredHeight + spacing.xl }],
+    keyboardShouldPersistTaps: 'handled',
+  } satisfies ScrollViewProps;
+}
+
+export function ScreenScrollView(props: ScrollViewProps) {
+  return <ScrollView {...useScrollProps()} {...props} />;
+}
+
+/** A virtualised list. Put the content above the rows in `ListHeaderComponent`. */
+export function ScreenList<Item>(props: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> }) {
+  return <FlatList initialNumToRender={8} windowSize={7} {...useScrollProps()} {...props} />;
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  // The content scrolls under the header's rounded corners.
+  body: { flex: 1, marginTop: -radii.card },
+  content: {
+    width: '100%',
+    maxWidth: sizes.maxContentWidth,
+    alignSelf: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: radii.card + spacing.lg,
+  },
+  addButton: {
+    position: 'absolute',
+    right: spacing.lg,
+    width: sizes.addButton,
+    height: sizes.addButton,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    backgroundColor: colors.primary,
+    boxShadow: `0 6px 10px ${colors.shadow}`,
+  },
+}));

@@ -1,0 +1,86 @@
+import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { fontScaleLimits, radii, spacing } from '../theme/metrics';
+import { createStyles, useTheme } from '../theme/theme';
+import { AppText } from './AppText';
+import { GradientFill } from './GradientFill';
+import { IconButton, type IconButtonProps } from './IconButton';
+import { Column, Row } from './Stack';
+
+export interface ScreenHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** The round button. The first page of a tab has Settings there by default. */
+  headerAction?: IconButtonProps;
+  /** Drawn below the title, such as a `SegmentedControl`. */
+  headerContent?: ReactNode;
+}
+
+export function ScreenHeader({ title, subtitle, headerAction, headerContent }: ScreenHeaderProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+  const route = useRoute();
+  const isFirstPage = useNavigationState((state) => state.routes[0].key === route.key);
+
+  const settingsAction: IconButtonProps = {
+    icon: 'cog-outline',
+    label: t('settings'),
+    onPress: () => navigation.navigate('Settings'),
+  };
+  const action = headerAction ?? (isFirstPage ? settingsAction : undefined);
+
+  return (
+    <View role="banner" style={[styles.header, { paddingTop: insets.top + spacing.xs }]}>
+      <GradientFill colors={colors.barGradient} />
+      <Row gap="xs">
+        {!isFirstPage && (
+          <View style={styles.backButton}>
+            <IconButton icon="chevron-left" variant="plain" label={t('back')} onPress={navigation.goBack} />
+          </View>
+        )}
+        <Column isFlexible>
+          <AppText
+            variant="header"
+            role="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={fontScaleLimits.fixedWidth}
+          >
+            {title}
+          </AppText>
+          {subtitle !== undefined && (
+            <AppText
+              variant="caption"
+              tone="secondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={fontScaleLimits.fixedWidth}
+            >
+              {subtitle}
+            </AppText>
+          )}
+        </Column>
+        {action && <IconButton {...action} />}
+      </Row>
+      {headerContent}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  header: {
+    zIndex: 1,
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.md,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+    overflow: 'hidden',
+    backgroundColor: colors.barGradient[0],
+  },
+  backButton: { marginLeft: -spacing.md },
+}));
