@@ -2,4 +2,6 @@ module.exports = {
   presets: ['module:@react-native/babel-preset'],
   // zod uses `export * as`, which the preset does not transform. The worklets plugin must be last.
   plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
+  // Keeps the unused Paper components out of the release bundle.
+  env: { production: { plugins: ['react-native-paper/babel'] } },
 };

@@ -18,7 +18,7 @@ module.exports = {
       resolver: 'react-native-reanimated/jest/resolver.js',
       transform: { '\\.ttf$': require.resolve('@react-native/jest-preset/jest/assetFileTransformer.js') },
       transformIgnorePatterns: [
-        'node_modules/(?!((jest-)?react-native[^/]*|@react-native[^/]*|@react-navigation|standard-navigation)/)',
+        'node_modules/(?!((jest-)?react-native[^/]*|@react-native[^/]*|@react-navigation|standard-navigation|uuid)/)',
       ],
       setupFiles: ['react-native-gesture-handler/jestSetup.js'],
       setupFilesAfterEnv: ['<rootDir>/test/setUpComponentTests.ts'],

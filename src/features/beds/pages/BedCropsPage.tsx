@@ -1,0 +1,5 @@
+import { Screen } from '../../../shared/ui/Screen';
+
+export function BedCropsPage() {
+  return <Screen title="BedCrops">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../../shared/ui/Screen';
+
+export function CalendarPage() {
+  return <Screen title="Calendar">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../../shared/ui/Screen';
+
+export function FrostPage() {
+  return <Screen title="Frost">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../../shared/ui/Screen';
+
+export function ZoneCardPage() {
+  return <Screen title="ZoneCard">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../../shared/ui/Screen';
+
+export function IdentificationResultPage() {
+  return <Screen title="IdentificationResult">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../../shared/ui/Screen';
+
+export function PaywallPage() {
+  return <Screen title="Paywall">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../../shared/ui/Screen';
+
+export function PlantingEditorPage() {
+  return <Screen title="PlantingEditor">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../../shared/ui/Screen';
+
+export function PlantingPage() {
+  return <Screen title="Planting">{null}</Screen>;
+}

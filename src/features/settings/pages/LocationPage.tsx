@@ -1,0 +1,5 @@
+import { Screen } from '../../../shared/ui/Screen';
+
+export function LocationPage() {
+  return <Screen title="Location">{null}</Screen>;
+}

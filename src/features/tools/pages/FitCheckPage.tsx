@@ -1,0 +1,5 @@
+import { Screen } from '../../../shared/ui/Screen';
+
+export function FitCheckPage() {
+  return <Screen title="FitCheck">{null}</Screen>;
+}

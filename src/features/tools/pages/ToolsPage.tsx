@@ -1,0 +1,5 @@
+import { Screen } from '../../../shared/ui/Screen';
+
+export function ToolsPage() {
+  return <Screen title="Tools">{null}</Screen>;
+}
