@@ -1,0 +1,3 @@
+import { defineScreenshot } from '../support/screenshots';
+
+defineScreenshot('start-up-error', { database: 'openFails' });
