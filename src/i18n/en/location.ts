@@ -1,1 +1,82 @@
-export const location = {} as const;
+export const location = {
+  title: 'Where is your garden?',
+  changeTitle: 'Change location',
+  currentLocation: 'Now {{name}}',
+  method: { label: 'How to find your garden', town: 'Town', coordinates: 'Coordinates' },
+  search: {
+    label: 'Town or city',
+    loading: 'Searching',
+    hintTitle: 'The nearest town is close enough',
+    hint: 'If the name is a common one, add your county, state or country, as in “Portland, Maine”.',
+    emptyTitle: 'No town called “{{text}}”',
+    empty:
+      'Villages of under 1,000 people are not listed. Try the nearest larger town, or enter coordinates.',
+    failed: 'The list of towns could not be searched.',
+    enterCoordinates: 'Enter coordinates',
+  },
+  coordinates: {
+    intro:
+      'Press and hold on your garden in a maps app, copy the two numbers and paste them into either box.',
+    submit: 'Use these coordinates',
+    pair: '{{lat}}, {{lon}}',
+    lat: {
+      label: 'Latitude',
+      hint: 'South of the equator is negative, or add S.',
+      positive: '{{degrees}}° N',
+      negative: '{{degrees}}° S',
+      empty: 'Enter a latitude, such as 53.8.',
+      notACoordinate: 'Enter degrees, such as 53.8 or 37.8 S.',
+      wrongAxis: 'A latitude is north or south. Are the two swapped?',
+      outOfRange: 'Enter a latitude from −90 to 90.',
+    },
+    lon: {
+      label: 'Longitude',
+      hint: 'West of Greenwich is negative, or add W.',
+      positive: '{{degrees}}° E',
+      negative: '{{degrees}}° W',
+      empty: 'Enter a longitude, such as −1.55.',
+      notACoordinate: 'Enter degrees, such as −1.55 or 1.55 W.',
+      wrongAxis: 'A longitude is east or west. Are the two swapped?',
+      outOfRange: 'Enter a longitude from −180 to 180.',
+    },
+  },
+  sun: {
+    elevation: '{{elevationDeg}}° high',
+    belowHorizon: 'Not up',
+    midsummer: 'Midday sun in midsummer',
+    midwinter: 'Midday sun in midwinter',
+  },
+  units: {
+    label: 'Units',
+    metric: 'Metres, °C',
+    imperial: 'Feet, °F',
+  },
+  loadingClimate: 'Finding your frost dates',
+  create: {
+    confirm: 'Start my garden',
+    failed:
+      'The climate here could not be looked up. You can start with beds and sunlight, and add frost dates later.',
+    skipClimate: 'Continue without climate data',
+  },
+  change: {
+    confirm: 'Move my garden',
+    summary: 'The light in every bed and your frost dates will be worked out again.',
+    ownDatesCleared: 'The frost dates you entered belong to the old place, so they will be cleared.',
+    moveTasks: 'Move undone tasks',
+    tasksMove_one: '{{count}} task will follow the new frost dates.',
+    tasksMove_other: '{{count}} tasks will follow the new frost dates.',
+    tasksStay_one: '{{count}} task will keep its date from now on.',
+    tasksStay_other: '{{count}} tasks will keep their dates from now on.',
+    keepFrosts: 'Keep logged frosts',
+    frostsKept_one: '{{count}} logged frost will shape the dates at the new place.',
+    frostsKept_other: '{{count}} logged frosts will shape the dates at the new place.',
+    distantFrosts:
+      'These frosts were logged somewhere else. Keep them only if the two places have the same weather.',
+    frostsDeleted_one: '{{count}} logged frost will be deleted.',
+    frostsDeleted_other: '{{count}} logged frosts will be deleted.',
+    failed: 'The climate there could not be looked up, so your garden has not moved.',
+    done_zero: 'Your garden is now at {{name}}.',
+    done_one: 'Your garden is now at {{name}}. {{count}} task moved.',
+    done_other: 'Your garden is now at {{name}}. {{count}} tasks moved.',
+  },
+} as const;
