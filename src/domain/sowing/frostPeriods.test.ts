@@ -45,6 +45,21 @@ describe('computeSowingSchedule on the frost basis', () => {
     ]);
   });
 
+  it('splits the window of a cool-season crop so that it does not mature in a hot month', () => {
+    const hotSummerClimate = buildClimate({ monthlyHeatDays: [0, 0, 0, 0, 0, 5, 20, 20, 5, 0, 0, 0] });
+
+    expect(computeSowingSchedule(hotSummerClimate, LETTUCE_TRAITS, 2027).windows).toMatchObject([
+      { outdoorDate: '2027-04-20', lastSafeSowDate: '2027-05-11' },
+      { outdoorDate: '2027-07-13', lastSafeSowDate: '2027-07-24' },
+    ]);
+  });
+
+  it('marks a warm-season crop as marginal where nights never reach 10 C', () => {
+    const coldNightClimate = buildClimate({ monthlyMeanMinC: Array<number>(12).fill(8) });
+
+    expect(computeSowingSchedule(coldNightClimate, TOMATO_TRAITS, 2027).windows[0].isMarginal).toBe(true);
+  });
+
   it('keeps a window of a single day', () => {
     expect(computeSowingSchedule(climate, { ...TOMATO_TRAITS, dtm: 115 }, 2027).windows).toMatchObject([
       { outdoorDate: '2027-05-04', lastSafeSowDate: '2027-05-04' },

@@ -1,7 +1,12 @@
 import type { FrostDates } from '../frost/gardenClimate';
 import { intersectRanges, mergeRanges, shiftRanges, type DayRange, type EpochDay } from './dayRange';
 import { countLateSowingDays } from './lastSafeSow';
-import { countMaturingDays, ESTABLISHMENT_DAYS, getSpringOpening, type OutdoorPeriods } from './outdoorPeriod';
+import {
+  countMaturingDays,
+  ESTABLISHMENT_DAYS,
+  getSpringOpening,
+  type OutdoorPeriods,
+} from './outdoorPeriod';
 import type { SeasonCalendar } from './seasonCalendar';
 import type { SowingTraits } from './sowingWindow';
 

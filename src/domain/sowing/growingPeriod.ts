@@ -1,7 +1,7 @@
 import { getMonthIndex, getYear } from '../dates/isoDate';
 import { formatEpochDay, getMonthRange, toEpochDay, type DayRange } from './dayRange';
-import { countLateSowingDays } from './lastSafeSow';
 import type { SeasonCalendar } from './seasonCalendar';
+import { computeLastHarvestDate } from './sowingDates';
 import type { SowingSchedule, SowingTraits, SowingWindow } from './sowingWindow';
 
 const MONTH_COUNT = 12;
@@ -38,10 +38,8 @@ function getGrowingRange(calendar: SeasonCalendar, traits: SowingTraits, window:
         startDay: winterAnchorDays.find((anchorDay) => anchorDay > outdoorDay) ?? outdoorDay,
         endDay: toEpochDay(window.harvestStartDate),
       };
-    case 'annual': {
-      const lastHarvestDay = toEpochDay(window.lastSafeSowDate) + countLateSowingDays(traits);
-      return { startDay: outdoorDay, endDay: Math.min(lastHarvestDay, toEpochDay(window.harvestLimitDate)) };
-    }
+    case 'annual':
+      return { startDay: outdoorDay, endDay: toEpochDay(computeLastHarvestDate(traits, window)) };
   }
 }
 

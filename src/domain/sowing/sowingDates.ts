@@ -1,12 +1,12 @@
 import { daysInWeek } from 'date-fns/constants';
-import type { IsoDate } from '../dates/isoDate';
+import { getEarlierDate, type IsoDate } from '../dates/isoDate';
 import { getSeasonOfDate } from '../dates/season';
 import type { GardenClimate } from '../frost/gardenClimate';
 import { formatEpochDay, toEpochDay } from './dayRange';
-import { AUTUMN_SLOWDOWN_DAYS } from './lastSafeSow';
+import { AUTUMN_SLOWDOWN_DAYS, countLateSowingDays } from './lastSafeSow';
 import { computeOverwinteredHarvestDay } from './overwinteredPeriods';
 import { getSeasonCalendar } from './seasonCalendar';
-import type { SowingTraits } from './sowingWindow';
+import type { SowingTraits, SowingWindow } from './sowingWindow';
 
 /** Returns the days from an indoor start to the outdoor date: 0 for a crop that goes straight into the bed. */
 export function countIndoorDays({ weeksIndoors, germDays }: SowingTraits): number {
@@ -41,4 +41,13 @@ export function countPossibleHarvestDays(
 ): number {
   const dayCount = toEpochDay(harvestLimitDate) - toEpochDay(outdoorDate) - traits.dtm - AUTUMN_SLOWDOWN_DAYS;
   return Math.min(Math.max(dayCount, 0), traits.harvestWindowDays);
+}
+
+/** Returns the end of the harvest of a planting that goes outside on the last day of `window`. */
+export function computeLastHarvestDate(traits: SowingTraits, window: SowingWindow): IsoDate {
+  if (traits.lifecycle !== 'annual') {
+    return window.harvestLimitDate;
+  }
+  const lastHarvestDay = toEpochDay(window.lastSafeSowDate) + countLateSowingDays(traits);
+  return getEarlierDate(formatEpochDay(lastHarvestDay), window.harvestLimitDate);
 }

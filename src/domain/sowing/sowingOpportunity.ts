@@ -1,7 +1,10 @@
 import { getLaterDate, type IsoDate } from '../dates/isoDate';
 import type { DateRange } from '../dates/season';
+import { countRangeDays, toEpochDay } from './dayRange';
+import type { SowingTraits, SowingWindow } from './sowingWindow';
 import type { SeasonWindow } from './upcomingWindow';
-import type { SowingTraits } from './sowingWindow';
+
+const COMMON_YEAR_DAYS = 365;
 
 /** `plantOut` means plants, crowns or bulbs: bought, or raised earlier. */
 export type SowingMethod = 'startIndoors' | 'sowOutside' | 'plantOut';
@@ -9,23 +12,35 @@ export type SowingMethod = 'startIndoors' | 'sowOutside' | 'plantOut';
 /** The dates on which a crop can be started by one method. */
 export interface SowingOpportunity extends DateRange {
   method: SowingMethod;
-  season: number;
+  /** The climate allows it on any day, and the dates only mark the season. */
+  isAllYear: boolean;
 }
 
 export function getOutdoorMethod({ lifecycle, weeksIndoors }: SowingTraits): SowingMethod {
   return lifecycle === 'annual' && weeksIndoors === 0 ? 'sowOutside' : 'plantOut';
 }
 
-function listOpportunities(traits: SowingTraits, { season, window }: SeasonWindow): SowingOpportunity[] {
+export function isOpenAllYear({ outdoorDate, lastSafeSowDate }: SowingWindow): boolean {
+  return (
+    countRangeDays({ startDay: toEpochDay(outdoorDate), endDay: toEpochDay(lastSafeSowDate) }) >=
+    COMMON_YEAR_DAYS
+  );
+}
+
+function listOpportunities(traits: SowingTraits, { window }: SeasonWindow): SowingOpportunity[] {
   const { indoorStartDate, lastIndoorStartDate, outdoorDate, lastSafeSowDate } = window;
+  const isAllYear = isOpenAllYear(window);
   const outdoor = {
     method: getOutdoorMethod(traits),
-    season,
+    isAllYear,
     startDate: outdoorDate,
     endDate: lastSafeSowDate,
   };
   return indoorStartDate && lastIndoorStartDate
-    ? [{ method: 'startIndoors', season, startDate: indoorStartDate, endDate: lastIndoorStartDate }, outdoor]
+    ? [
+        { method: 'startIndoors', isAllYear, startDate: indoorStartDate, endDate: lastIndoorStartDate },
+        outdoor,
+      ]
     : [outdoor];
 }
 

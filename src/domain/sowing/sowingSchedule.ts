@@ -20,7 +20,9 @@ function computePeriods(
   if (traits.lifecycle === 'overwintered') {
     return computeOverwinteredPeriods(climate, calendar);
   }
-  return calendar.basis === 'frost' ? computeFrostPeriods(calendar, traits) : computeTemperaturePeriods(calendar, traits);
+  return calendar.basis === 'frost'
+    ? computeFrostPeriods(calendar, traits)
+    : computeTemperaturePeriods(calendar, traits);
 }
 
 function buildWindow(climate: GardenClimate, traits: SowingTraits, period: OutdoorPeriod): SowingWindow {

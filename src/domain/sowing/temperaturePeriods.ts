@@ -2,7 +2,9 @@ import { intersectRanges, mergeRanges, shiftRanges, type DayRange } from './dayR
 import { countLateSowingDays } from './lastSafeSow';
 import {
   countMaturingDays,
- filterByOpeningDay, getSpringOpening, keepLongestRanges,
+  filterByOpeningDay,
+  getSpringOpening,
+  keepLongestRanges,
   type OutdoorPeriod,
   type OutdoorPeriods,
 } from './outdoorPeriod';

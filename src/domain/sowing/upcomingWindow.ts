@@ -4,7 +4,7 @@ import type { GardenClimate } from '../frost/gardenClimate';
 import { computeSowingSchedule } from './sowingSchedule';
 import type { SowingSchedule, SowingTraits, SowingWindow } from './sowingWindow';
 
-/** The previous season comes first because its last window may still be open. */
+/** The previous season's last window may still be open, and the next season's indoor start may have begun. */
 const SEASON_OFFSETS = [-1, 0, 1];
 
 export interface SeasonWindow {
@@ -14,20 +14,25 @@ export interface SeasonWindow {
   schedule: SowingSchedule;
 }
 
+/** Returns the windows of `currentSeason` and of the seasons before and after it, in date order. */
+export function listNearbyWindows(
+  climate: GardenClimate,
+  traits: SowingTraits,
+  currentSeason: number,
+): SeasonWindow[] {
+  return SEASON_OFFSETS.flatMap((seasonOffset) => {
+    const season = currentSeason + seasonOffset;
+    const schedule = computeSowingSchedule(climate, traits, season);
+    return schedule.windows.map((window) => ({ season, window, schedule }));
+  });
+}
+
 /** Returns the window that is open for going outside on `date`, or else the next to open. */
 export function findOpenOrNextWindow(
   climate: GardenClimate,
   traits: SowingTraits,
   date: IsoDate,
 ): SeasonWindow | null {
-  const currentSeason = getSeasonOfDate(climate.hemisphere, date);
-  for (const seasonOffset of SEASON_OFFSETS) {
-    const season = currentSeason + seasonOffset;
-    const schedule = computeSowingSchedule(climate, traits, season);
-    const window = schedule.windows.find(({ lastSafeSowDate }) => lastSafeSowDate >= date);
-    if (window) {
-      return { season, window, schedule };
-    }
-  }
-  return null;
+  const windows = listNearbyWindows(climate, traits, getSeasonOfDate(climate.hemisphere, date));
+  return windows.find(({ window }) => window.lastSafeSowDate >= date) ?? null;
 }

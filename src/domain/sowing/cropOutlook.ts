@@ -1,0 +1,47 @@
+import { weakMapMemoize } from 'reselect';
+import type { GardenClimate } from '../frost/gardenClimate';
+import type { Bed } from '../records/bed';
+import type { Crop } from '../records/crop';
+import {
+  assessBedSuitability,
+  computeCropRequirements,
+  SUITABILITY_VERDICTS,
+  type BedSuitability,
+} from './bedSuitability';
+import { getSowingTraits } from './sowingTraits';
+import { listNearbyWindows } from './upcomingWindow';
+
+// Both are memoised by the identity of `climate` and `crop`, so that every bed and page shares one result.
+
+export const getCropRequirements = weakMapMemoize((climate: GardenClimate, crop: Crop, season: number) =>
+  computeCropRequirements({ climate, traits: getSowingTraits(crop), season, minEffHours: crop.minEffHours }),
+);
+
+export const getCropWindows = weakMapMemoize((climate: GardenClimate, crop: Crop, season: number) =>
+  listNearbyWindows(climate, getSowingTraits(crop), season),
+);
+
+/** The garden's climate and current season, which together fix every crop's windows. */
+export interface SowingContext {
+  climate: GardenClimate;
+  season: number;
+}
+
+export interface CropFit extends BedSuitability {
+  crop: Crop;
+  bed: Bed;
+}
+
+export function assessCropFit({ climate, season }: SowingContext, crop: Crop, bed: Bed): CropFit {
+  return {
+    crop,
+    bed,
+    ...assessBedSuitability(getCropRequirements(climate, crop, season), bed.monthlyEffHours),
+  };
+}
+
+/** Orders `beds` by verdict, and keeps their order within one verdict. */
+export function rankBedsForCrop(context: SowingContext, crop: Crop, beds: readonly Bed[]): CropFit[] {
+  const fits = beds.map((bed) => assessCropFit(context, crop, bed));
+  return SUITABILITY_VERDICTS.flatMap((verdict) => fits.filter((fit) => fit.verdict === verdict));
+}

@@ -1,0 +1,49 @@
+import { buildBed } from '../../../test/recordBuilders';
+import { buildClimate, EQUATORIAL_CLIMATE } from '../../../test/sowing/sowingBuilders';
+import { CROP_CATALOG } from '../crops/cropCatalog';
+import { getYear } from '../dates/isoDate';
+import { buildSowNowPlan } from './sowNow';
+
+const crops = CROP_CATALOG.filter(({ id }) => ['tomato', 'carrot', 'garlic'].includes(id));
+
+// In the default climate, tomatoes start indoors from 16 March to 20 April and go out from 4 May to 8 June.
+function buildPlan(today: string, beds = [buildBed()], climate = buildClimate()) {
+  return buildSowNowPlan({ climate, season: getYear(today) }, crops, beds, today);
+}
+
+describe('buildSowNowPlan', () => {
+  it('includes a crop that opens on the seventh day', () => {
+    expect(buildPlan('2027-03-10').open).toMatchObject([{ crop: { id: 'tomato' }, method: 'startIndoors' }]);
+  });
+
+  it('lists what opens next, soonest first, when nothing is open', () => {
+    const { open, upcoming } = buildPlan('2027-03-09');
+
+    expect(open).toEqual([]);
+    expect(upcoming.map(({ crop }) => crop.id)).toEqual(['tomato', 'carrot', 'garlic']);
+  });
+
+  it('offers plants once it is too late for seed', () => {
+    expect(buildPlan('2027-05-20').open[0]).toMatchObject({ method: 'plantOut', isLastChance: false });
+  });
+
+  it('marks a window that closes within the week', () => {
+    expect(buildPlan('2027-06-02').open[0]).toMatchObject({ endDate: '2027-06-08', isLastChance: true });
+  });
+
+  it('looks into the next season after the last window has closed', () => {
+    expect(buildPlan('2027-12-15').upcoming[0]).toMatchObject({ startDate: '2028-03-16' });
+  });
+
+  it('leaves out crops that no bed has the light for', () => {
+    const darkBed = buildBed({ monthlyEffHours: Array<number>(12).fill(1) });
+
+    expect(buildPlan('2027-05-20', [darkBed])).toEqual({ open: [], upcoming: [] });
+  });
+
+  it('gives no last chance at the end of a season when the window is open all year', () => {
+    const [tomato] = buildPlan('2027-11-10', [buildBed()], EQUATORIAL_CLIMATE).open;
+
+    expect(tomato).toMatchObject({ isAllYear: true, isLastChance: false });
+  });
+});
