@@ -1,1 +1,1 @@
-export const sowing = {} as const;
+export const sowing = { legend: { frost: 'Frost' } } as const;

@@ -1,0 +1,88 @@
+import { getMonthIndex, getYear, type IsoDate } from '../../domain/dates/isoDate';
+import { getSeasonOfDate, type DateRange } from '../../domain/dates/season';
+import { getDateInFrostYear } from '../../domain/frost/frostYear';
+import type { GardenClimate } from '../../domain/frost/gardenClimate';
+import { getSeasonFrostDates } from '../../domain/frost/seasonFrostDates';
+import { countRangeDays, formatEpochDay, getMonthRange, toEpochDay } from '../../domain/sowing/dayRange';
+
+const MONTH_COUNT = 12;
+
+/** A horizontal extent in percent of the axis. */
+export interface BarExtent {
+  left: `${number}%`;
+  width: `${number}%`;
+}
+
+export interface FrostBand extends DateRange {
+  /** Frost is likely outside the median dates, and possible between a median date and its safe date. */
+  likelihood: 'likely' | 'possible';
+}
+
+/** Returns null when `span` lies outside `axis`; otherwise it is clipped to it. */
+export function getBarExtent(axis: DateRange, span: DateRange): BarExtent | null {
+  const axisDays = { startDay: toEpochDay(axis.startDate), endDay: toEpochDay(axis.endDate) };
+  const startDay = Math.max(toEpochDay(span.startDate), axisDays.startDay);
+  const endDay = Math.min(toEpochDay(span.endDate), axisDays.endDay);
+  if (startDay > endDay) {
+    return null;
+  }
+  const percentPerDay = 100 / countRangeDays(axisDays);
+  return {
+    left: `${(startDay - axisDays.startDay) * percentPerDay}%`,
+    width: `${countRangeDays({ startDay, endDay }) * percentPerDay}%`,
+  };
+}
+
+function getMonthDates(date: IsoDate, monthOffset: number): DateRange {
+  const { startDay, endDay } = getMonthRange(getYear(date), getMonthIndex(date) + monthOffset);
+  return { startDate: formatEpochDay(startDay), endDate: formatEpochDay(endDay) };
+}
+
+export function listAxisMonths({ startDate, endDate }: DateRange): DateRange[] {
+  const yearCount = getYear(endDate) - getYear(startDate);
+  const monthCount = yearCount * MONTH_COUNT + getMonthIndex(endDate) - getMonthIndex(startDate) + 1;
+  return Array.from({ length: monthCount }, (_, monthOffset) => getMonthDates(startDate, monthOffset));
+}
+
+/** Returns `season` when it holds `dates`, and otherwise at least twelve whole months that do. */
+export function fitAxis(season: DateRange, dates: DateRange): DateRange {
+  if (dates.startDate >= season.startDate && dates.endDate <= season.endDate) {
+    return season;
+  }
+  const twelfthMonth = getMonthDates(dates.startDate, MONTH_COUNT - 1);
+  const lastMonth = dates.endDate > twelfthMonth.endDate ? getMonthDates(dates.endDate, 0) : twelfthMonth;
+  return { startDate: getMonthDates(dates.startDate, 0).startDate, endDate: lastMonth.endDate };
+}
+
+/** Returns the bands of the winter that ends in the spring of `season`. */
+function listWinterBands(climate: GardenClimate, season: number): FrostBand[] {
+  const before = getSeasonFrostDates(climate, season - 1);
+  const after = getSeasonFrostDates(climate, season);
+  if (before && after) {
+    return [
+      { likelihood: 'possible', startDate: before.autumnSafe, endDate: after.springSafe },
+      { likelihood: 'likely', startDate: before.autumnMedian, endDate: after.springMedian },
+    ];
+  }
+  const { hemisphere, frostPeriod } = climate;
+  if (!frostPeriod) {
+    return [];
+  }
+  const frostYear = hemisphere === 'north' ? season - 1 : season;
+  const startDate = getDateInFrostYear(hemisphere, frostYear, frostPeriod.start);
+  return [
+    {
+      likelihood: 'possible',
+      startDate,
+      endDate: getDateInFrostYear(hemisphere, frostYear, frostPeriod.end),
+    },
+  ];
+}
+
+export function listFrostBands(climate: GardenClimate, axis: DateRange): FrostBand[] {
+  const firstSeason = getSeasonOfDate(climate.hemisphere, axis.startDate);
+  const winterCount = getSeasonOfDate(climate.hemisphere, axis.endDate) - firstSeason + 2;
+  return Array.from({ length: winterCount }, (_, offset) =>
+    listWinterBands(climate, firstSeason + offset),
+  ).flat();
+}
