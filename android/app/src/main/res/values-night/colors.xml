@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#20C997</color>
+</resources>
