@@ -29,5 +29,6 @@ export interface Billing {
   getStatus(): Promise<ServiceResult<BillingStatus>>;
   getProducts(): Promise<ServiceResult<BillingProduct[]>>;
   purchaseProduct(productId: string): Promise<ServiceResult<PurchaseOutcome>>;
+  /** The error code is `cancelled` when the buyer closes the store's sign-in prompt. */
   restorePurchases(): Promise<ServiceResult<BillingStatus>>;
 }

@@ -5,6 +5,9 @@ export interface SharedFile {
 }
 
 export interface FileSharer {
-  /** Resolves when the share sheet closes, whether or not the gardener chose a destination. */
+  /**
+   * Resolves when the share sheet closes, whether or not the gardener chose a destination. On Android
+   * the receiving app reads the file after that, so the caller must leave it in the cache.
+   */
   shareFile(file: SharedFile): Promise<void>;
 }

@@ -4,7 +4,7 @@ import type { AppContext } from './appContext';
 import { updateSettings } from './settingsActions';
 
 export type PurchaseResult = PurchaseOutcome['outcome'] | 'failed';
-export type RestoreResult = 'restored' | 'nothingToRestore' | 'failed';
+export type RestoreResult = 'restored' | 'nothingToRestore' | 'cancelled' | 'failed';
 
 /** A purchase or restore waits for the buyer to sign in or enter a card, which can take minutes. */
 const STORE_SHEET_TIMEOUT_MS = 15 * 60_000;
@@ -25,8 +25,11 @@ async function applyStatus(context: AppContext, { isPro, trialEndsAt }: BillingS
 
 /** Never rejects. A refusal, timeout or unreachable store leaves `isPro` unchanged. */
 export async function refreshBillingStatus(context: AppContext): Promise<void> {
+  const wasPro = context.store.getState().settings.isPro;
   const result = await awaitServiceResult(context.services.billing.getStatus());
-  if (result.isOk) {
+  // Closing the purchase sheet brings the app to the foreground, so this answer can predate a purchase.
+  const isStale = context.store.getState().settings.isPro !== wasPro;
+  if (result.isOk && !isStale) {
     await applyStatus(context, result.value);
   }
 }
@@ -53,7 +56,7 @@ export async function restorePurchases(context: AppContext): Promise<RestoreResu
     STORE_SHEET_TIMEOUT_MS,
   );
   if (!result.isOk) {
-    return 'failed';
+    return result.errorCode === 'cancelled' ? 'cancelled' : 'failed';
   }
   await applyStatus(context, result.value);
   return result.value.isPro ? 'restored' : 'nothingToRestore';
