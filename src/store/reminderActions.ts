@@ -2,23 +2,15 @@ import type { AppContext, AppState } from './appContext';
 import { refillReminders } from './reminderSync';
 import { updateSettings } from './settingsActions';
 
-/** True from the first task until the gardener has answered, unless the phone already allows notifications. */
-export function selectShouldAskReminderPermission({
-  records,
-  settings,
-  reminderPermission,
-}: AppState): boolean {
-  return records.tasks.length > 0 && reminderPermission === 'denied' && !settings.hasAskedReminderPermission;
+/** iOS shows its dialog once, and lists the app's notifications in its settings only after that. */
+export function selectCanRequestReminderPermission({ settings, reminderPermission }: AppState): boolean {
+  return reminderPermission === 'denied' && !settings.hasAskedReminderPermission;
 }
 
-/** Shows the phone's permission dialog. The phone answers without one if it was refused before. */
+/** Shows the phone's permission dialog and schedules the reminders if it is accepted. */
 export async function requestReminderPermission(context: AppContext): Promise<void> {
   const reminderPermission = await context.services.reminderScheduler.requestPermission();
   context.store.setState({ reminderPermission });
-  await dismissReminderPrompt(context);
+  await updateSettings(context, { hasAskedReminderPermission: true });
   await refillReminders(context);
-}
-
-export function dismissReminderPrompt(context: AppContext): Promise<void> {
-  return updateSettings(context, { hasAskedReminderPermission: true });
 }

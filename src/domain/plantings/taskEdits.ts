@@ -1,6 +1,13 @@
 import { getEarlierDate, getLaterDate, type IsoDate } from '../dates/isoDate';
 import type { Task } from '../records/planting';
-import { getTaskDate, getTaskStage, isDeadlineTask, isPendingTask, TASK_STAGES } from './taskStatus';
+import {
+  getTaskDate,
+  getTaskStage,
+  isDeadlineTask,
+  isOutdoorTask,
+  isPendingTask,
+  TASK_STAGES,
+} from './taskStatus';
 
 /** Deadlines are outside the order in which a planting's work is done. */
 function isEarlierStage(first: Task, second: Task): boolean {
@@ -38,4 +45,12 @@ export function getActualDateBounds(task: Task, plantingTasks: readonly Task[], 
     minDate: earlierDates.length > 0 ? getEarlierDate(earlierDates.reduce(getLaterDate), maxDate) : undefined,
     maxDate,
   };
+}
+
+/** The harvest cannot be rescheduled before the outdoor date. An indoor start follows its transplant instead. */
+export function getEarliestPlannedDate(task: Task, plantingTasks: readonly Task[], today: IsoDate): IsoDate {
+  return plantingTasks
+    .filter((other) => isEarlierStage(other, task) && (isOutdoorTask(other) || other.isRescheduled))
+    .map(getTaskDate)
+    .reduce(getLaterDate, today);
 }

@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { AppText, type Tone } from '../ui/AppText';
+import { Column, Row } from '../ui/Stack';
+
+/** Below this width, measured at 100% text, the status goes under the title instead of beside it. */
+const MIN_TWO_COLUMN_WIDTH = 360;
+
+export interface TileContentProps {
+  leading: ReactNode;
+  title: string;
+  subtitle: string;
+  /** The upper line of the status, such as the kind of task. */
+  overline?: string;
+  overlineTone?: Tone;
+  statusText?: string;
+  statusTone?: Tone;
+  trailing: ReactNode;
+}
+
+/** The row that task tiles and planting tiles share. */
+export function TileContent(props: TileContentProps) {
+  const {
+    leading,
+    title,
+    subtitle,
+    overline,
+    overlineTone,
+    statusText,
+    statusTone = 'secondary',
+    trailing,
+  } = props;
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = width / fontScale < MIN_TWO_COLUMN_WIDTH;
+  const align = isStacked ? undefined : 'right';
+  const status = (
+    <>
+      {overline !== undefined && (
+        <AppText variant="overline" tone={overlineTone} align={align}>
+          {overline}
+        </AppText>
+      )}
+      {statusText !== undefined && (
+        <AppText variant="caption" tone={statusTone} align={align}>
+          {statusText}
+        </AppText>
+      )}
+    </>
+  );
+  return (
+    <Row>
+      {leading}
+      <Column isFlexible>
+        <AppText variant="heading" numberOfLines={2}>
+          {title}
+        </AppText>
+        <AppText variant="caption" tone="secondary" numberOfLines={2}>
+          {subtitle}
+        </AppText>
+        {isStacked && (
+          <Row isWrapping style={styles.stackedStatus}>
+            {status}
+          </Row>
+        )}
+      </Column>
+      {!isStacked && <Column style={styles.statusColumn}>{status}</Column>}
+      {trailing}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  statusColumn: { maxWidth: '42%' },
+  stackedStatus: { rowGap: 0 },
+});

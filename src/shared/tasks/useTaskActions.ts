@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import type { IsoDate } from '../../domain/dates/isoDate';
+import type { Task } from '../../domain/records/planting';
+import { completeTask, reopenTask, rescheduleTask, skipTask } from '../../store/taskActions';
+import { formatFullDate } from '../format/dateText';
+import { useUndoableAction } from '../plantings/useUndoableAction';
+
+/** Each action shows its result with Undo, or its failure. `title` names the task in the message. */
+export function useTaskActions(task: Task, title: string) {
+  const { t } = useTranslation('tasks');
+  const runUndoable = useUndoableAction();
+  return {
+    complete: () => runUndoable((context) => completeTask(context, task), t('messages.completed', { title })),
+    completeOn: (date: IsoDate) =>
+      runUndoable(
+        (context) => completeTask(context, task, date),
+        t('messages.dated', { date: formatFullDate(date) }),
+      ),
+    reschedule: (date: IsoDate) =>
+      runUndoable(
+        (context) => rescheduleTask(context, task, date),
+        t('messages.rescheduled', { date: formatFullDate(date) }),
+      ),
+    skip: () => runUndoable((context) => skipTask(context, task), t('messages.skipped', { title })),
+    reopen: () => runUndoable((context) => reopenTask(context, task), t('messages.reopened', { title })),
+  };
+}
