@@ -16,6 +16,7 @@ const MIN_INSIDE_MATCH_LENGTH = 4;
 const STEM_AND_NUMBER_ENDING = /^(.{3,}?)(?:ies|es|s|ie|e|i|y)$/;
 
 interface SearchName {
+  original: string;
   text: string;
   words: string[];
   stems: string[];
@@ -24,7 +25,12 @@ interface SearchName {
 function parseName(name: string): SearchName {
   const text = foldText(name);
   const words = text.split(' ');
-  return { text, words, stems: words.map((word) => word.replace(STEM_AND_NUMBER_ENDING, '$1')) };
+  return {
+    original: name,
+    text,
+    words,
+    stems: words.map((word) => word.replace(STEM_AND_NUMBER_ENDING, '$1')),
+  };
 }
 
 const searchNamesByCrop = new WeakMap<Crop, SearchName[]>();
@@ -84,4 +90,14 @@ export function searchCrops(crops: readonly Crop[], text: string): readonly Crop
     .filter(({ rank }) => rank !== NO_MATCH_RANK)
     .sort((first, second) => first.rank - second.rank || first.index - second.index)
     .map(({ crop }) => crop);
+}
+
+/** Returns the other name that explains why `crop` matches `text`, or null when its own name matches. */
+export function findMatchingOtherName(crop: Crop, text: string): string | null {
+  const query = parseName(text);
+  const [name, ...otherNames] = getSearchNames(crop);
+  if (rankMatch(name, query) !== NO_MATCH_RANK) {
+    return null;
+  }
+  return otherNames.find((otherName) => rankMatch(otherName, query) !== NO_MATCH_RANK)?.original ?? null;
 }

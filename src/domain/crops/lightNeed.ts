@@ -2,7 +2,7 @@ export const LIGHT_NEEDS = ['full', 'good', 'part', 'shade'] as const;
 export type LightNeed = (typeof LIGHT_NEEDS)[number];
 
 /**
- * Mean effective hours a day over a crop's months in the ground. These are below a plant tag's plain hours
- * because low sun counts for less: the top value is what an open bed in Miami gets in its winter season.
+ * Mean effective hours a day over a crop's months in the ground. A bed that just reaches full sun (6 hours)
+ * at midsummer averages about 5 over a tomato's season, so `full` is 5.
  */
-export const MIN_EFF_HOURS: Record<LightNeed, number> = { full: 4.8, good: 4, part: 3, shade: 1.5 };
+export const MIN_EFF_HOURS: Record<LightNeed, number> = { full: 5, good: 4, part: 3, shade: 1.5 };
