@@ -49,3 +49,7 @@ export interface RecordChanges {
   saved?: Partial<Records>;
   deleted?: Partial<Records>;
 }
+
+export function countRecords(records: Records): number {
+  return TABLE_NAMES.reduce((total, tableName) => total + records[tableName].length, 0);
+}
