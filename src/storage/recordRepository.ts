@@ -14,7 +14,11 @@ export async function readRecords(database: Database): Promise<Records> {
 }
 
 /** Throws a ZodError for an invalid record, so that nothing is stored that a backup could not restore. */
-function buildSaveStatements({ tableName, inserted, updated }: TableDiff): SqlStatement[] {
+function buildSaveStatements({
+  tableName,
+  inserted,
+  updated,
+}: Pick<TableDiff, 'tableName' | 'inserted' | 'updated'>): SqlStatement[] {
   const schema = TABLE_SCHEMAS[tableName];
   const columnNames = getColumnNames(tableName);
   const placeholders = columnNames.map(() => '?').join(', ');
@@ -43,5 +47,14 @@ export async function writeDiffs(database: Database, diffs: TableDiff[]): Promis
   await database.runTransaction([
     ...diffs.flatMap(buildSaveStatements),
     ...[...diffs].reverse().flatMap(buildDeleteStatements),
+  ]);
+}
+
+export async function replaceRecords(database: Database, records: Records): Promise<void> {
+  await database.runTransaction([
+    ...[...TABLE_NAMES].reverse().map((tableName) => ({ sql: `DELETE FROM ${tableName}` })),
+    ...TABLE_NAMES.flatMap((tableName) =>
+      buildSaveStatements({ tableName, inserted: [...records[tableName]], updated: [] }),
+    ),
   ]);
 }

@@ -1,6 +1,6 @@
 import { applyDiffs, buildUndoChanges, diffRecords } from '../domain/records/recordDiff';
-import type { RecordChanges } from '../domain/records/records';
-import { writeDiffs } from '../storage/recordRepository';
+import type { RecordChanges, Records } from '../domain/records/records';
+import { replaceRecords, writeDiffs } from '../storage/recordRepository';
 import type { AppContext, AppState } from './appContext';
 
 export interface Commit {
@@ -9,7 +9,7 @@ export interface Commit {
   undoChanges(): Promise<Commit>;
 }
 
-/** The only way that records change: one transaction, then the store. A rejection changes neither. */
+/** Writes one transaction, then updates the store. A rejection changes neither. */
 export function commitChanges(
   context: AppContext,
   buildChanges: (state: AppState) => RecordChanges,
@@ -23,5 +23,16 @@ export function commitChanges(
 
     const undo = buildUndoChanges(diffs);
     return { changes, undoChanges: () => commitChanges(context, () => undo) };
+  });
+}
+
+/** Replaces every table in one transaction, then updates the store. */
+export function commitReplacement(
+  { store, services, enqueueWrite }: AppContext,
+  records: Records,
+): Promise<void> {
+  return enqueueWrite(async () => {
+    await replaceRecords(services.database, records);
+    store.setState({ records });
   });
 }

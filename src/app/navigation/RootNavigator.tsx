@@ -7,7 +7,6 @@ import {
 import { useEffect, useMemo } from 'react';
 import { useAppContext, useAppState } from '../../shared/hooks/useAppContext';
 import { useTheme } from '../../shared/theme/theme';
-import { selectHasGarden } from '../../store/gardenSelectors';
 import { refreshToday } from '../../store/loadActions';
 import { PageStack } from './PageStack';
 import { TabNavigator } from './TabNavigator';
@@ -22,7 +21,9 @@ function useNavigationTheme() {
 
 export function RootNavigator() {
   const context = useAppContext();
-  const hasGarden = useAppState(selectHasGarden);
+  // Onboarding, a restore and deleting all data each change it; no open page outlives them.
+  const photoDirectory = useAppState((state) => state.records.gardens[0]?.photoDirectory);
+  const hasGarden = photoDirectory !== undefined;
   const navigation = useNavigationContainerRef();
 
   useEffect(() => {
@@ -37,9 +38,8 @@ export function RootNavigator() {
   }, [context, hasGarden, navigation]);
 
   return (
-    // The key discards the navigation state when onboarding ends or all data is deleted.
     <NavigationContainer
-      key={String(hasGarden)}
+      key={photoDirectory}
       ref={navigation}
       theme={useNavigationTheme()}
       documentTitle={{ enabled: false }}

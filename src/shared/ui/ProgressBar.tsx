@@ -1,0 +1,37 @@
+import { View } from 'react-native';
+import type { AccentName } from '../theme/colors';
+import { radii } from '../theme/metrics';
+import { createStyles, useTheme } from '../theme/theme';
+
+const BAR_HEIGHT = 10;
+
+interface ProgressBarProps {
+  label: string;
+  /** From 0 to 1. */
+  fraction: number;
+  accent?: AccentName;
+}
+
+export function ProgressBar({ label, fraction, accent = 'green' }: ProgressBarProps) {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const percent = Math.round(fraction * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors.accents[accent].fill }]} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  track: { height: BAR_HEIGHT, borderRadius: radii.round, backgroundColor: colors.control },
+  fill: { height: BAR_HEIGHT, minWidth: BAR_HEIGHT, borderRadius: radii.round },
+}));
