@@ -28,8 +28,8 @@ export interface FakeBilling extends Billing, FakeControls {
 const TRIAL_DAY_COUNT = 14;
 
 const PRODUCTS: Omit<BillingProduct, 'trialPeriod'>[] = [
-  { productId: 'plus_yearly', displayPrice: '£19.99', period: { unit: 'year', count: 1 } },
-  { productId: 'plus_monthly', displayPrice: '£2.99', period: { unit: 'month', count: 1 } },
+  { productId: 'pro_yearly', displayPrice: '£19.99', period: { unit: 'year', count: 1 } },
+  { productId: 'pro_monthly', displayPrice: '£2.99', period: { unit: 'month', count: 1 } },
 ];
 
 export function createFakeBilling(clock: Clock, mode: FakeMode = 'working'): FakeBilling {
@@ -74,7 +74,8 @@ export function createFakeBilling(clock: Clock, mode: FakeMode = 'working'): Fak
     mode,
     scenario: 'free',
     purchasedProductIds: [],
-    manageSubscriptionUrl: 'about:blank',
+    manageSubscriptionUrl: 'about:blank#subscriptions',
+    termsUrl: 'about:blank#terms',
     getStatus: () => respondInMode(billing.mode, readStatus),
     getProducts: () => respondInMode(billing.mode, listProducts),
     purchaseProduct: (productId) => respondInMode(billing.mode, () => completePurchase(productId)),

@@ -26,6 +26,8 @@ export type PurchaseOutcome =
 export interface Billing {
   /** The store's page for managing and cancelling subscriptions. */
   manageSubscriptionUrl: string;
+  /** The store's terms, under which the subscription is sold. */
+  termsUrl: string;
   getStatus(): Promise<ServiceResult<BillingStatus>>;
   getProducts(): Promise<ServiceResult<BillingProduct[]>>;
   purchaseProduct(productId: string): Promise<ServiceResult<PurchaseOutcome>>;

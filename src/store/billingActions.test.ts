@@ -45,7 +45,7 @@ it.each([
 ] as const)('ends a purchase in the %s scenario as %s', async (scenario, expectedResult, isPro) => {
   const { context, getSettings } = await createContext(scenario);
 
-  expect(await purchaseProduct(context, 'plus_yearly')).toBe(expectedResult);
+  expect(await purchaseProduct(context, 'pro_yearly')).toBe(expectedResult);
   expect(getSettings().isPro).toBe(isPro);
 });
 
@@ -56,7 +56,7 @@ describe.each(['unreachable', 'refusing'] as const)('when the store is %s', (mod
 
     await refreshBillingStatus(context);
 
-    expect(await purchaseProduct(context, 'plus_yearly')).toBe('failed');
+    expect(await purchaseProduct(context, 'pro_yearly')).toBe('failed');
     expect(await restorePurchases(context)).toBe('failed');
     expect(getSettings().isPro).toBe(isPro);
   });
@@ -77,7 +77,7 @@ it('waits past the service timeout for a purchase', async () => {
   billing.mode = 'slow';
   jest.useFakeTimers();
 
-  const purchase = purchaseProduct(context, 'plus_yearly');
+  const purchase = purchaseProduct(context, 'pro_yearly');
   await jest.advanceTimersByTimeAsync(SLOW_DELAY_MS);
 
   expect(await purchase).toBe('purchased');
@@ -90,7 +90,7 @@ it('ignores a status that was read before a purchase completed', async () => {
   billing.getStatus = () => new Promise((resolve) => (deliverStatus = () => resolve(staleResult)));
 
   const refresh = refreshBillingStatus(context);
-  await purchaseProduct(context, 'plus_yearly');
+  await purchaseProduct(context, 'pro_yearly');
   deliverStatus();
   await refresh;
 
@@ -101,7 +101,7 @@ it('grants a purchase when the settings cannot be written', async () => {
   const { context, getSettings } = await createContext('free');
   context.services.settingsStorage.writeText = () => Promise.reject(new Error('ENOSPC'));
 
-  await purchaseProduct(context, 'plus_yearly');
+  await purchaseProduct(context, 'pro_yearly');
 
   expect(getSettings().isPro).toBe(true);
 });

@@ -9,13 +9,13 @@ const ENTITLEMENT = {
   trialPeriod: null,
 };
 const YEARLY: StoreProduct = {
-  productId: 'plus_yearly',
+  productId: 'pro_yearly',
   displayPrice: '£20',
   period: 'P1Y',
   trialPeriod: 'P2W',
 };
 const MONTHLY: StoreProduct = {
-  productId: 'plus_monthly',
+  productId: 'pro_monthly',
   displayPrice: '£3',
   period: 'P1M',
   trialPeriod: null,
@@ -80,13 +80,13 @@ it('refuses when the store sells none of the products', async () => {
 it.each(['pending', 'cancelled'])('grants nothing for a %s purchase', async (outcome) => {
   const billing = createBilling({ purchaseProduct: async () => outcome });
 
-  expect(await billing.purchaseProduct('plus_yearly')).toEqual({ isOk: true, value: { outcome } });
+  expect(await billing.purchaseProduct('pro_yearly')).toEqual({ isOk: true, value: { outcome } });
 });
 
 it('grants the paid tier when the entitlement query fails after a purchase', async () => {
   const billing = createBilling({ getEntitlement: () => Promise.reject(new Error('play_billing_2')) });
 
-  expect(await billing.purchaseProduct('plus_yearly')).toEqual({
+  expect(await billing.purchaseProduct('pro_yearly')).toEqual({
     isOk: true,
     value: { outcome: 'purchased', status: { isPro: true, trialEndsAt: null } },
   });

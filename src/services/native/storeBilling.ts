@@ -4,18 +4,24 @@ import type { Clock } from '../clock';
 import type { Spec, StoreEntitlement, StoreProduct } from './specs/NativeStoreBilling';
 
 /** The same in App Store Connect and Play Console. The paywall lists them in this order. */
-const PRODUCT_IDS = ['plus_yearly', 'plus_monthly'];
+const PRODUCT_IDS = ['pro_yearly', 'pro_monthly'];
 
-const MANAGE_SUBSCRIPTION_URLS = {
-  ios: 'https://apps.apple.com/account/subscriptions',
-  android: 'https://play.google.com/store/account/subscriptions',
+const STORE_URLS = {
+  ios: {
+    manageSubscriptionUrl: 'https://apps.apple.com/account/subscriptions',
+    termsUrl: 'https://www.apple.com/legal/internet-services/itunes/dev/stdeula/',
+  },
+  android: {
+    manageSubscriptionUrl: 'https://play.google.com/store/account/subscriptions',
+    termsUrl: 'https://play.google.com/about/play-terms/',
+  },
 };
 
 const PERIOD_UNITS: Record<string, BillingPeriod['unit']> = { D: 'day', W: 'week', M: 'month', Y: 'year' };
 
 interface StoreBillingOptions {
   storeModule: Spec;
-  platform: keyof typeof MANAGE_SUBSCRIPTION_URLS;
+  platform: keyof typeof STORE_URLS;
   clock: Clock;
 }
 
@@ -62,7 +68,7 @@ export function createStoreBilling({ storeModule, platform, clock }: StoreBillin
   }
 
   return {
-    manageSubscriptionUrl: MANAGE_SUBSCRIPTION_URLS[platform],
+    ...STORE_URLS[platform],
 
     getStatus: async () => ({ isOk: true, value: await readStatus() }),
 
