@@ -22,8 +22,11 @@ interface SearchName {
   stems: string[];
 }
 
+/** A hybrid's "×" is typed as "x". `foldText` drops the first, so this drops the second. */
+const HYBRID_MARKER = ' x ';
+
 function parseName(name: string): SearchName {
-  const text = foldText(name);
+  const text = foldText(name).replace(HYBRID_MARKER, ' ');
   const words = text.split(' ');
   return {
     original: name,

@@ -1,0 +1,41 @@
+import { readFileSync } from 'node:fs';
+import { compareCrop, type Comparison } from './cropComparison';
+import { parsePublishedCrops } from './publishedRanges';
+
+const USAGE = 'Usage: npm run evaluate:crops -- CROP_RANGES_CSV';
+
+function formatDifference({
+  cropName,
+  field,
+  catalogValue,
+  publishedValue,
+  deliberateReason,
+}: Comparison): string {
+  const verdict = deliberateReason ? `deliberate: ${deliberateReason}` : 'UNEXPLAINED';
+  return `${cropName}: ${field} is ${catalogValue}, published ${publishedValue} (${verdict})`;
+}
+
+/** Returns true when every difference from the published ranges is deliberate. */
+function evaluateCrops(csvPath: string | undefined): boolean {
+  if (csvPath === undefined) {
+    throw new Error(USAGE);
+  }
+  const publishedCrops = parsePublishedCrops(readFileSync(csvPath, 'utf8'));
+  const comparisons = publishedCrops.flatMap(compareCrop);
+  const differences = comparisons.filter(({ isInRange }) => !isInRange);
+  for (const difference of differences) {
+    console.log(formatDifference(difference));
+  }
+  const inRangeCount = comparisons.length - differences.length;
+  console.log(
+    `${inRangeCount} of ${comparisons.length} values of ${publishedCrops.length} crops are in range.`,
+  );
+  return differences.every(({ deliberateReason }) => deliberateReason !== undefined);
+}
+
+try {
+  process.exitCode = evaluateCrops(process.argv[2]) ? 0 : 1;
+} catch (error) {
+  console.error(error instanceof Error ? error.message : error);
+  process.exitCode = 1;
+}
