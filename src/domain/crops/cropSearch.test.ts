@@ -27,6 +27,8 @@ describe('searchCrops', () => {
     ['Daucus carota', 'carrot'],
     ['Fragaria x ananassa', 'strawberry'],
     ['cour', 'courgette'],
+    ['brocoli', 'broccoli'],
+    ['zuchini', 'courgette'],
   ])('puts the crop for "%s" first', (text, expectedId) => {
     expect(searchIds(text)[0]).toBe(expectedId);
   });
@@ -45,6 +47,10 @@ describe('searchCrops', () => {
 
   it('matches the end of a compound name', () => {
     expect(searchIds('berries')).toEqual(expect.arrayContaining(['strawberry', 'gooseberry']));
+  });
+
+  it('leaves out near misses when a name matches as typed', () => {
+    expect(searchIds('parsn')).toEqual(['parsnip']);
   });
 
   it('returns every crop for blank text', () => {

@@ -1,16 +1,18 @@
 import type { Crop } from '../records/crop';
 import { foldText } from '../text/foldText';
+import { isPrefixWithOneTypo } from '../text/typoMatch';
 import { OTHER_NAMES } from './catalog/otherNames';
 
 /** Lower is better. */
-const MATCH_RANKS = { wholeName: 0, wholeWords: 1, nameStart: 2, wordStarts: 3, insideName: 4 };
+const MATCH_RANKS = { wholeName: 0, wholeWords: 1, nameStart: 2, wordStarts: 3, insideName: 4, typo: 10 };
 const NO_MATCH_RANK = Infinity;
 
 /** Puts a partial match on another name after every match on a name that the list displays. */
 const OTHER_NAME_RANK_OFFSET = MATCH_RANKS.insideName;
 
-/** Shorter text inside a word matches too many unrelated names. */
+/** Shorter text inside a word, or with a typo, matches too many unrelated names. */
 const MIN_INSIDE_MATCH_LENGTH = 4;
+const MIN_TYPO_MATCH_LENGTH = 5;
 
 /** Endings that differ between singular and plural: tomato(es), radish(es), berr(y|ies), chill(i|ies). */
 const STEM_AND_NUMBER_ENDING = /^(.{3,}?)(?:ies|es|s|ie|e|i|y)$/;
@@ -67,8 +69,11 @@ function rankMatch(name: SearchName, query: SearchName): number {
     return MATCH_RANKS.wordStarts;
   }
   const queryStem = query.stems.join(' ');
-  const isInsideName = queryStem.length >= MIN_INSIDE_MATCH_LENGTH && name.text.includes(queryStem);
-  return isInsideName ? MATCH_RANKS.insideName : NO_MATCH_RANK;
+  if (queryStem.length >= MIN_INSIDE_MATCH_LENGTH && name.text.includes(queryStem)) {
+    return MATCH_RANKS.insideName;
+  }
+  const isTypo = query.text.length >= MIN_TYPO_MATCH_LENGTH && isPrefixWithOneTypo(query.text, name.text);
+  return isTypo ? MATCH_RANKS.typo : NO_MATCH_RANK;
 }
 
 function rankCrop(crop: Crop, query: SearchName): number {
@@ -81,18 +86,20 @@ function rankCrop(crop: Crop, query: SearchName): number {
 
 /**
  * Returns the crops whose name, other names or scientific name match `text`, best match first and otherwise
- * in the order of `crops`. Case, accents and plurals make no difference. Blank `text` returns every crop.
+ * in the order of `crops`. Case, accents and plurals make no difference, and one typo is forgiven when
+ * nothing matches as typed. Blank `text` returns every crop.
  */
 export function searchCrops(crops: readonly Crop[], text: string): readonly Crop[] {
   const query = parseName(text);
   if (query.text === '') {
     return crops;
   }
-  return crops
+  const matches = crops
     .map((crop, index) => ({ crop, index, rank: rankCrop(crop, query) }))
     .filter(({ rank }) => rank !== NO_MATCH_RANK)
-    .sort((first, second) => first.rank - second.rank || first.index - second.index)
-    .map(({ crop }) => crop);
+    .sort((first, second) => first.rank - second.rank || first.index - second.index);
+  const matchesAsTyped = matches.filter(({ rank }) => rank < MATCH_RANKS.typo);
+  return (matchesAsTyped.length > 0 ? matchesAsTyped : matches).map(({ crop }) => crop);
 }
 
 /** Returns the other name that explains why `crop` matches `text`, or null when its own name matches. */
