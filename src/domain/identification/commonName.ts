@@ -41,6 +41,10 @@ function takeWordsBefore(words: string[], pattern: RegExp): string[] {
   return endIndex === -1 ? words : words.slice(0, endIndex);
 }
 
+function dropTrailingWords(words: string[], pattern: RegExp): string[] {
+  return words.slice(0, words.map((word) => pattern.test(word)).lastIndexOf(false) + 1);
+}
+
 /** Returns no words when a variety is present but cannot be separated from the name. */
 function removeVariety(words: string[]): string[] {
   const nameWords = takeWordsBefore(words, VARIETY_PREFIX);
@@ -59,9 +63,8 @@ function removeSafetyClaims(words: string[]): string[] {
     return words;
   }
 
-  const before = words.slice(0, claimIndex);
+  const nameBefore = dropTrailingWords(words.slice(0, claimIndex), CONNECTING_WORD);
   const after = words.slice(claimIndex + 1);
-  const nameBefore = before.slice(0, before.findLastIndex((word) => !CONNECTING_WORD.test(word)) + 1);
   const nextWord = after[0];
   const qualifiesName =
     SAFETY_ADJECTIVE.test(words[claimIndex]) &&
