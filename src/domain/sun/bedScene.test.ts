@@ -49,8 +49,8 @@ describe('bed scene', () => {
     expect(computeSunlitShare(scene, { east: 0, north: 0, up: 1 })).toBe(1);
   });
 
-  it('numbers the grid from the front left of the bed', () => {
-    const [firstPoint] = getGridPoints(buildBedScene({ facingDeg: 0, widthM: 10, lengthM: 5 }, []));
+  it('numbers the grid from the back left of the bed', () => {
+    const [firstPoint] = getGridPoints(buildBedScene({ facingDeg: 180, widthM: 10, lengthM: 5 }, []));
 
     expect(firstPoint.east).toBeCloseTo(-4);
     expect(firstPoint.north).toBeCloseTo(2);

@@ -8,23 +8,23 @@ export const POINT_COUNT = GRID_SIZE * GRID_SIZE;
 /** Rows and columns are numbered from `-GRID_RADIUS` to `GRID_RADIUS`. */
 const GRID_RADIUS = (GRID_SIZE - 1) / 2;
 
-/** Bit `i` is set when grid point `i` is shaded. Points run row by row, from the bed's front left. */
+/** Bit `i` is set when grid point `i` is shaded. Points run row by row from the back left, seen from the front. */
 export type ShadeMask = number;
 const FULL_SHADE_MASK: ShadeMask = (1 << POINT_COUNT) - 1;
 
 /** A bed and its obstacles, with everything that does not depend on the sun computed once. */
 export interface BedScene {
-  /** From one grid point to the next on its right, looking out from the bed's front. */
+  /** From one grid point to the next on its right, seen from the bed's front. */
   columnStep: GroundVector;
-  /** From one grid point to the next behind it. */
+  /** From one grid point to the next in front of it. */
   rowStep: GroundVector;
   panels: Panel[];
 }
 
 export function buildBedScene(bed: BedShape, obstacles: readonly ObstacleShape[]): BedScene {
   return {
-    columnStep: toGroundVector(bed.facingDeg + 90, bed.widthM / GRID_SIZE),
-    rowStep: toGroundVector(bed.facingDeg + 180, bed.lengthM / GRID_SIZE),
+    columnStep: toGroundVector(bed.facingDeg - 90, bed.widthM / GRID_SIZE),
+    rowStep: toGroundVector(bed.facingDeg, bed.lengthM / GRID_SIZE),
     panels: obstacles.map(buildPanel),
   };
 }
@@ -41,7 +41,7 @@ export function getGridPoints({ columnStep, rowStep }: BedScene): GroundVector[]
   });
 }
 
-function computeCrossProduct(first: GroundVector, second: GroundVector): number {
+export function computeCrossProduct(first: GroundVector, second: GroundVector): number {
   'worklet';
   return first.east * second.north - first.north * second.east;
 }
