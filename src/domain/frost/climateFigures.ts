@@ -1,5 +1,8 @@
+import { countDaysBetween, getEarlierDate, getLaterDate, type IsoDate } from '../dates/isoDate';
+import type { Hemisphere } from '../dates/season';
 import { clampValue, convertFromCelsius } from '../units/measures';
-import { countSeasonDays, toDayOffset } from './frostYear';
+import type { OutlookDates } from './frostOutlook';
+import { countSeasonDays, getDateInFrostYear, getFrostYear, toDayOffset } from './frostYear';
 import type { GardenClimate } from './gardenClimate';
 
 /** Above this winter minimum, a small error in temperature moves a frost date by weeks. */
@@ -29,4 +32,30 @@ export function getEstimatePrecision({ hemisphere, winterMinC }: GardenClimate):
 export function getHardinessZone(winterMinC: number): number {
   const winterMinF = convertFromCelsius(winterMinC, 'imperial');
   return clampValue(Math.floor((winterMinF - FIRST_ZONE_MIN_F) / ZONE_WIDTH_F) + 1, 1, ZONE_COUNT);
+}
+
+interface RangeProgress {
+  /** Negative once the safe date of the current frost year has passed. */
+  daysToSafeDate: number;
+  /** 0 on the earlier of the two dates and 1 on the later; null outside them. */
+  todayProgress: number | null;
+}
+
+export function computeRangeProgress(
+  hemisphere: Hemisphere,
+  dates: OutlookDates,
+  today: IsoDate,
+): RangeProgress {
+  const frostYear = getFrostYear(hemisphere, today);
+  const medianDate = getDateInFrostYear(hemisphere, frostYear, dates.median);
+  const safeDate = getDateInFrostYear(hemisphere, frostYear, dates.safe);
+  const startDate = getEarlierDate(medianDate, safeDate);
+  const endDate = getLaterDate(medianDate, safeDate);
+  const isInside = startDate < endDate && today >= startDate && today <= endDate;
+  return {
+    daysToSafeDate: countDaysBetween(today, safeDate),
+    todayProgress: isInside
+      ? countDaysBetween(startDate, today) / countDaysBetween(startDate, endDate)
+      : null,
+  };
 }

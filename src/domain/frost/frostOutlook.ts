@@ -8,10 +8,15 @@ import { toMonthDay } from './frostYear';
 /** From this many logged seasons on, the baseline has no weight. */
 export const FULL_WEIGHT_SEASON_COUNT = 3;
 
+export interface OutlookDates {
+  median: MonthDay;
+  safe: MonthDay;
+}
+
 /** One kind of frost after the logs are blended in. */
 export interface FrostOutlook {
   /** Null where frost is rare and too few seasons are logged. */
-  dates: { median: MonthDay; safe: MonthDay } | null;
+  dates: OutlookDates | null;
   loggedSeasonCount: number;
 }
 
@@ -68,4 +73,15 @@ export function computeFrostOutlook(
     },
     loggedSeasonCount: dayOffsets.length,
   };
+}
+
+/** How far the logs have replaced the baseline, over both kinds of frost. */
+export function getLoggingStage({
+  spring,
+  autumn,
+}: Record<FrostKind, FrostOutlook>): 'none' | 'partial' | 'complete' {
+  if (Math.min(spring.loggedSeasonCount, autumn.loggedSeasonCount) >= FULL_WEIGHT_SEASON_COUNT) {
+    return 'complete';
+  }
+  return spring.loggedSeasonCount + autumn.loggedSeasonCount > 0 ? 'partial' : 'none';
 }

@@ -4,20 +4,24 @@ import { toDayOffset } from './frostYear';
 
 export type OwnFrostDates = Pick<Garden, 'ownSpringMedian' | 'ownAutumnMedian'>;
 
-export type OwnFrostDatesErrorCode = 'pairRequired' | 'springBeforeAutumn';
+type OwnFrostDatesErrorCode = 'pairRequired' | 'springBeforeAutumn';
+
+export function hasOwnFrostDates({ ownSpringMedian, ownAutumnMedian }: OwnFrostDates): boolean {
+  return ownSpringMedian !== null || ownAutumnMedian !== null;
+}
 
 /** A single own date is paired with the estimate's other one, which only regular frost has. */
 export function findOwnFrostDatesError(
   hemisphere: Hemisphere,
   summary: ClimateSummary,
-  { ownSpringMedian, ownAutumnMedian }: OwnFrostDates,
+  ownDates: OwnFrostDates,
 ): OwnFrostDatesErrorCode | null {
-  if (ownSpringMedian === null && ownAutumnMedian === null) {
+  if (!hasOwnFrostDates(ownDates)) {
     return null;
   }
   const isRegular = summary.frostPattern === 'regular';
-  const springMedian = ownSpringMedian ?? (isRegular ? summary.lastSpringMedian : null);
-  const autumnMedian = ownAutumnMedian ?? (isRegular ? summary.firstAutumnMedian : null);
+  const springMedian = ownDates.ownSpringMedian ?? (isRegular ? summary.lastSpringMedian : null);
+  const autumnMedian = ownDates.ownAutumnMedian ?? (isRegular ? summary.firstAutumnMedian : null);
   if (springMedian === null || autumnMedian === null) {
     return 'pairRequired';
   }

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { RARE_FROST, SOUTHERN_FROST } from '../../../test/climateSummaries';
 import { buildClimateSummary, buildFrostLog, buildGarden } from '../../../test/recordBuilders';
 import { addDays, countDaysBetween } from '../dates/isoDate';
 import type { ClimateSummary, FrostLog, Garden } from '../records/garden';
@@ -17,25 +18,6 @@ function buildReport(logs: Partial<FrostLog>[], summary?: Partial<ClimateSummary
 
 const toSpringLogs = (...dates: string[]) => dates.map((date) => ({ date, kind: 'spring' as const }));
 const toAutumnLogs = (...dates: string[]) => dates.map((date) => ({ date, kind: 'autumn' as const }));
-
-const RARE: Partial<ClimateSummary> = {
-  frostPattern: 'rare',
-  lastSpringMedian: null,
-  lastSpringSafe: null,
-  firstAutumnMedian: null,
-  firstAutumnSafe: null,
-  seasonDays: null,
-  earliestFrost: '12-20',
-  latestFrost: '02-05',
-};
-const CANBERRA: Partial<ClimateSummary> = {
-  lastSpringMedian: '10-10',
-  lastSpringSafe: '10-30',
-  firstAutumnMedian: '05-01',
-  firstAutumnSafe: '04-14',
-  earliestFrost: '04-01',
-  latestFrost: '11-15',
-};
 
 describe('logged frosts', () => {
   it.each([
@@ -121,13 +103,13 @@ describe('logged frosts', () => {
   });
 
   it('take the first and last frost of a Canberra winter', () => {
-    const { baseline } = buildReport([], CANBERRA, { lat: -35.3 });
+    const { baseline } = buildReport([], SOUTHERN_FROST, { lat: -35.3 });
     const logs = ['2026-05-10', '2026-07-20', '2026-10-05'].map((date) => ({
       date,
       kind: getDefaultFrostKind(baseline, date),
     }));
 
-    const counted = buildReport(logs, CANBERRA, { lat: -35.3 }).logs.filter(
+    const counted = buildReport(logs, SOUTHERN_FROST, { lat: -35.3 }).logs.filter(
       ({ status }) => status === 'counted',
     );
 
@@ -138,13 +120,16 @@ describe('logged frosts', () => {
   });
 
   it('widen the frost period and give no date where frost is rare', () => {
-    const { climate } = buildReport([...toSpringLogs('2026-03-01'), ...toAutumnLogs('2025-12-02')], RARE);
+    const { climate } = buildReport(
+      [...toSpringLogs('2026-03-01'), ...toAutumnLogs('2025-12-02')],
+      RARE_FROST,
+    );
 
     expect(climate).toMatchObject({ frostDates: null, frostPeriod: { start: '12-02', end: '03-01' } });
   });
 
   it('give a median from three seasons on where frost is rare', () => {
-    const { outlooks } = buildReport(toSpringLogs('2024-02-29', '2025-01-20', '2026-02-10'), RARE);
+    const { outlooks } = buildReport(toSpringLogs('2024-02-29', '2025-01-20', '2026-02-10'), RARE_FROST);
 
     expect(outlooks.spring.dates?.median).toBe('02-10');
   });
@@ -175,7 +160,7 @@ describe("the gardener's own dates", () => {
   });
 
   it('make frost regular where the estimate calls it rare', () => {
-    const { climate } = buildReport([], RARE, { ownSpringMedian: '03-15', ownAutumnMedian: '11-20' });
+    const { climate } = buildReport([], RARE_FROST, { ownSpringMedian: '03-15', ownAutumnMedian: '11-20' });
 
     expect(climate.frostPattern).toBe('regular');
   });
@@ -191,7 +176,7 @@ describe('resolveGardenClimate', () => {
 
 describe('getSeasonFrostDates', () => {
   it('runs a southern season into the next year', () => {
-    const dates = getSeasonFrostDates(buildReport([], CANBERRA, { lat: -35.3 }).climate, 2026)!;
+    const dates = getSeasonFrostDates(buildReport([], SOUTHERN_FROST, { lat: -35.3 }).climate, 2026)!;
 
     expect(dates).toMatchObject({ springMedian: '2026-10-10', autumnMedian: '2027-05-01' });
     expect(countDaysBetween(dates.springMedian, dates.autumnMedian)).toBe(203);
@@ -214,7 +199,9 @@ describe('getSeasonFrostDates', () => {
     });
     fc.assert(
       fc.property(fc.array(log, { maxLength: 12 }), fc.boolean(), (logs, isSouthern) => {
-        const { climate } = isSouthern ? buildReport(logs, CANBERRA, { lat: -35.3 }) : buildReport(logs);
+        const { climate } = isSouthern
+          ? buildReport(logs, SOUTHERN_FROST, { lat: -35.3 })
+          : buildReport(logs);
         const { springMedian, springSafe, autumnSafe, autumnMedian } = getSeasonFrostDates(climate, 2027)!;
         const dates = [springMedian, springSafe, autumnSafe, autumnMedian];
 
