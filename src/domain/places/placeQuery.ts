@@ -14,8 +14,20 @@ const LEADING_POSTCODE = /^\s*\d{4,}\s/;
 /** Words in an address that do not identify its region. */
 const IGNORED_QUALIFIER_WORDS = new Set(['the', 'county', 'province', 'state', 'region']);
 
-/** Returns every reading of `text`, longest name first. A comma ends the name; without one, any word may. */
+const LEADING_COMPASS_LETTER = /^\s*([nsew])[.\s]+(?=\w\w)/i;
+const COMPASS_WORDS: Record<string, string> = { n: 'north', s: 'south', e: 'east', w: 'west' };
+
+/** Returns every reading of `text`. "S. Lake Tahoe" is also read as "South Lake Tahoe". */
 export function parsePlaceQueries(text: string): PlaceQuery[] {
+  const expandedText = text.replace(
+    LEADING_COMPASS_LETTER,
+    (_match, letter: string) => `${COMPASS_WORDS[letter.toLowerCase()]} `,
+  );
+  return [...new Set([text, expandedText])].flatMap(splitNameFromQualifiers);
+}
+
+/** A comma ends the name; without one, any word may. */
+function splitNameFromQualifiers(text: string): PlaceQuery[] {
   const [firstPart = [], ...laterParts] = text
     .replace(LEADING_POSTCODE, '')
     .split(/[,;，、]/)

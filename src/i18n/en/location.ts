@@ -41,10 +41,10 @@ export const location = {
     },
   },
   sun: {
-    elevation: '{{elevationDeg}}° high',
-    belowHorizon: 'Not up',
-    midsummer: 'Midday sun in midsummer',
-    midwinter: 'Midday sun in midwinter',
+    elevation: '{{elevationDeg}}°',
+    belowHorizon: 'Below 0°',
+    midsummer: 'Sun height at midsummer noon',
+    midwinter: 'Sun height at midwinter noon',
   },
   units: {
     label: 'Units',

@@ -2,7 +2,7 @@ export const settings = {
   title: 'Settings',
   location: 'Garden location',
   preferences: 'Preferences',
-  theme: { label: 'Theme', dark: 'Dark', light: 'Light', system: 'Phone’s' },
+  theme: { label: 'Theme', dark: 'Dark', light: 'Light', system: 'Auto', hint: 'Auto follows your phone.' },
   reminder: {
     label: 'Daily reminder',
     hint: 'One notification, only on days with something to do.',
@@ -61,7 +61,7 @@ export const settings = {
   credits: {
     title: 'Credits',
     subtitle: 'Data, artwork and licences',
-    spokenCredit: '{{name}}. {{description}} Licence: {{license}}',
+    spokenCredit: '{{name}}, {{license}}. {{description}}',
     groups: {
       places: 'Places',
       climate: 'Climate',

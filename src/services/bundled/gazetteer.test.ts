@@ -41,6 +41,12 @@ describe('searchTowns', () => {
     expect(names).toEqual(expect.arrayContaining(['Saint Petersburg', 'Stockholm']));
   });
 
+  it('leaves out small towns that once had the name of a city', async () => {
+    const names = (await gazetteer.searchTowns('leeds')).map((place) => place.name);
+
+    expect(new Set(names)).toEqual(new Set(['Leeds']));
+  });
+
   it('names the county where a region has two towns of one name', async () => {
     expect(await searchLabels('newport uk')).toContain('Newport, Isle of Wight, England, United Kingdom');
   });

@@ -1,8 +1,18 @@
 export const MAX_RESULT_COUNT = 8;
 
+/** GeoNames lists former names, so a far weaker match by another name reads as a wrong result. */
+const MAX_ALTERNATE_SCORE_GAP = 2.5;
+
+interface Match {
+  townRow: number;
+  score: number;
+  /** The town matched by a name other than the one that its result shows. */
+  isAlternate: boolean;
+}
+
 /** The best towns seen so far. A town that matches by several names keeps its highest score. */
 export interface Ranking {
-  addTown(townRow: number, score: number): void;
+  addTown(match: Match): void;
   /** The score that a further town must exceed to enter. */
   getCutoffScore(): number;
   /** Highest score first. */
@@ -10,19 +20,24 @@ export interface Ranking {
 }
 
 export function createRanking(): Ranking {
-  let entries: { townRow: number; score: number }[] = [];
+  let matches: Match[] = [];
 
   return {
-    addTown(townRow, score) {
-      if (entries.some((entry) => entry.townRow === townRow && entry.score >= score)) {
+    addTown(match) {
+      if (matches.some(({ townRow, score }) => townRow === match.townRow && score >= match.score)) {
         return;
       }
-      entries = [...entries.filter((entry) => entry.townRow !== townRow), { townRow, score }]
+      matches = [...matches.filter(({ townRow }) => townRow !== match.townRow), match]
         .sort((first, second) => second.score - first.score)
         .slice(0, MAX_RESULT_COUNT);
     },
     getCutoffScore: () =>
-      entries.length < MAX_RESULT_COUNT ? -Infinity : entries[MAX_RESULT_COUNT - 1].score,
-    getTownRows: () => entries.map((entry) => entry.townRow),
+      matches.length < MAX_RESULT_COUNT ? -Infinity : matches[MAX_RESULT_COUNT - 1].score,
+    getTownRows: () =>
+      matches
+        .filter(
+          ({ score, isAlternate }) => !isAlternate || matches[0].score - score <= MAX_ALTERNATE_SCORE_GAP,
+        )
+        .map(({ townRow }) => townRow),
   };
 }

@@ -1,15 +1,15 @@
 import { parsePlaceQueries, type PlaceQuery } from '../../domain/places/placeQuery';
 import { isPrefixWithOneTypo } from '../../domain/text/typoMatch';
 import type { Place } from '../placeSearch';
-import { decodeNumber, escapeText, NAME_FIELDS, NAME_KEY_OFFSET, type NameTier } from './gazetteerFormat';
+import { decodeNumber, escapeText, NAME_FIELDS } from './gazetteerFormat';
 import { createRanking, type Ranking } from './gazetteerRanking';
 import {
-  findFirstRow,
-  findNextRow,
   findRegionRow,
   readPlace,
   readRegion,
-  readRowText,
+  isAlternateName,
+  measureKeyRange,
+  scanKeys,
   type GazetteerTable,
 } from './gazetteerTable';
 
@@ -27,9 +27,11 @@ const EXCLUDED = Infinity;
 const MIN_FINISHED_KEY_LENGTH = 3;
 const CITY_TIER_COUNT = 2;
 const MIN_TYPO_KEY_LENGTH = 5;
-/** A typo is looked for only after these first characters and in the higher tiers, which bounds the scan. */
-const TYPO_FREE_PREFIX_LENGTH = 2;
-const TYPO_TIER_COUNT = 3;
+const MIN_TYPO_FREE_LENGTH = 2;
+/** In characters of the table: about 250 names. */
+const MAX_TYPO_SCAN_LENGTH = 4500;
+/** A name that starts more of a tier's names than this, as "san" does, is not short for any of them. */
+const MAX_SHORTENED_NAME_COUNT = 60;
 
 interface Search {
   table: GazetteerTable;
@@ -66,15 +68,15 @@ function rankNameMatches(search: Search, query: PlaceQuery, minBonus: number, un
 
   for (const [tierIndex, tier] of table.nameTiers.entries()) {
     const earnsBonus = isFinished || tierIndex < CITY_TIER_COUNT;
+    let remainingRowCount = query.qualifierWords.length > 0 ? MAX_SHORTENED_NAME_COUNT : Infinity;
     scanKeys(table, tier, query.nameKey, (row, key) => {
       const bonus = earnsBonus ? computeNameBonus(query.nameKey, key) : 0;
       if (bonus < minBonus || tier.maxRank + bonus <= ranking.getCutoffScore()) {
         return false;
       }
-      const isPartialAlternate =
-        bonus < WHOLE_NAME_BONUS && decodeNumber(table.text, row, NAME_FIELDS.isAlternate) === 1;
+      const isPartialAlternate = bonus < WHOLE_NAME_BONUS && isAlternateName(table, row);
       addMatch(row, isPartialAlternate ? bonus - PARTIAL_ALTERNATE_PENALTY : bonus);
-      return true;
+      return bonus === WHOLE_NAME_BONUS || --remainingRowCount > 0;
     });
   }
 }
@@ -83,30 +85,23 @@ function rankTypoMatches(search: Search, { nameKey, qualifierWords }: PlaceQuery
   if (nameKey.length < MIN_TYPO_KEY_LENGTH) {
     return;
   }
+  const { table } = search;
   const addMatch = createMatchAdder(search, qualifierWords, EXCLUDED);
-  for (const tier of search.table.nameTiers.slice(0, TYPO_TIER_COUNT)) {
-    scanKeys(search.table, tier, nameKey.slice(0, TYPO_FREE_PREFIX_LENGTH), (row, key) => {
+  for (const tier of table.nameTiers) {
+    // Trusting more of the text as typed keeps the scan short where many names start alike, as with "san".
+    let prefixLength = MIN_TYPO_FREE_LENGTH;
+    while (
+      prefixLength < nameKey.length &&
+      measureKeyRange(table, tier, nameKey.slice(0, prefixLength)) > MAX_TYPO_SCAN_LENGTH
+    ) {
+      prefixLength++;
+    }
+    scanKeys(table, tier, nameKey.slice(0, prefixLength), (row, key) => {
       if (key.length >= nameKey.length - 1 && isPrefixWithOneTypo(nameKey, key)) {
         addMatch(row, -TYPO_PENALTY);
       }
       return true;
     });
-  }
-}
-
-/** Visits the rows of `tier` whose key starts with `prefix`, until `visitRow` returns false. */
-function scanKeys(
-  table: GazetteerTable,
-  tier: NameTier,
-  prefix: string,
-  visitRow: (row: number, key: string) => boolean,
-): void {
-  const firstRow = findFirstRow(table, tier, (row) => readRowText(table, row, NAME_KEY_OFFSET) < prefix);
-  for (let row = firstRow; row < tier.end; row = findNextRow(table, row)) {
-    const key = readRowText(table, row, NAME_KEY_OFFSET);
-    if (!key.startsWith(prefix) || !visitRow(row, key)) {
-      return;
-    }
   }
 }
 
@@ -138,7 +133,7 @@ function createMatchAdder({ table, ranking }: Search, qualifierWords: string[], 
     const townRow = table.towns.start + decodeNumber(table.text, nameRow, NAME_FIELDS.townOffset);
     const score = qualifierWords.length > 0 ? nameScore - getQualifierPenalty(townRow) : nameScore;
     if (score > ranking.getCutoffScore()) {
-      ranking.addTown(townRow, score);
+      ranking.addTown({ townRow, score, isAlternate: isAlternateName(table, nameRow) });
     }
   };
 }

@@ -1,12 +1,16 @@
 import type { Place } from '../placeSearch';
 import {
   decodeNumber,
+  NAME_FIELDS,
+  NAME_KEY_OFFSET,
   TOWN_FIELDS,
   TOWN_NAME_OFFSET,
   unescapeText,
   type GazetteerHeader,
   type Section,
 } from './gazetteerFormat';
+
+const LAST_ASCII_CHARACTER = '\x7f';
 
 /** Section offsets are absolute positions in `text`, and so is every `row` parameter. */
 export interface GazetteerTable extends GazetteerHeader {
@@ -34,7 +38,7 @@ export function findNextRow({ text }: GazetteerTable, row: number): number {
   return text.indexOf('\n', row) + 1;
 }
 
-export function readRowText({ text }: GazetteerTable, row: number, textOffset: number): string {
+function readRowText({ text }: GazetteerTable, row: number, textOffset: number): string {
   return text.slice(row + textOffset, text.indexOf('\n', row));
 }
 
@@ -55,6 +59,34 @@ export function findFirstRow(
     }
   }
   return low;
+}
+
+function findFirstKeyRow(table: GazetteerTable, tier: Section, minKey: string): number {
+  return findFirstRow(table, tier, (row) => readRowText(table, row, NAME_KEY_OFFSET) < minKey);
+}
+
+/** Visits the rows of `tier` whose key starts with `prefix`, until `visitRow` returns false. */
+export function scanKeys(
+  table: GazetteerTable,
+  tier: Section,
+  prefix: string,
+  visitRow: (row: number, key: string) => boolean,
+): void {
+  for (let row = findFirstKeyRow(table, tier, prefix); row < tier.end; row = findNextRow(table, row)) {
+    const key = readRowText(table, row, NAME_KEY_OFFSET);
+    if (!key.startsWith(prefix) || !visitRow(row, key)) {
+      return;
+    }
+  }
+}
+
+/** Returns the number of characters in the rows of `tier` whose key starts with `prefix`. */
+export function measureKeyRange(table: GazetteerTable, tier: Section, prefix: string): number {
+  return findFirstKeyRow(table, tier, prefix + LAST_ASCII_CHARACTER) - findFirstKeyRow(table, tier, prefix);
+}
+
+export function isAlternateName(table: GazetteerTable, nameRow: number): boolean {
+  return decodeNumber(table.text, nameRow, NAME_FIELDS.isAlternate) === 1;
 }
 
 export function findRegionRow(table: GazetteerTable, townRow: number): number {

@@ -18,7 +18,7 @@ import { WELCOME_COLORS, type WelcomeColors } from '../../../shared/theme/welcom
 import { RaisedBed } from './RaisedBed';
 
 const SKY_OFFSETS = [0, 0.38, 0.72, 1];
-const SUN = { cx: 268, cy: 152 };
+const SUN = { cx: 308, cy: 174 };
 /** Ellipses about one point on the horizon; the midsummer one passes through `SUN`. */
 const SUN_PATHS = {
   midsummer: 'M15 300A180 162 0 0 1 375 300',
@@ -66,7 +66,7 @@ function Sky({ colors }: { colors: WelcomeColors }) {
       <Rect width={390} height={300} fill={`url(#${skyId})`} />
       <G fill={colors.cloud} opacity={0.3}>
         <Path d={CLOUD} transform="translate(40 158)" />
-        <Path d={CLOUD} transform="translate(318 104) scale(0.7)" />
+        <Path d={CLOUD} transform="translate(236 96) scale(0.7)" />
       </G>
       <G fill="none" strokeWidth={2.5} strokeLinecap="round" strokeDasharray="0.1 8">
         <Path d={SUN_PATHS.midsummer} stroke={colors.sun} strokeWidth={3.5} />

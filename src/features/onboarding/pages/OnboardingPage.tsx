@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { PageProps } from '../../../shared/navigation/routes';
 import { radii, sizes, spacing } from '../../../shared/theme/metrics';
@@ -12,7 +12,8 @@ import { ScreenBackground } from '../../../shared/ui/ScreenBackground';
 import { Column, Row } from '../../../shared/ui/Stack';
 import { WelcomeScene } from '../components/WelcomeScene';
 
-const MIN_SCENE_HEIGHT = 230;
+/** The least height, as a share of the width, at which the scene shows the whole sun. */
+const MIN_SCENE_HEIGHT_RATIO = 0.72;
 
 const BENEFITS = [
   { key: 'light', icon: 'white-balance-sunny', accent: 'yellow' },
@@ -25,12 +26,13 @@ export function OnboardingPage({ navigation }: PageProps<'Onboarding'>) {
   const { t } = useTranslation('onboarding');
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
 
   return (
     <View style={styles.page}>
       <ScreenBackground />
       <ScrollView contentContainerStyle={styles.scrollContent} bounces={false}>
-        <View style={styles.scene}>
+        <View style={[styles.scene, { minHeight: width * MIN_SCENE_HEIGHT_RATIO }]}>
           <WelcomeScene />
         </View>
         <Column gap="md" style={styles.section}>
@@ -69,7 +71,6 @@ const useStyles = createStyles(({ colors }) => ({
   scrollContent: { flexGrow: 1, paddingBottom: spacing.sm },
   scene: {
     flexGrow: 1,
-    minHeight: MIN_SCENE_HEIGHT,
     marginBottom: spacing.sm,
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,

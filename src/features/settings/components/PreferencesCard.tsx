@@ -30,6 +30,7 @@ export function PreferencesCard() {
       <UnitsField value={units} onChange={(value) => saveSettings({ units: value })} />
       <SegmentedField
         label={t('theme.label')}
+        hint={t('theme.hint')}
         choices={THEME_PREFERENCES.map((value) => ({ value, label: t(`theme.${value}`) }))}
         value={theme}
         onChange={(value) => saveSettings({ theme: value })}
