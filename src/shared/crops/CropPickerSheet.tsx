@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, useWindowDimensions } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { findMatchingOtherName } from '../../domain/crops/cropSearch';
 import { createCropDraft, type CropDraft } from '../../domain/crops/customCrop';
 import type { Crop } from '../../domain/records/crop';
 import { SearchField } from '../forms/SearchField';
 import { Sheet } from '../overlays/Sheet';
 import { sizes, spacing } from '../theme/metrics';
-import type { ButtonProps } from '../ui/Button';
+import { Button, type ButtonProps } from '../ui/Button';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { StateCard } from '../ui/StateCard';
 import { CropPickerTile } from './CropPickerTile';
@@ -53,6 +53,9 @@ export function CropPickerSheet({ selectedCrop, cropIds, onChoose, onEdit, onClo
     variant: crops.length === 0 ? 'primary' : 'secondary',
     onPress: addCrop,
   };
+  const canAddCrop = cropIds === undefined;
+  // Above the keyboard of a small phone, a pinned button would leave no room for the results.
+  const isAddActionInList = searchText !== '' && crops.length > 0;
 
   return (
     <Sheet
@@ -60,7 +63,7 @@ export function CropPickerSheet({ selectedCrop, cropIds, onChoose, onEdit, onClo
       isFullHeight
       isScrollable={false}
       onClose={onClose}
-      actions={cropIds ? undefined : [addAction]}
+      actions={canAddCrop && !isAddActionInList ? [addAction] : undefined}
       pinnedContent={
         <>
           <SearchField label={t('picker.search')} value={searchText} onChangeText={setSearchText} />
@@ -98,16 +101,24 @@ export function CropPickerSheet({ selectedCrop, cropIds, onChoose, onEdit, onClo
           />
         )}
         ListEmptyComponent={
-          <StateCard
-            icon="magnify"
-            title={t('picker.noMatchTitle')}
-            message={t(cropIds ? 'picker.noMatchRestrictedMessage' : 'picker.noMatchMessage')}
-          />
+          <View style={styles.gridItem}>
+            <StateCard
+              icon="magnify"
+              title={t('picker.noMatchTitle')}
+              message={t(canAddCrop ? 'picker.noMatchMessage' : 'picker.noMatchRestrictedMessage')}
+            />
+          </View>
+        }
+        ListFooterComponent={
+          canAddCrop && isAddActionInList ? <Button {...addAction} style={styles.gridItem} /> : undefined
         }
       />
     </Sheet>
   );
 }
 
-// Cancels the tiles' outer padding, so that the grid lines up with the search field.
-const styles = StyleSheet.create({ grid: { marginHorizontal: -spacing.xs } });
+const styles = StyleSheet.create({
+  // Cancels the tiles' outer padding, so that the grid lines up with the search field.
+  grid: { marginHorizontal: -spacing.xs },
+  gridItem: { margin: spacing.xs },
+});

@@ -65,6 +65,7 @@ export const CropPickerTile = memo(function CropPickerTile({
         <View style={styles.editButton}>
           <IconButton
             icon="pencil-outline"
+            variant="primary"
             label={t('picker.editOwn', { name: crop.name })}
             onPress={() => onEdit(crop)}
           />
