@@ -1,12 +1,10 @@
 import { buildPlantingDeletion } from '../domain/plantings/deletions';
 import type { PlantingDraft } from '../domain/plantings/plantingDraft';
-import { planPlanting, type PlantingPlan } from '../domain/plantings/plantingPlan';
+import type { PlantingPlan } from '../domain/plantings/plantingPlan';
 import { plantingSchema, type Planting } from '../domain/records/planting';
 import type { AppContext, AppState } from './appContext';
-import { selectGardenClimate } from './climateSelectors';
 import { commitChanges, type Commit } from './commitChanges';
-import { selectCropsById } from './cropSelectors';
-import { selectPlantingsById, selectPlantingTasks } from './plantingSelectors';
+import { selectPlantingPlan, selectPlantingsById, selectPlantingTasks } from './plantingSelectors';
 
 function getStoredPlanting(state: AppState, plantingId: string): Planting {
   const planting = selectPlantingsById(state).get(plantingId);
@@ -17,21 +15,12 @@ function getStoredPlanting(state: AppState, plantingId: string): Planting {
 }
 
 function buildSavablePlan(state: AppState, draft: PlantingDraft, plantingId?: string): PlantingPlan {
-  const climate = selectGardenClimate(state);
-  if (!climate) {
-    throw new Error('Saving a planting requires a climate summary, found none');
+  const plan = selectPlantingPlan(state, draft, plantingId);
+  if (!plan) {
+    throw new Error(`Saving a planting requires a climate summary and a crop with id ${draft.cropId}`);
   }
-  const crop = selectCropsById(state).get(draft.cropId);
-  if (!crop) {
-    throw new Error(`No crop with id ${draft.cropId} exists`);
-  }
-  const existing =
-    plantingId === undefined
-      ? undefined
-      : { planting: getStoredPlanting(state, plantingId), tasks: selectPlantingTasks(state, plantingId) };
-  const plan = planPlanting({ climate, crop, draft, today: state.today, existing });
   if (!plan.canSave) {
-    throw new RangeError(`Crop ${crop.id} has no sowing window left in season ${plan.planting.season}`);
+    throw new RangeError(`Crop ${draft.cropId} has no sowing window left in season ${plan.planting.season}`);
   }
   return { ...plan, planting: plantingSchema.parse(plan.planting) };
 }
@@ -53,7 +42,7 @@ export function updatePlanting(
   draft: PlantingDraft,
 ): Promise<Commit> {
   return commitChanges(context, (state) => {
-    const { planting, tasks } = buildSavablePlan(state, draft, plantingId);
+    const { planting, tasks } = buildSavablePlan(state, draft, getStoredPlanting(state, plantingId).id);
     const droppedTasks = selectPlantingTasks(state, plantingId).filter(
       (storedTask) => !tasks.some((task) => task.id === storedTask.id),
     );

@@ -1,4 +1,6 @@
 import { createSelector } from 'reselect';
+import type { PlantingDraft } from '../domain/plantings/plantingDraft';
+import { planPlanting, type PlantingPlan } from '../domain/plantings/plantingPlan';
 import { isCurrentPlanting } from '../domain/plantings/plantingStatus';
 import { buildTaskIndex, updateTaskIndex } from '../domain/plantings/taskIndex';
 import type { Bed } from '../domain/records/bed';
@@ -8,6 +10,7 @@ import type { Planting, Task } from '../domain/records/planting';
 import { buildRotationHistory } from '../domain/tools/rotationGuard';
 import { computeLearnedDtms } from '../domain/tools/learnedDtm';
 import type { AppState } from './appContext';
+import { selectGardenClimate } from './climateSelectors';
 import { selectCropsById } from './cropSelectors';
 import { selectBedsById, selectCurrentSeason, selectHemisphere } from './gardenSelectors';
 
@@ -83,6 +86,15 @@ export function selectPlantingDetails(state: AppState, plantingId: string): Plan
   return planting && crop && bed ? { planting, crop, bed } : null;
 }
 
+/** Returns what saving `draft` would write, as an edit when `plantingId` is given. Null without a climate or crop. */
+export function selectPlantingPlan(state: AppState, draft: PlantingDraft, plantingId?: string): PlantingPlan | null {
+  const climate = selectGardenClimate(state);
+  const crop = selectCropsById(state).get(draft.cropId);
+  const planting = selectPlantingsById(state).get(plantingId ?? '');
+  const existing = planting && { planting, tasks: selectPlantingTasks(state, planting.id) };
+  return climate && crop ? planPlanting({ climate, crop, draft, today: state.today, existing }) : null;
+}
+
 export const selectRotationHistory = createSelector(
   [selectPlantings, selectCropsById, selectHemisphere, selectCurrentSeason],
   buildRotationHistory,
@@ -91,4 +103,8 @@ export const selectRotationHistory = createSelector(
 export const selectLearnedDtms = createSelector(
   [selectPlantings, (state: AppState) => state.records.tasks, selectHarvests, selectCropsById],
   (plantings, tasks, harvests, cropsById) => computeLearnedDtms({ plantings, tasks, harvests }, cropsById),
+);
+
+export const selectRotationHistoryByBedId = createSelector([selectRotationHistory], (history) =>
+  groupBy(history, (entry) => entry.bedId),
 );

@@ -1,5 +1,48 @@
-import { Screen } from '../../../shared/ui/Screen';
+import { useTranslation } from 'react-i18next';
+import { MissingClimateCard } from '../../../shared/climate/MissingClimateCard';
+import { useAppState } from '../../../shared/hooks/useAppContext';
+import type { PageProps, PlantingEditorParams } from '../../../shared/navigation/routes';
+import { ModalPage } from '../../../shared/overlays/ModalPage';
+import { StateCard } from '../../../shared/ui/StateCard';
+import { selectGardenClimate } from '../../../store/climateSelectors';
+import { selectPlantingsById } from '../../../store/plantingSelectors';
+import { MissingPlantingCard } from '../components/MissingPlantingCard';
+import { PlantingFields } from '../components/PlantingFields';
+import { usePlantingForm } from '../hooks/usePlantingForm';
 
-export function PlantingEditorPage() {
-  return <Screen title="PlantingEditor">{null}</Screen>;
+function PlantingFormPage({ title, params }: { title: string; params: PlantingEditorParams }) {
+  const { t } = useTranslation();
+  const { form, submitForm, isSaving } = usePlantingForm(params);
+  return (
+    <ModalPage title={title} actions={[{ label: t('save'), onPress: submitForm, isBusy: isSaving }]}>
+      <PlantingFields form={form} params={params} />
+    </ModalPage>
+  );
+}
+
+export function PlantingEditorPage({ route: { params = {} }, navigation }: PageProps<'PlantingEditor'>) {
+  const { t } = useTranslation('plantings');
+  const { plantingId } = params;
+  const isMissing = useAppState((state) => plantingId !== undefined && !selectPlantingsById(state).has(plantingId));
+  const hasBeds = useAppState((state) => state.records.beds.length > 0);
+  const hasClimate = useAppState(selectGardenClimate) !== null;
+  const title = t(plantingId === undefined ? 'editor.newTitle' : 'editor.editTitle');
+
+  if (!isMissing && hasBeds && hasClimate) {
+    return <PlantingFormPage title={title} params={params} />;
+  }
+  return (
+    <ModalPage title={title}>
+      {isMissing && <MissingPlantingCard />}
+      {!isMissing && !hasBeds && (
+        <StateCard
+          icon="view-grid-plus-outline"
+          title={t('editor.noBeds.title')}
+          message={t('editor.noBeds.message')}
+          action={{ label: t('editor.noBeds.action'), icon: 'plus', onPress: () => navigation.navigate('BedEditor') }}
+        />
+      )}
+      {!isMissing && !hasClimate && <MissingClimateCard />}
+    </ModalPage>
+  );
 }

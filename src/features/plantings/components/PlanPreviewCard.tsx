@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import type { PlantingPlan } from '../../../domain/plantings/plantingPlan';
+import { getTaskDate, isDeadlineTask, isOutdoorTask } from '../../../domain/plantings/taskStatus';
+import type { Task } from '../../../domain/records/planting';
+import { computeIndoorStartDate } from '../../../domain/sowing/sowingDates';
+import { formatDayOrFullDate } from '../../../shared/format/dateText';
+import { useAppState } from '../../../shared/hooks/useAppContext';
+import { TASK_ICONS } from '../../../shared/tasks/taskIcons';
+import { TASK_ACCENTS } from '../../../shared/theme/accents';
+import { AppText } from '../../../shared/ui/AppText';
+import { Card } from '../../../shared/ui/Card';
+import { CardTitle } from '../../../shared/ui/CardTitle';
+import { Icon } from '../../../shared/ui/Icon';
+import { Column, Row } from '../../../shared/ui/Stack';
+import { PlantingTimeline } from './PlantingTimeline';
+
+function PlannedTaskRow({ task, today }: { task: Task; today: string }) {
+  const { t } = useTranslation('tasks');
+  const date = getTaskDate(task);
+  const label = t(`kinds.${task.kind}`);
+  const dateText = date === today ? t('status.today') : formatDayOrFullDate(date, today);
+  return (
+    <Row accessible aria-label={`${label}, ${dateText}`} role="group">
+      <Icon name={task.actualDate === null ? TASK_ICONS[task.kind] : 'check-circle'} tone={TASK_ACCENTS[task.kind]} />
+      <Row isFlexible isSpread isWrapping gap="xs">
+        <AppText>{label}</AppText>
+        <AppText variant="bodyStrong">{dateText}</AppText>
+      </Row>
+    </Row>
+  );
+}
+
+export function PlanPreviewCard({ plan }: { plan: PlantingPlan }) {
+  const { t } = useTranslation('plantings');
+  const today = useAppState((state) => state.today);
+  const { planting, tasks, traits, schedule } = plan;
+  const deadline = tasks.find(isDeadlineTask);
+  const lastIndoorDate = deadline && computeIndoorStartDate(traits, deadline.plannedDate);
+  const outdoorTask = tasks.find(isOutdoorTask);
+  const { warmNightsDate } = schedule;
+  const footnotes = [
+    lastIndoorDate && t('preview.lastIndoorStart', { date: formatDayOrFullDate(lastIndoorDate, today) }),
+    warmNightsDate &&
+      outdoorTask?.actualDate === null &&
+      outdoorTask.plannedDate < warmNightsDate &&
+      t('preview.warmNights', { date: formatDayOrFullDate(warmNightsDate, today) }),
+    schedule.basis === 'temperature' && t('preview.temperatureBasis'),
+    schedule.windows.some((window) => window.isMarginal) && t('preview.marginal'),
+  ].filter(Boolean);
+
+  return (
+    <Card>
+      <CardTitle icon="calendar-check-outline" title={t('preview.title')} />
+      <PlantingTimeline season={planting.season} harvestWindowDays={planting.harvestWindowDays} tasks={tasks} />
+      <Column gap="sm">
+        {tasks
+          .filter((task) => !task.isSkipped)
+          .map((task) => (
+            <PlannedTaskRow key={task.kind} task={task} today={today} />
+          ))}
+      </Column>
+      {footnotes.length > 0 && (
+        <AppText variant="caption" tone="secondary">
+          {footnotes.join(' ')}
+        </AppText>
+      )}
+    </Card>
+  );
+}

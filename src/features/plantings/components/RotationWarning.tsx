@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { formatSeason } from '../../../domain/dates/season';
+import type { Bed } from '../../../domain/records/bed';
+import type { Crop } from '../../../domain/records/crop';
+import type { Planting } from '../../../domain/records/planting';
+import { findRotationConflicts } from '../../../domain/tools/rotationGuard';
+import { useAppState } from '../../../shared/hooks/useAppContext';
+import { AppText } from '../../../shared/ui/AppText';
+import { Chip } from '../../../shared/ui/Chip';
+import { Notice } from '../../../shared/ui/Notice';
+import { Row } from '../../../shared/ui/Stack';
+import { selectCropsById } from '../../../store/cropSelectors';
+import { selectHemisphere } from '../../../store/gardenSelectors';
+import { selectRotationHistoryByBedId } from '../../../store/plantingSelectors';
+
+const MAX_SUGGESTED_BED_COUNT = 3;
+
+interface RotationWarningProps {
+  crop: Crop;
+  planting: Pick<Planting, 'id' | 'season'>;
+  bed: Bed;
+  /** The beds with enough light for `crop`. */
+  brightBeds: readonly Bed[];
+  onChooseBed(bedId: string): void;
+}
+
+export function RotationWarning({ crop, planting, bed, brightBeds, onChooseBed }: RotationWarningProps) {
+  const { t } = useTranslation('plantings');
+  const historyByBedId = useAppState(selectRotationHistoryByBedId);
+  const cropsById = useAppState(selectCropsById);
+  const hemisphere = useAppState(selectHemisphere);
+  const findConflicts = ({ id: bedId }: Bed) =>
+    findRotationConflicts({ bedId, family: crop.family, season: planting.season }, historyByBedId.get(bedId) ?? []).filter(
+      (entry) => entry.plantingId !== planting.id,
+    );
+
+  const [latestConflict] = findConflicts(bed).sort((first, second) => second.season - first.season);
+  if (!latestConflict) {
+    return null;
+  }
+  const clearBeds = brightBeds.filter((other) => findConflicts(other).length === 0).slice(0, MAX_SUGGESTED_BED_COUNT);
+  const message = t('rotation.message', {
+    crop: cropsById.get(latestConflict.cropId)?.name,
+    season: formatSeason(hemisphere, latestConflict.season),
+    family: crop.family,
+  });
+  return (
+    <Notice kind="warning" icon="autorenew" title={t('rotation.title')} message={message}>
+      <AppText variant="label">{t(clearBeds.length > 0 ? 'rotation.suggestion' : 'rotation.noSuggestion')}</AppText>
+      <Row isWrapping>
+        {clearBeds.map(({ id, name }) => (
+          <Chip key={id} icon="arrow-right" label={name} onPress={() => onChooseBed(id)} />
+        ))}
+      </Row>
+    </Notice>
+  );
+}

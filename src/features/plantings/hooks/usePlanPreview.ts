@@ -1,0 +1,26 @@
+import { useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
+import type { PlantingPlan } from '../../../domain/plantings/plantingPlan';
+import { useAppState } from '../../../shared/hooks/useAppContext';
+import { selectPlantingPlan } from '../../../store/plantingSelectors';
+import { buildDraft, scheduleFormSchema } from '../forms/plantingForm';
+import type { PlantingForm } from './usePlantingForm';
+
+const SCHEDULE_FIELD_NAMES = scheduleFormSchema.keyof().options;
+
+/** Returns what Save would write, or null without a crop or while a timing is invalid. */
+export function usePlanPreview({ control }: PlantingForm, plantingId?: string): PlantingPlan | null {
+  const state = useAppState((appState) => appState);
+  const cropId = useWatch({ control, name: 'cropId' });
+  const scheduleValues = useWatch({ control, name: SCHEDULE_FIELD_NAMES });
+
+  return useMemo(() => {
+    const entries = SCHEDULE_FIELD_NAMES.map((name, index) => [name, scheduleValues[index]]);
+    const { data } = scheduleFormSchema.safeParse(Object.fromEntries(entries));
+    if (!data) {
+      return null;
+    }
+    const draft = buildDraft({ ...data, cropId, bedId: '', variety: null, seedLotId: null, notes: '' });
+    return selectPlantingPlan(state, draft, plantingId);
+  }, [cropId, plantingId, scheduleValues, state]);
+}
