@@ -2,7 +2,7 @@ import { createSelector } from 'reselect';
 import type { PlantingDraft } from '../domain/plantings/plantingDraft';
 import { planPlanting, type PlantingPlan } from '../domain/plantings/plantingPlan';
 import { isCurrentPlanting } from '../domain/plantings/plantingStatus';
-import { buildTaskIndex, updateTaskIndex } from '../domain/plantings/taskIndex';
+import { buildTaskIndex, updateTaskIndex, type TaskIndex } from '../domain/plantings/taskIndex';
 import type { Bed } from '../domain/records/bed';
 import { groupBy, indexById } from '../domain/records/collections';
 import type { Crop } from '../domain/records/crop';
@@ -31,10 +31,14 @@ export const selectHarvestsByPlantingId = createSelector([selectHarvests], (harv
 
 let taskIndex = buildTaskIndex(NO_TASKS);
 
+export function selectTaskIndex(state: AppState): TaskIndex {
+  taskIndex = updateTaskIndex(taskIndex, state.records.tasks);
+  return taskIndex;
+}
+
 /** A planting's array keeps its identity while other plantings' tasks are updated. */
 export function selectTasksByPlantingId(state: AppState): ReadonlyMap<string, readonly Task[]> {
-  taskIndex = updateTaskIndex(taskIndex, state.records.tasks);
-  return taskIndex.tasksByPlantingId;
+  return selectTaskIndex(state).tasksByPlantingId;
 }
 
 /** In insertion order. */
@@ -87,7 +91,11 @@ export function selectPlantingDetails(state: AppState, plantingId: string): Plan
 }
 
 /** Returns what saving `draft` would write, as an edit when `plantingId` is given. Null without a climate or crop. */
-export function selectPlantingPlan(state: AppState, draft: PlantingDraft, plantingId?: string): PlantingPlan | null {
+export function selectPlantingPlan(
+  state: AppState,
+  draft: PlantingDraft,
+  plantingId?: string,
+): PlantingPlan | null {
   const climate = selectGardenClimate(state);
   const crop = selectCropsById(state).get(draft.cropId);
   const planting = selectPlantingsById(state).get(plantingId ?? '');

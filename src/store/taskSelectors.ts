@@ -1,12 +1,11 @@
 import { createSelector } from 'reselect';
 import type { IsoDate } from '../domain/dates/isoDate';
+import { listTasksBetween } from '../domain/plantings/taskIndex';
 import {
   compareTasks,
-  getTaskDate,
   getTaskStatus,
   isDeadlineTask,
   isOpenStatus,
-  isPendingTask,
   type TaskStatus,
 } from '../domain/plantings/taskStatus';
 import type { Planting, Task } from '../domain/records/planting';
@@ -15,11 +14,11 @@ import {
   selectPlantingDetails,
   selectPlantingsById,
   selectPlantingTasks,
+  selectTaskIndex,
   selectTasksByPlantingId,
   type PlantingDetails,
 } from './plantingSelectors';
 
-const selectTasks = (state: AppState) => state.records.tasks;
 const selectToday = (state: AppState) => state.today;
 
 function createStatusResolver(
@@ -43,17 +42,12 @@ export function selectTaskStatus(state: AppState, task: Task): TaskStatus {
   return selectStatusResolver(state)(task);
 }
 
-/** The overdue, due and upcoming tasks, in date order. Past seasons' tasks are dropped before any lookup. */
+/** The overdue, due and upcoming tasks, in date order. */
 export const selectOpenTasks = createSelector(
-  [selectTasks, selectStatusResolver, selectToday],
-  (tasks, getStatus, today): readonly Task[] =>
-    tasks
-      .filter(
-        (task) =>
-          isPendingTask(task) &&
-          !(isDeadlineTask(task) && task.plannedDate < today) &&
-          isOpenStatus(getStatus(task)),
-      )
+  [selectTaskIndex, selectStatusResolver, selectToday],
+  (index, getStatus, today): readonly Task[] =>
+    [...index.outstandingTasks, ...listTasksBetween(index, today).filter(isDeadlineTask)]
+      .filter((task) => isOpenStatus(getStatus(task)))
       .sort(compareTasks),
 );
 
@@ -74,17 +68,14 @@ export const selectTaskCounts = createSelector(
 /** The done, skipped and open tasks whose `getTaskDate` is in the inclusive range, in date order. */
 export const selectTasksInRange = createSelector(
   [
-    selectTasks,
+    selectTaskIndex,
     selectStatusResolver,
     (_state: AppState, startDate: IsoDate) => startDate,
     (_state: AppState, _startDate: IsoDate, endDate: IsoDate) => endDate,
   ],
-  (tasks, getStatus, startDate, endDate): readonly Task[] =>
-    tasks
-      .filter((task) => {
-        const date = getTaskDate(task);
-        return date >= startDate && date <= endDate && getStatus(task) !== 'obsolete';
-      })
+  (index, getStatus, startDate, endDate): readonly Task[] =>
+    listTasksBetween(index, startDate, endDate)
+      .filter((task) => getStatus(task) !== 'obsolete')
       .sort(compareTasks),
 );
 

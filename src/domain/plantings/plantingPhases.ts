@@ -9,7 +9,10 @@ export interface PlantingPhase extends DateRange {
 }
 
 /** In date order, from actual dates where known. Empty without both an outdoor task and a harvest task. */
-export function listPlantingPhases(harvestWindowDays: Planting['harvestWindowDays'], tasks: readonly Task[]): PlantingPhase[] {
+export function listPlantingPhases(
+  harvestWindowDays: Planting['harvestWindowDays'],
+  tasks: readonly Task[],
+): PlantingPhase[] {
   const indoorTask = findStageTask(tasks, 'indoor');
   const outdoorTask = findStageTask(tasks, 'outdoor');
   const harvestTask = findStageTask(tasks, 'harvest');

@@ -53,14 +53,17 @@ export function getTaskDate(task: SchedulableTask): IsoDate {
   return task.actualDate ?? task.plannedDate;
 }
 
-/** Orders by date, then in the order in which a planting's tasks happen. */
+/** Orders by date, then by kind, then by `plantingId`, so that a list keeps its order across edits. */
 export function compareTasks(first: SchedulableTask, second: SchedulableTask): number {
   const firstDate = getTaskDate(first);
   const secondDate = getTaskDate(second);
   if (firstDate !== secondDate) {
     return firstDate < secondDate ? -1 : 1;
   }
-  return TASK_KINDS.indexOf(first.kind) - TASK_KINDS.indexOf(second.kind);
+  if (first.kind !== second.kind) {
+    return TASK_KINDS.indexOf(first.kind) - TASK_KINDS.indexOf(second.kind);
+  }
+  return Number(first.plantingId > second.plantingId) - Number(first.plantingId < second.plantingId);
 }
 
 export function getTaskStatus(

@@ -59,8 +59,10 @@ export const plantings = {
   },
   window: {
     title: 'No window this year',
-    partial_one: 'It should still give about 1 day of harvest out of {{total}} before the first frost. You can save it anyway.',
-    partial_other: 'It should still give about {{count}} days of harvest out of {{total}} before the first frost. You can save it anyway.',
+    partial_one:
+      'It should still give about 1 day of harvest out of {{total}} before the first frost. You can save it anyway.',
+    partial_other:
+      'It should still give about {{count}} days of harvest out of {{total}} before the first frost. You can save it anyway.',
     closed: 'It is too late in the season to start this and get a harvest.',
     reasons: {
       seasonTooShort: 'Your season is too short for it to mature. A quicker variety may fit.',
@@ -74,8 +76,9 @@ export const plantings = {
     deferred: 'It is too late to start it this way this season.',
   },
   rotation: {
-    title: 'Same family, same bed',
-    message: '{{crop}} grew here in {{season}}. A three-season break from its family ({{family}}) keeps pests and disease down.',
+    title: '{{family}} again',
+    message:
+      '{{crop}} grew here in {{season}}. A three-season break from one family keeps pests and disease down.',
     suggestion: 'Clear and bright enough:',
     noSuggestion: 'No other bed is both clear and bright enough.',
   },
@@ -142,7 +145,8 @@ export const plantings = {
     title: 'Delete {{name}}?',
     message: 'Its tasks go with it. To keep its record, finish it instead.',
     messageWithHarvests_one: 'Its tasks and 1 harvest go with it. To keep its record, finish it instead.',
-    messageWithHarvests_other: 'Its tasks and {{count}} harvests go with it. To keep its record, finish it instead.',
+    messageWithHarvests_other:
+      'Its tasks and {{count}} harvests go with it. To keep its record, finish it instead.',
   },
   messages: {
     created: 'Planting saved. Its tasks are in Calendar.',

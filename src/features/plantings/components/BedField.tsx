@@ -30,11 +30,16 @@ function getLightVerdict({ suitability }: BedFit): keyof typeof LIGHT_NOTICES | 
   if (!suitability?.light) {
     return null;
   }
-  return suitability.reason === 'lowLight' || suitability.reason === 'tooShady' ? suitability.reason : 'enoughLight';
+  return suitability.reason === 'lowLight' || suitability.reason === 'tooShady'
+    ? suitability.reason
+    : 'enoughLight';
 }
 
 function formatLight({ meanEffHours, minEffHours }: DecidingLight): string {
-  return i18n.t('plantings:light.hours', { hours: formatHours(meanEffHours), needed: formatHours(minEffHours) });
+  return i18n.t('plantings:light.hours', {
+    hours: formatHours(meanEffHours),
+    needed: formatHours(minEffHours),
+  });
 }
 
 export function BedField({ form, crop, plan }: BedFieldProps) {
@@ -47,7 +52,11 @@ export function BedField({ form, crop, plan }: BedFieldProps) {
   const selectedLight = selectedFit?.suitability?.light;
   const choices = fits.map((fit) => {
     const verdict = getLightVerdict(fit);
-    return { value: fit.bed.id, label: fit.bed.name, description: verdict ? t(`light.${verdict}`) : undefined };
+    return {
+      value: fit.bed.id,
+      label: fit.bed.name,
+      description: verdict ? t(`light.${verdict}`) : undefined,
+    };
   });
 
   return (
@@ -61,7 +70,11 @@ export function BedField({ form, crop, plan }: BedFieldProps) {
         error={fieldState.error?.message}
       />
       {selectedVerdict && selectedLight && (
-        <Notice {...LIGHT_NOTICES[selectedVerdict]} title={t(`light.${selectedVerdict}`)} message={formatLight(selectedLight)} />
+        <Notice
+          {...LIGHT_NOTICES[selectedVerdict]}
+          title={t(`light.${selectedVerdict}`)}
+          message={formatLight(selectedLight)}
+        />
       )}
       {isPro && crop && plan && selectedFit && (
         <RotationWarning

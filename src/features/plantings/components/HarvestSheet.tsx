@@ -46,7 +46,8 @@ export function HarvestSheet({ plantingId, harvest, defaultUnit, minDate, onClos
 
   const submitForm = handleSubmit(async (values) => {
     // A weight shown in the other unit system is rounded, so an untouched one keeps its stored value.
-    const quantity = harvest && !dirtyFields.quantity && !dirtyFields.unit ? harvest.quantity : values.quantity;
+    const quantity =
+      harvest && !dirtyFields.quantity && !dirtyFields.unit ? harvest.quantity : values.quantity;
     const draft = { ...values, quantity, id: harvest?.id, plantingId };
     const message = t('harvest.saved', { amount: formatHarvestAmount(draft, units) });
     if (await runUndoable((context) => saveHarvest(context, draft), message)) {
@@ -65,7 +66,12 @@ export function HarvestSheet({ plantingId, harvest, defaultUnit, minDate, onClos
   }
 
   return (
-    <Sheet title={t(harvest ? 'harvest.editTitle' : 'harvest.add')} hasEdits={isDirty} onClose={onClose} actions={actions}>
+    <Sheet
+      title={t(harvest ? 'harvest.editTitle' : 'harvest.add')}
+      hasEdits={isDirty}
+      onClose={onClose}
+      actions={actions}
+    >
       <Controller
         control={control}
         name="unit"
@@ -89,7 +95,13 @@ export function HarvestSheet({ plantingId, harvest, defaultUnit, minDate, onClos
         control={control}
         name="date"
         render={({ field }) => (
-          <DateField label={t('harvest.date')} value={field.value} onChange={field.onChange} minDate={minDate} maxDate={today} />
+          <DateField
+            label={t('harvest.date')}
+            value={field.value}
+            onChange={field.onChange}
+            minDate={minDate}
+            maxDate={today}
+          />
         )}
       />
     </Sheet>

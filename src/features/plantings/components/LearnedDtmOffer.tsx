@@ -27,7 +27,9 @@ export function LearnedDtmOffer({ form, cropId }: { form: PlantingForm; cropId: 
         <Row>
           <Chip
             label={t('learnedDtm.use', { count: learned.dtm })}
-            onPress={() => form.setValue('dtm', String(learned.dtm), { shouldDirty: true, shouldValidate: true })}
+            onPress={() =>
+              form.setValue('dtm', String(learned.dtm), { shouldDirty: true, shouldValidate: true })
+            }
           />
         </Row>
       )}

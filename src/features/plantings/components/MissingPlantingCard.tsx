@@ -7,6 +7,10 @@ export function MissingPlantingCard() {
   const { t } = useTranslation('plantings');
   const navigation = useNavigation();
   return (
-    <StateCard icon="sprout-outline" title={t('missing.title')} action={{ label: t('missing.action'), onPress: navigation.goBack }} />
+    <StateCard
+      icon="sprout-outline"
+      title={t('missing.title')}
+      action={{ label: t('missing.action'), onPress: navigation.goBack }}
+    />
   );
 }

@@ -21,7 +21,10 @@ function PlannedTaskRow({ task, today }: { task: Task; today: string }) {
   const dateText = date === today ? t('status.today') : formatDayOrFullDate(date, today);
   return (
     <Row accessible aria-label={`${label}, ${dateText}`} role="group">
-      <Icon name={task.actualDate === null ? TASK_ICONS[task.kind] : 'check-circle'} tone={TASK_ACCENTS[task.kind]} />
+      <Icon
+        name={task.actualDate === null ? TASK_ICONS[task.kind] : 'check-circle'}
+        tone={TASK_ACCENTS[task.kind]}
+      />
       <Row isFlexible isSpread isWrapping gap="xs">
         <AppText>{label}</AppText>
         <AppText variant="bodyStrong">{dateText}</AppText>
@@ -51,7 +54,11 @@ export function PlanPreviewCard({ plan }: { plan: PlantingPlan }) {
   return (
     <Card>
       <CardTitle icon="calendar-check-outline" title={t('preview.title')} />
-      <PlantingTimeline season={planting.season} harvestWindowDays={planting.harvestWindowDays} tasks={tasks} />
+      <PlantingTimeline
+        season={planting.season}
+        harvestWindowDays={planting.harvestWindowDays}
+        tasks={tasks}
+      />
       <Column gap="sm">
         {tasks
           .filter((task) => !task.isSkipped)

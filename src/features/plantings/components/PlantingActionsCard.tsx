@@ -8,7 +8,10 @@ import { deletePlanting, finishPlanting, reopenPlanting } from '../../../store/p
 import type { PlantingDetails } from '../../../store/plantingSelectors';
 import { formatPlantingName } from '../../../store/plantingText';
 
-export function PlantingActionsCard({ harvestCount, ...details }: PlantingDetails & { harvestCount: number }) {
+export function PlantingActionsCard({
+  harvestCount,
+  ...details
+}: PlantingDetails & { harvestCount: number }) {
   const { t } = useTranslation(['plantings', 'common']);
   const navigation = useNavigation();
   const runUndoable = useUndoableAction();
@@ -19,11 +22,17 @@ export function PlantingActionsCard({ harvestCount, ...details }: PlantingDetail
   async function confirmDeletion() {
     const isConfirmed = await confirm({
       title: t('deletion.title', { name }),
-      message: harvestCount === 0 ? t('deletion.message') : t('deletion.messageWithHarvests', { count: harvestCount }),
+      message:
+        harvestCount === 0
+          ? t('deletion.message')
+          : t('deletion.messageWithHarvests', { count: harvestCount }),
       confirmLabel: t('common:delete'),
       isDestructive: true,
     });
-    if (isConfirmed && (await runUndoable((context) => deletePlanting(context, planting.id), t('messages.deleted', { name })))) {
+    if (
+      isConfirmed &&
+      (await runUndoable((context) => deletePlanting(context, planting.id), t('messages.deleted', { name })))
+    ) {
       navigation.goBack();
     }
   }
@@ -49,7 +58,9 @@ export function PlantingActionsCard({ harvestCount, ...details }: PlantingDetail
           title={t('actions.finish')}
           subtitle={t('actions.finishHint')}
           trailing={null}
-          onPress={() => runUndoable((context) => finishPlanting(context, planting.id), t('messages.finished', { name }))}
+          onPress={() =>
+            runUndoable((context) => finishPlanting(context, planting.id), t('messages.finished', { name }))
+          }
         />
       ) : (
         <ListRow
@@ -58,10 +69,18 @@ export function PlantingActionsCard({ harvestCount, ...details }: PlantingDetail
           title={t('actions.reopen')}
           subtitle={t('actions.reopenHint')}
           trailing={null}
-          onPress={() => runUndoable((context) => reopenPlanting(context, planting.id), t('messages.reopened', { name }))}
+          onPress={() =>
+            runUndoable((context) => reopenPlanting(context, planting.id), t('messages.reopened', { name }))
+          }
         />
       )}
-      <ListRow icon="trash-can-outline" accent="red" title={t('actions.delete')} trailing={null} onPress={confirmDeletion} />
+      <ListRow
+        icon="trash-can-outline"
+        accent="red"
+        title={t('actions.delete')}
+        trailing={null}
+        onPress={confirmDeletion}
+      />
     </Card>
   );
 }

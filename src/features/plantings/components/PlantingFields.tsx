@@ -39,7 +39,13 @@ export function PlantingFields({ form, params }: { form: PlantingForm; params: P
           {plan?.canSave && <PlanPreviewCard plan={plan} />}
           <TimingFields form={form} crop={crop} />
           <SeedLotField form={form} cropId={crop.id} />
-          <FormTextField control={control} name="notes" label={t('page.notes')} placeholder={t('editor.optional')} multiline />
+          <FormTextField
+            control={control}
+            name="notes"
+            label={t('page.notes')}
+            placeholder={t('editor.optional')}
+            multiline
+          />
         </>
       ) : (
         <Notice icon="calendar-check-outline" message={t('preview.noCrop')} />

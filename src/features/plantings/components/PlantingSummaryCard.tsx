@@ -30,17 +30,33 @@ export function PlantingSummaryCard({ planting, crop, tasks }: PlantingDetails &
         <Column isFlexible gap="xxs">
           <AppText variant="title">{planting.variety ?? crop.name}</AppText>
           <AppText tone="secondary">
-            {isPerennial ? t('page.perennialSummary', { season }) : t('page.annualSummary', { season, count: planting.dtm })}
+            {isPerennial
+              ? t('page.perennialSummary', { season })
+              : t('page.annualSummary', { season, count: planting.dtm })}
           </AppText>
         </Column>
       </Row>
-      <PlantingTimeline season={planting.season} harvestWindowDays={planting.harvestWindowDays} tasks={tasks} />
+      <PlantingTimeline
+        season={planting.season}
+        harvestWindowDays={planting.harvestWindowDays}
+        tasks={tasks}
+      />
       <Row isWrapping>
         {planting.finishedDate !== null && (
-          <Badge accent="yellow" icon="flag-checkered" label={t('page.finishedOn', { date: formatFullDate(planting.finishedDate) })} />
+          <Badge
+            accent="yellow"
+            icon="flag-checkered"
+            label={t('page.finishedOn', { date: formatFullDate(planting.finishedDate) })}
+          />
         )}
-        <Badge accent={planting.frostTender ? 'orange' : 'slate'} icon="snowflake" label={t(planting.frostTender ? 'page.tender' : 'page.hardy')} />
-        {planting.startMethod === 'boughtPlants' && <Badge accent="green" icon="flower-tulip-outline" label={t('editor.starts.boughtPlants')} />}
+        <Badge
+          accent={planting.frostTender ? 'orange' : 'slate'}
+          icon="snowflake"
+          label={t(planting.frostTender ? 'page.tender' : 'page.hardy')}
+        />
+        {planting.startMethod === 'boughtPlants' && (
+          <Badge accent="green" icon="flower-tulip-outline" label={t('editor.starts.boughtPlants')} />
+        )}
         {seedLot && <Badge accent="green" icon="seed-outline" label={seedLot.label} />}
       </Row>
     </Card>

@@ -35,9 +35,15 @@ export function PlantingTimeline({ season, harvestWindowDays, tasks }: PlantingT
   }
   const dates = { startDate: firstPhase.startDate, endDate: lastPhase.endDate };
   const axis = fitAxis(getSeasonRange(hemisphere, season), dates);
-  const spans = phases.map((phase) => ({ ...phase, accent: PHASE_ACCENTS[phase.name], label: t(`phases.${phase.name}`) }));
+  const spans = phases.map((phase) => ({
+    ...phase,
+    accent: PHASE_ACCENTS[phase.name],
+    label: t(`phases.${phase.name}`),
+  }));
   const summary = spans
-    .map(({ label, startDate, endDate }) => t('phases.summary', { label, start: formatDay(startDate), end: formatDay(endDate) }))
+    .map(({ label, startDate, endDate }) =>
+      t('phases.summary', { label, start: formatDay(startDate), end: formatDay(endDate) }),
+    )
     .join(' ');
   return (
     <Column gap="xs">

@@ -4,6 +4,7 @@ import type { Bed } from '../../../domain/records/bed';
 import type { Crop } from '../../../domain/records/crop';
 import type { Planting } from '../../../domain/records/planting';
 import { findRotationConflicts } from '../../../domain/tools/rotationGuard';
+import { formatFamily } from '../../../shared/crops/familyText';
 import { useAppState } from '../../../shared/hooks/useAppContext';
 import { AppText } from '../../../shared/ui/AppText';
 import { Chip } from '../../../shared/ui/Chip';
@@ -30,23 +31,32 @@ export function RotationWarning({ crop, planting, bed, brightBeds, onChooseBed }
   const cropsById = useAppState(selectCropsById);
   const hemisphere = useAppState(selectHemisphere);
   const findConflicts = ({ id: bedId }: Bed) =>
-    findRotationConflicts({ bedId, family: crop.family, season: planting.season }, historyByBedId.get(bedId) ?? []).filter(
-      (entry) => entry.plantingId !== planting.id,
-    );
+    findRotationConflicts(
+      { bedId, family: crop.family, season: planting.season },
+      historyByBedId.get(bedId) ?? [],
+    ).filter((entry) => entry.plantingId !== planting.id);
 
   const [latestConflict] = findConflicts(bed).sort((first, second) => second.season - first.season);
-  if (!latestConflict) {
+  if (!latestConflict || crop.family === null) {
     return null;
   }
-  const clearBeds = brightBeds.filter((other) => findConflicts(other).length === 0).slice(0, MAX_SUGGESTED_BED_COUNT);
+  const clearBeds = brightBeds
+    .filter((other) => findConflicts(other).length === 0)
+    .slice(0, MAX_SUGGESTED_BED_COUNT);
   const message = t('rotation.message', {
-    crop: cropsById.get(latestConflict.cropId)?.name,
+    crop: cropsById.get(latestConflict.cropId)?.name ?? crop.name,
     season: formatSeason(hemisphere, latestConflict.season),
-    family: crop.family,
   });
   return (
-    <Notice kind="warning" icon="autorenew" title={t('rotation.title')} message={message}>
-      <AppText variant="label">{t(clearBeds.length > 0 ? 'rotation.suggestion' : 'rotation.noSuggestion')}</AppText>
+    <Notice
+      kind="warning"
+      icon="autorenew"
+      title={t('rotation.title', { family: formatFamily(crop.family) })}
+      message={message}
+    >
+      <AppText variant="label">
+        {t(clearBeds.length > 0 ? 'rotation.suggestion' : 'rotation.noSuggestion')}
+      </AppText>
       <Row isWrapping>
         {clearBeds.map(({ id, name }) => (
           <Chip key={id} icon="arrow-right" label={name} onPress={() => onChooseBed(id)} />

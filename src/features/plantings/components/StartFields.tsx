@@ -27,7 +27,10 @@ function PastStartFields({ form: { control }, plan }: Omit<StartFieldsProps, 'is
       {canBeIndoors && (
         <SegmentedField
           label={t('editor.sownStage')}
-          choices={(['indoor', 'outdoor'] as const).map((value) => ({ value, label: t(`editor.sownStages.${value}`) }))}
+          choices={(['indoor', 'outdoor'] as const).map((value) => ({
+            value,
+            label: t(`editor.sownStages.${value}`),
+          }))}
           value={stage.value}
           onChange={stage.onChange}
         />
@@ -48,7 +51,12 @@ function SeasonField({ form: { control, formState }, plan }: Omit<StartFieldsPro
   const hemisphere = useAppState(selectHemisphere);
   const { field } = useController({ control, name: 'season' });
   const season = field.value ?? plan?.planting.season ?? currentSeason;
-  const seasons = new Set([currentSeason, currentSeason + 1, season, formState.defaultValues?.season ?? season]);
+  const seasons = new Set([
+    currentSeason,
+    currentSeason + 1,
+    season,
+    formState.defaultValues?.season ?? season,
+  ]);
   return (
     <SegmentedField
       label={t('editor.season')}
@@ -67,11 +75,18 @@ export function StartFields({ form, plan, isNew }: StartFieldsProps) {
     <>
       <SegmentedField
         label={t('editor.start')}
-        choices={(isNew ? START_CHOICES : START_METHODS).map((value) => ({ value, label: t(`editor.starts.${value}`) }))}
+        choices={(isNew ? START_CHOICES : START_METHODS).map((value) => ({
+          value,
+          label: t(`editor.starts.${value}`),
+        }))}
         value={field.value}
         onChange={field.onChange}
       />
-      {field.value === 'alreadySown' ? <PastStartFields form={form} plan={plan} /> : !isSeasonFixed && <SeasonField form={form} plan={plan} />}
+      {field.value === 'alreadySown' ? (
+        <PastStartFields form={form} plan={plan} />
+      ) : (
+        !isSeasonFixed && <SeasonField form={form} plan={plan} />
+      )}
     </>
   );
 }

@@ -20,12 +20,27 @@ export function TimingFields({ form, crop }: { form: PlantingForm; crop: Crop })
       <SectionHeading title={t('editor.timings')} detail={t('editor.timingsHint')} />
       <FieldRow>
         <FormNumberField {...numberProps} name="dtm" label={t('editor.dtm')} hint={dtmHint} />
-        <FormNumberField {...numberProps} name="harvestWindowDays" label={t('editor.harvestWindowDays')} hint={t('editor.harvestWindowHint')} />
+        <FormNumberField
+          {...numberProps}
+          name="harvestWindowDays"
+          label={t('editor.harvestWindowDays')}
+          hint={t('editor.harvestWindowHint')}
+        />
       </FieldRow>
       {isPro && <LearnedDtmOffer form={form} cropId={crop.id} />}
       <FieldRow>
-        <FormNumberField {...numberProps} name="weeksIndoors" label={t('editor.weeksIndoors')} hint={t('editor.weeksIndoorsHint')} />
-        <FormNumberField {...numberProps} name="germDays" label={t('editor.germDays')} hint={t('editor.germDaysHint')} />
+        <FormNumberField
+          {...numberProps}
+          name="weeksIndoors"
+          label={t('editor.weeksIndoors')}
+          hint={t('editor.weeksIndoorsHint')}
+        />
+        <FormNumberField
+          {...numberProps}
+          name="germDays"
+          label={t('editor.germDays')}
+          hint={t('editor.germDaysHint')}
+        />
       </FieldRow>
       <SwitchField
         label={t('editor.frostTender')}

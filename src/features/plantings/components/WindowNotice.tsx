@@ -14,7 +14,10 @@ function formatWindowFit({ windowFit, planting }: PlantingPlan): string | null {
     case 'open':
       return null;
     case 'partial':
-      return i18n.t('plantings:window.partial', { count: windowFit.harvestDayCount, total: planting.harvestWindowDays });
+      return i18n.t('plantings:window.partial', {
+        count: windowFit.harvestDayCount,
+        total: planting.harvestWindowDays,
+      });
     case 'closed':
       return i18n.t('plantings:window.closed');
     case 'noWindow':
@@ -34,7 +37,9 @@ export function WindowNotice({ form, plan }: { form: PlantingForm; plan: Plantin
   if (message === null) {
     const wasDeferred = form.getValues('season') === null && !isStarted && planting.season > currentSeason;
     const season = formatSeason(hemisphere, planting.season);
-    return wasDeferred ? <Notice title={t('window.deferredTitle', { season })} message={t('window.deferred')} /> : null;
+    return wasDeferred ? (
+      <Notice title={t('window.deferredTitle', { season })} message={t('window.deferred')} />
+    ) : null;
   }
   // A planting that is already in hand needs no advice about when to start it.
   if (isStarted && windowFit.type !== 'partial') {
@@ -46,7 +51,10 @@ export function WindowNotice({ form, plan }: { form: PlantingForm; plan: Plantin
       {!isStarted && schedule.noWindowReason === null && (
         <Row isWrapping>
           {traits.weeksIndoors > 0 && (
-            <Chip label={t('window.buyPlants')} onPress={() => form.setValue('start', 'boughtPlants', { shouldDirty: true })} />
+            <Chip
+              label={t('window.buyPlants')}
+              onPress={() => form.setValue('start', 'boughtPlants', { shouldDirty: true })}
+            />
           )}
           <Chip
             label={t('window.nextSeason', { season: formatSeason(hemisphere, nextSeason) })}

@@ -1,4 +1,8 @@
-import { createEditDraft, createPlantingDraft, createRepeatDraft } from '../../../domain/plantings/plantingDraft';
+import {
+  createEditDraft,
+  createPlantingDraft,
+  createRepeatDraft,
+} from '../../../domain/plantings/plantingDraft';
 import type { PlantingEditorParams } from '../../../shared/navigation/routes';
 import type { AppState } from '../../../store/appContext';
 import { selectCropsById } from '../../../store/cropSelectors';

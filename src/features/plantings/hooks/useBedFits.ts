@@ -2,7 +2,11 @@ import { useMemo } from 'react';
 import type { PlantingPlan } from '../../../domain/plantings/plantingPlan';
 import type { Bed } from '../../../domain/records/bed';
 import type { Crop } from '../../../domain/records/crop';
-import { assessBedSuitability, computeCropRequirements, type BedSuitability } from '../../../domain/sowing/bedSuitability';
+import {
+  assessBedSuitability,
+  computeCropRequirements,
+  type BedSuitability,
+} from '../../../domain/sowing/bedSuitability';
 import { useAppState } from '../../../shared/hooks/useAppContext';
 import { selectGardenClimate } from '../../../store/climateSelectors';
 
@@ -19,8 +23,16 @@ export function useBedFits(crop: Crop | undefined, plan: PlantingPlan | null): B
   return useMemo(() => {
     const requirements =
       climate && crop && plan
-        ? computeCropRequirements({ climate, traits: plan.traits, season: plan.planting.season, minEffHours: crop.minEffHours })
+        ? computeCropRequirements({
+            climate,
+            traits: plan.traits,
+            season: plan.planting.season,
+            minEffHours: crop.minEffHours,
+          })
         : null;
-    return beds.map((bed) => ({ bed, suitability: requirements && assessBedSuitability(requirements, bed.monthlyEffHours) }));
+    return beds.map((bed) => ({
+      bed,
+      suitability: requirements && assessBedSuitability(requirements, bed.monthlyEffHours),
+    }));
   }, [beds, climate, crop, plan]);
 }

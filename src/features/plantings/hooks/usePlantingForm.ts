@@ -13,7 +13,12 @@ import { useReminderPrompt } from '../../../shared/tasks/useReminderPrompt';
 import { createPlantings, updatePlanting } from '../../../store/plantingActions';
 import { selectPlantingPlan } from '../../../store/plantingSelectors';
 import { buildInitialFormValues } from '../forms/initialFormValues';
-import { buildDraft, plantingFormSchema, type PlantingFormOutput, type PlantingFormValues } from '../forms/plantingForm';
+import {
+  buildDraft,
+  plantingFormSchema,
+  type PlantingFormOutput,
+  type PlantingFormValues,
+} from '../forms/plantingForm';
 
 export type PlantingForm = UseFormReturn<PlantingFormValues, unknown, PlantingFormOutput>;
 
@@ -26,7 +31,11 @@ export function usePlantingForm(params: PlantingEditorParams) {
   const showUndoMessage = useUndoMessage();
   const promptForReminders = useReminderPrompt();
   const [defaultValues] = useState(() => buildInitialFormValues(store.getState(), params));
-  const form: PlantingForm = useForm({ defaultValues, resolver: zodResolver(plantingFormSchema), mode: 'onChange' });
+  const form: PlantingForm = useForm({
+    defaultValues,
+    resolver: zodResolver(plantingFormSchema),
+    mode: 'onChange',
+  });
   const releaseDiscardGuard = useDiscardGuard(form.formState.isDirty);
   const { plantingId } = params;
 

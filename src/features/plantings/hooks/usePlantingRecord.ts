@@ -3,7 +3,11 @@ import { useShallow } from 'zustand/react/shallow';
 import { isDeadlineTask, isDoneOutdoorTask } from '../../../domain/plantings/taskStatus';
 import { TASK_KINDS } from '../../../domain/records/planting';
 import { useAppState } from '../../../shared/hooks/useAppContext';
-import { selectHarvestsByPlantingId, selectPlantingDetails, selectPlantingTasks } from '../../../store/plantingSelectors';
+import {
+  selectHarvestsByPlantingId,
+  selectPlantingDetails,
+  selectPlantingTasks,
+} from '../../../store/plantingSelectors';
 
 /** A planting with its tasks in working order and its harvests, latest first. */
 export function usePlantingRecord(plantingId: string) {
@@ -17,7 +21,8 @@ export function usePlantingRecord(plantingId: string) {
     .filter((task) => !(isDeadlineTask(task) && task.actualDate === null && outdoorDate))
     .sort((first, second) => TASK_KINDS.indexOf(first.kind) - TASK_KINDS.indexOf(second.kind));
   const harvests = useMemo(
-    () => [...(storedHarvests ?? [])].sort((first, second) => first.date.localeCompare(second.date)).reverse(),
+    () =>
+      [...(storedHarvests ?? [])].sort((first, second) => first.date.localeCompare(second.date)).reverse(),
     [storedHarvests],
   );
   return { details, tasks, harvests, outdoorDate };

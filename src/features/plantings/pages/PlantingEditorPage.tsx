@@ -23,7 +23,9 @@ function PlantingFormPage({ title, params }: { title: string; params: PlantingEd
 export function PlantingEditorPage({ route: { params = {} }, navigation }: PageProps<'PlantingEditor'>) {
   const { t } = useTranslation('plantings');
   const { plantingId } = params;
-  const isMissing = useAppState((state) => plantingId !== undefined && !selectPlantingsById(state).has(plantingId));
+  const isMissing = useAppState(
+    (state) => plantingId !== undefined && !selectPlantingsById(state).has(plantingId),
+  );
   const hasBeds = useAppState((state) => state.records.beds.length > 0);
   const hasClimate = useAppState(selectGardenClimate) !== null;
   const title = t(plantingId === undefined ? 'editor.newTitle' : 'editor.editTitle');
@@ -39,7 +41,11 @@ export function PlantingEditorPage({ route: { params = {} }, navigation }: PageP
           icon="view-grid-plus-outline"
           title={t('editor.noBeds.title')}
           message={t('editor.noBeds.message')}
-          action={{ label: t('editor.noBeds.action'), icon: 'plus', onPress: () => navigation.navigate('BedEditor') }}
+          action={{
+            label: t('editor.noBeds.action'),
+            icon: 'plus',
+            onPress: () => navigation.navigate('BedEditor'),
+          }}
         />
       )}
       {!isMissing && !hasClimate && <MissingClimateCard />}

@@ -41,7 +41,9 @@ export function PlantingPage({ route, navigation }: PageProps<'Planting'>) {
       <ScreenList
         data={harvests}
         keyExtractor={(harvest) => harvest.id}
-        renderItem={({ item }) => <HarvestRow harvest={item} onPress={() => setHarvestSheet({ harvest: item })} />}
+        renderItem={({ item }) => (
+          <HarvestRow harvest={item} onPress={() => setHarvestSheet({ harvest: item })} />
+        )}
         ListHeaderComponent={
           <Column gap="md">
             <PlantingSummaryCard {...details} tasks={tasks} />

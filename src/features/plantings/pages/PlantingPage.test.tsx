@@ -1,0 +1,149 @@
+import { screen } from '@testing-library/react-native';
+import type { TestOptions } from '../../../../test/createTestContext';
+import { buildBed, buildHarvest, buildPlanting, buildTask } from '../../../../test/recordBuilders';
+import { fillField, pickDate, pressButton, pressControl, renderPage } from '../../../../test/renderApp';
+
+async function renderPlanting({ records, ...options }: TestOptions = {}) {
+  const tasks = [
+    buildTask({ kind: 'startIndoors', plannedDate: '2027-03-16', actualDate: '2027-03-19' }),
+    buildTask({ plannedDate: '2027-05-07' }),
+    buildTask({ kind: 'harvestStart', plannedDate: '2027-07-26' }),
+  ];
+  const context = await renderPage(
+    'Planting',
+    { plantingId: 'planting' },
+    { today: '2027-05-09', ...options, records: { beds: [buildBed()], plantings: [buildPlanting()], tasks, ...records } },
+  );
+  return { context, getRecords: () => context.store.getState().records };
+}
+
+describe('tasks', () => {
+  it('shows planned against actual', async () => {
+    await renderPlanting();
+
+    for (const text of ['Planned 16 March', 'Done 19 Mar', '3 days late', '2 days late']) {
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    }
+  });
+
+  it('marks a task done with a tap, and undoes it', async () => {
+    const { getRecords } = await renderPlanting();
+
+    await pressControl('checkbox', /^Transplant/);
+    expect(getRecords().tasks[1]?.actualDate).toBe('2027-05-09');
+    await pressButton('Undo');
+
+    expect(screen.getByRole('checkbox', { name: /^Transplant/ })).not.toBeChecked();
+  });
+
+  it.each([
+    ['Done on', '2027-05-08', { actualDate: '2027-05-08' }],
+    ['Reschedule to', '2027-05-20', { plannedDate: '2027-05-20', isRescheduled: true }],
+  ])('saves the date picked in "%s"', async (label, date, expected) => {
+    const { getRecords } = await renderPlanting();
+
+    await pressButton('Options for Transplant: Tomato');
+    await pickDate(label, date);
+
+    expect(getRecords().tasks[1]).toMatchObject(expected);
+  });
+
+  it('skips a task', async () => {
+    await renderPlanting();
+
+    await pressButton('Options for Transplant: Tomato');
+    await pressButton('Skip this task');
+
+    expect(screen.getByText('Skipped')).toBeOnTheScreen();
+  });
+
+  it('shows a note on its task', async () => {
+    await renderPlanting();
+
+    await pressButton('Options for Transplant: Tomato');
+    await pressButton('Add a note');
+    await fillField('Note', 'Canes first');
+    await pressButton('Save');
+
+    expect(screen.getByRole('checkbox', { name: /Canes first$/ })).toBeOnTheScreen();
+  });
+
+  it('leaves a task undone and says so when the write fails', async () => {
+    const { context } = await renderPlanting();
+    context.services.database.runTransaction = () => Promise.reject(new Error('disk full'));
+
+    await pressControl('checkbox', /^Transplant/);
+
+    expect(screen.getByText(/could not be saved/)).toBeOnTheScreen();
+    expect(screen.getByRole('checkbox', { name: /^Transplant/ })).not.toBeChecked();
+  });
+});
+
+describe('harvests', () => {
+  it('stores pounds as kilograms and shows them as typed', async () => {
+    const { getRecords } = await renderPlanting({ settings: { units: 'imperial' } });
+
+    await pressButton('Log a harvest');
+    await fillField('Quantity', '2,5');
+    await pressButton('Save');
+
+    expect(getRecords().harvests[0]?.quantity).toBeCloseTo(1.134, 3);
+    expect(screen.getByRole('button', { name: '2.5 lb, 9 May' })).toBeOnTheScreen();
+  });
+
+  it('keeps a stored weight exact when only its date is edited in the other unit system', async () => {
+    const harvests = [buildHarvest({ date: '2027-05-09' })];
+    const { getRecords } = await renderPlanting({ settings: { units: 'imperial' }, records: { harvests } });
+
+    await pressButton(/^3.31 lb/);
+    await pickDate('Picked on', '2027-05-08');
+    await pressButton('Save');
+
+    expect(getRecords().harvests).toMatchObject([{ quantity: 1.5, date: '2027-05-08' }]);
+  });
+
+  it('refuses a fraction of a piece', async () => {
+    await renderPlanting();
+
+    await pressButton('Log a harvest');
+    await pressControl('radio', 'Pieces');
+    await fillField('Quantity', '2.5');
+    await pressButton('Save');
+
+    expect(screen.getByText('Enter a whole number.')).toBeOnTheScreen();
+  });
+
+  it('totals weights and counts separately', async () => {
+    const harvests = [buildHarvest(), buildHarvest({ quantity: 0.2 }), buildHarvest({ quantity: 2, unit: 'bunch' })];
+
+    await renderPlanting({ records: { harvests } });
+
+    expect(screen.getByText('1.7 kg + 2 bunches')).toBeOnTheScreen();
+  });
+});
+
+describe('the planting', () => {
+  it('can be finished', async () => {
+    await renderPlanting();
+
+    await pressButton(/^Finish planting/);
+
+    expect(screen.getByText('Finished 9 May 2027')).toBeOnTheScreen();
+  });
+
+  it('is deleted after a confirmation that counts its harvests', async () => {
+    const { getRecords } = await renderPlanting({ records: { harvests: [buildHarvest()] } });
+
+    await pressButton('Delete planting');
+    expect(screen.getByText(/and 1 harvest go/)).toBeOnTheScreen();
+    await pressButton('Delete');
+
+    expect(getRecords()).toMatchObject({ plantings: [], tasks: [], harvests: [] });
+  });
+
+  it('says so when it no longer exists', async () => {
+    await renderPlanting({ records: { plantings: [], tasks: [] } });
+
+    expect(screen.getByText('This planting has been deleted')).toBeOnTheScreen();
+  });
+});
