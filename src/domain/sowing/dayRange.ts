@@ -14,8 +14,16 @@ export function toEpochDay(date: IsoDate): EpochDay {
   return Date.parse(date) / millisecondsInDay;
 }
 
+/** The crops' windows share a few hundred days, and formatting one costs more than computing it. */
+const datesByDay = new Map<EpochDay, IsoDate>();
+
 export function formatEpochDay(day: EpochDay): IsoDate {
-  return new Date(day * millisecondsInDay).toISOString().slice(0, 10);
+  let date = datesByDay.get(day);
+  if (date === undefined) {
+    date = new Date(day * millisecondsInDay).toISOString().slice(0, 10);
+    datesByDay.set(day, date);
+  }
+  return date;
 }
 
 /** `monthIndex` counts from January of `year` and may lie outside 0 to 11. */

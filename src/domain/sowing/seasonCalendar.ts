@@ -6,7 +6,7 @@ import { getMonthRange, mergeRanges, toEpochDay, type DayRange, type EpochDay } 
 import { getSowingBasis, listHotMonthFlags } from './sowingBasis';
 
 /** A tender crop stalls in colder nights, and a cool-season crop in a colder mean temperature. */
-const MIN_GROWING_TEMPERATURE_C = 10;
+export const MIN_GROWING_TEMPERATURE_C = 10;
 const FALLBACK_MONTH_COUNT = 3;
 const MONTH_COUNT = 12;
 const DAYS_PER_MONTH = 30;

@@ -1,1 +1,48 @@
-export const garden = {} as const;
+export const garden = {
+  title: 'Garden',
+  addBed: 'Add a bed',
+  today: {
+    title: 'Today',
+    taskCount_one: '{{count}} task',
+    taskCount_other: '{{count}} tasks',
+    noTasks: 'No tasks',
+    overdue: '{{count}} overdue',
+    onTime: 'Nothing overdue',
+    next: 'Next on {{date}}',
+    nothingPlanned: 'Nothing planned yet',
+  },
+  zone: {
+    title: 'Zone card',
+    today: 'Today',
+    springSafe: 'to the safe date',
+    springSafeToday: 'is the safe date',
+    autumnSafe: 'until frost is a risk',
+    autumnSafeToday: 'frost becomes a risk',
+    autumnRisk: { value: 'Frost risk', caption: 'Even money on {{date}}' },
+    rare: { value: 'Mild', caption: 'Frost is rare here' },
+    yearRound: { value: 'Frost risk', caption: 'in every month' },
+    missing: { value: 'No dates', caption: 'Fetch climate data' },
+  },
+  sowNow: {
+    title: 'Sow now',
+    open_one: '{{count}} crop to start this week',
+    open_other: '{{count}} crops to start this week',
+    upcoming: 'Next up: {{crop}}, from {{date}}',
+    unknown: 'What to start this week',
+  },
+  beds: {
+    title: 'Your beds',
+    unit: 'effective sun a day',
+    inMonth: 'in {{month}}',
+    annual: '{{hours}} over the year',
+    plantingCount_one: '{{count}} planting',
+    plantingCount_other: '{{count}} plantings',
+    noPlantings: 'Nothing planted yet',
+    summary: '{{name}}, {{hours}} of effective sun in {{month}}, {{lightClass}}, {{annual}}, {{plantings}}',
+  },
+  empty: {
+    title: 'Add your first bed',
+    message:
+      'Give its size and what stands near it. You’ll see its sun month by month, what grows well there and when to sow.',
+  },
+} as const;

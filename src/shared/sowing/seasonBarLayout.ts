@@ -13,11 +13,6 @@ export interface BarExtent {
   width: `${number}%`;
 }
 
-export interface FrostBand extends DateRange {
-  /** Frost is likely outside the median dates, and possible between a median date and its safe date. */
-  likelihood: 'likely' | 'possible';
-}
-
 /** Returns null when `span` lies outside `axis`; otherwise it is clipped to it. */
 export function getBarExtent(axis: DateRange, span: DateRange): BarExtent | null {
   const axisDays = { startDay: toEpochDay(axis.startDate), endDay: toEpochDay(axis.endDate) };
@@ -54,14 +49,14 @@ export function fitAxis(season: DateRange, dates: DateRange): DateRange {
   return { startDate: getMonthDates(dates.startDate, 0).startDate, endDate: lastMonth.endDate };
 }
 
-/** Returns the bands of the winter that ends in the spring of `season`. */
-function listWinterBands(climate: GardenClimate, season: number): FrostBand[] {
+/** Returns where frost is possible, then where it is likely, in the winter before the spring of `season`. */
+function listWinterBands(climate: GardenClimate, season: number): DateRange[] {
   const before = getSeasonFrostDates(climate, season - 1);
   const after = getSeasonFrostDates(climate, season);
   if (before && after) {
     return [
-      { likelihood: 'possible', startDate: before.autumnSafe, endDate: after.springSafe },
-      { likelihood: 'likely', startDate: before.autumnMedian, endDate: after.springMedian },
+      { startDate: before.autumnSafe, endDate: after.springSafe },
+      { startDate: before.autumnMedian, endDate: after.springMedian },
     ];
   }
   const { hemisphere, frostPeriod } = climate;
@@ -72,14 +67,13 @@ function listWinterBands(climate: GardenClimate, season: number): FrostBand[] {
   const startDate = getDateInFrostYear(hemisphere, frostYear, frostPeriod.start);
   return [
     {
-      likelihood: 'possible',
       startDate,
       endDate: getDateInFrostYear(hemisphere, frostYear, frostPeriod.end),
     },
   ];
 }
 
-export function listFrostBands(climate: GardenClimate, axis: DateRange): FrostBand[] {
+export function listFrostBands(climate: GardenClimate, axis: DateRange): DateRange[] {
   const firstSeason = getSeasonOfDate(climate.hemisphere, axis.startDate);
   const winterCount = getSeasonOfDate(climate.hemisphere, axis.endDate) - firstSeason + 2;
   return Array.from({ length: winterCount }, (_, offset) =>

@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { useDeferredValue, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useShallow } from 'zustand/react/shallow';
+import type { Bed } from '../../../domain/records/bed';
+import { computeMonthlyLight } from '../../../domain/sun/effectiveHours';
+import { useAppState } from '../../../shared/hooks/useAppContext';
+import { LightCostCard } from '../../../shared/light/LightCostCard';
+import { LightMapCard } from '../../../shared/light/LightMapCard';
+import { Button } from '../../../shared/ui/Button';
+import { EntryAnimation } from '../../../shared/ui/EntryAnimation';
+import { ScreenScrollView } from '../../../shared/ui/Screen';
+import { selectGarden, selectObstaclesByBedId } from '../../../store/gardenSelectors';
+import { GrowsWellStrip } from './GrowsWellStrip';
+import { LightSummaryCard } from './LightSummaryCard';
+import { MonthlyLightTable } from './MonthlyLightTable';
+
+export function BedLightView({ bed }: { bed: Bed }) {
+  const { t } = useTranslation('bedDetail');
+  const navigation = useNavigation();
+  const garden = useAppState(selectGarden);
+  const obstacles = useAppState(useShallow((state) => selectObstaclesByBedId(state).get(bed.id) ?? []));
+  const { plainHours } = useMemo(() => computeMonthlyLight(garden, bed, obstacles), [garden, bed, obstacles]);
+  const hours = { effectiveHours: bed.monthlyEffHours, plainHours };
+  // The cards below the fold must not delay the transition to this page.
+  const isAfterFirstRender = useDeferredValue(true, false);
+
+  return (
+    <ScreenScrollView>
+      <EntryAnimation>
+        <LightSummaryCard {...hours} />
+      </EntryAnimation>
+      <EntryAnimation index={1}>
+        <Button
+          icon="weather-sunset"
+          label={t('light.sunRibbon')}
+          onPress={() => navigation.navigate('SunRibbon', { bedId: bed.id })}
+        />
+      </EntryAnimation>
+      <EntryAnimation index={2}>
+        <GrowsWellStrip bed={bed} />
+      </EntryAnimation>
+      {isAfterFirstRender && (
+        <>
+          <LightMapCard bed={bed} obstacles={obstacles} />
+          <LightCostCard bed={bed} obstacles={obstacles} />
+          <MonthlyLightTable {...hours} />
+        </>
+      )}
+    </ScreenScrollView>
+  );
+}

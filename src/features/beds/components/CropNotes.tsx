@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+import type { Crop } from '../../../domain/records/crop';
+import { getCropRequirements, type SowingContext } from '../../../domain/sowing/cropOutlook';
+import { MIN_GROWING_TEMPERATURE_C } from '../../../domain/sowing/seasonCalendar';
+import { formatDay } from '../../../shared/format/dateText';
+import { formatTemperature } from '../../../shared/format/measureText';
+import { useAppState } from '../../../shared/hooks/useAppContext';
+import { Notice } from '../../../shared/ui/Notice';
+
+export function CropNotes({ context, crop }: { context: SowingContext; crop: Crop }) {
+  const { t } = useTranslation('sowing', { keyPrefix: 'crop.notes' });
+  const units = useAppState((state) => state.settings.units);
+  const { partialHarvest, warmNightsDate, windows } = getCropRequirements(
+    context.climate,
+    crop,
+    context.season,
+  ).schedule;
+  return (
+    <>
+      {partialHarvest && (
+        <Notice
+          kind="warning"
+          title={t('partialHarvest.title')}
+          message={t('partialHarvest.message', {
+            date: formatDay(partialHarvest.outdoorDate),
+            count: partialHarvest.dayCount,
+          })}
+        />
+      )}
+      {windows.some((window) => window.isMarginal) && (
+        <Notice kind="warning" title={t('marginalClimate.title')} message={t('marginalClimate.message')} />
+      )}
+      {warmNightsDate && (
+        <Notice
+          icon="weather-night"
+          title={t('warmNights.title')}
+          message={t('warmNights.message', {
+            date: formatDay(warmNightsDate),
+            temperature: formatTemperature(MIN_GROWING_TEMPERATURE_C, units),
+          })}
+        />
+      )}
+      {crop.lifecycle !== 'annual' && windows.length > 0 && (
+        <Notice
+          icon="autorenew"
+          title={t(`${crop.lifecycle}.title`)}
+          message={t(`${crop.lifecycle}.message`, { count: crop.defaultDtm })}
+        />
+      )}
+    </>
+  );
+}
