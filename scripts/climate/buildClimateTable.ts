@@ -9,8 +9,8 @@ import {
   type LayerName,
 } from '../../src/services/bundled/climate/climateTable';
 import { readClimateMap, readRelief, type Grid } from './sourceGrids';
+import { CLIMATE_TABLE_PATH } from './tableFile';
 
-const OUTPUT_PATH = 'assets/data/climateTable.json';
 /** The region of a cell is the 7 x 7 cells around it. */
 const REGION_RADIUS_CELLS = 3;
 
@@ -78,5 +78,5 @@ if (inputDirectory === undefined) {
   process.exit(2);
 }
 const table = encodeTable(buildLayers(inputDirectory));
-writeFileSync(OUTPUT_PATH, `${JSON.stringify(table)}\n`);
-console.log(`Wrote ${table.length} base64 characters to ${OUTPUT_PATH}`);
+writeFileSync(CLIMATE_TABLE_PATH, `${JSON.stringify(table)}\n`);
+console.log(`Wrote ${table.length} base64 characters to ${CLIMATE_TABLE_PATH}`);

@@ -1,9 +1,10 @@
 import { writeFileSync } from 'node:fs';
-import { mean } from 'simple-statistics';
+import { sum } from 'simple-statistics';
 import { getHemisphere } from '../../src/domain/dates/season';
 import { CLIMATE_YEAR_COUNT } from '../../src/domain/frost/climateHistory';
 import { estimateClimate } from '../../src/domain/frost/estimateClimate';
-import { readRegionalClimate } from '../../src/services/bundled/climate/climateTable';
+import { FROST_KINDS } from '../../src/domain/records/garden';
+import { readRegionalClimate, type RegionalClimate } from '../../src/services/bundled/climate/climateTable';
 import { computeDailyNormals, type SpringCorrection } from '../../src/services/bundled/climate/dailyNormals';
 import { buildModeledHistory } from '../../src/services/bundled/climate/modeledHistory';
 import {
@@ -12,98 +13,106 @@ import {
   type Site,
 } from '../../src/services/bundled/climate/modelFeatures';
 import { generateWeatherNoise, type NoiseParameters } from '../../src/services/bundled/climate/weatherNoise';
-import { climateTable, gazetteer } from './bundledTables';
-import { computeDateErrors, hasRegularFrost, type DateErrors } from './stationErrors';
+import { createGazetteer } from '../../src/services/bundled/gazetteer';
+import { readGazetteerTable } from '../gazetteer/tableFile';
+import { computeDateAccuracy, hasRegularFrost, type StationResult } from './stationErrors';
 import { isCalibrationStation, readStations, type Station } from './stations';
+import { readClimateTable } from './tableFile';
 
 const OUTPUT_PATH = 'assets/data/climateCalibration.json';
 
 const SEEDS = Array.from({ length: 40 }, (_, index) => index + 1);
 const AUTOCORRELATIONS = [0.8, 0.9];
 const YEAR_DEVIATIONS_C = [0.8, 1.2, 1.6];
-const SPRING_OFFSETS_C = Array.from({ length: 13 }, (_, index) => (0 - index) / 4);
+/** Below the evaluation's limit, to leave a margin for stations that the calibration has not seen. */
+const MAX_UNSAFE_PERCENT = 14;
+
+const LOG_DEVIATION_OFFSETS = Array.from({ length: 21 }, (_, index) => index / 20);
 const CORRECTED_REGIONS: (Region & { name: string })[] = [
   { name: 'Britain and Ireland', lat: 55, lon: -4.5, radiusKm: 700 },
   { name: 'Australia', lat: -30, lon: 135, radiusKm: 2400 },
 ];
 const MIN_REGION_WEIGHT = 0.5;
 
-/** A safe date that is too bold kills plants; one that is too cautious only costs days. */
-const UNSAFE_ERROR_WEIGHT = 2;
-/** Bounds the pull of a single station, and is the error of a missing date. */
-const MAX_ERROR_DAYS = 30;
-
 interface Sample {
   station: Station;
   site: Site;
+  regional: RegionalClimate;
 }
 
-function computeDateLoss(errorDays: number | null, unsafeWeight: number): number {
-  const lossDays = errorDays ?? -MAX_ERROR_DAYS;
-  return Math.min(Math.abs(lossDays), MAX_ERROR_DAYS) * (lossDays < 0 ? unsafeWeight : 1);
-}
-
-/** The median dates are weighted evenly, so that they stay unbiased. */
-function computeStationLoss(errors: DateErrors): number {
-  return (
-    computeDateLoss(errors.springMedian, 1) +
-    computeDateLoss(errors.autumnMedian, 1) +
-    computeDateLoss(errors.springSafe, UNSAFE_ERROR_WEIGHT) +
-    computeDateLoss(errors.autumnSafe, UNSAFE_ERROR_WEIGHT)
-  );
-}
-
-/** Returns the mean loss over `samples` as a function of the noise. */
-function createLossFunction(samples: Sample[], corrections: SpringCorrection[]) {
-  const modeledSamples = samples.map(({ station, site }) => ({
+/** Returns the estimates for `samples` as a function of the noise. */
+function createEstimator(samples: Sample[], corrections: SpringCorrection[]) {
+  const modeledSamples = samples.map(({ station, site, regional }) => ({
     station,
     hemisphere: getHemisphere(site.lat),
-    normals: computeDailyNormals(site, readRegionalClimate(climateTable, site), corrections),
+    normals: computeDailyNormals(site, regional, corrections),
   }));
-  return (parameters: NoiseParameters): number => {
+  return (parameters: NoiseParameters): StationResult[] => {
     const noise = generateWeatherNoise(parameters, CLIMATE_YEAR_COUNT);
-    const losses = modeledSamples.map(({ station, hemisphere, normals }) => {
-      const estimate = estimateClimate(hemisphere, buildModeledHistory(hemisphere, normals, noise));
-      return computeStationLoss(computeDateErrors(station, estimate));
-    });
-    return mean(losses);
+    return modeledSamples.map(({ station, hemisphere, normals }) => ({
+      station,
+      estimate: estimateClimate(hemisphere, buildModeledHistory(hemisphere, normals, noise)),
+    }));
   };
 }
 
-function findBestCandidate<Candidate>(
-  candidates: Candidate[],
-  computeLoss: (candidate: Candidate) => number,
-): Candidate {
-  return candidates
-    .map((candidate) => ({ candidate, loss: computeLoss(candidate) }))
-    .reduce((best, next) => (next.loss < best.loss ? next : best)).candidate;
+/** The mean error of the median dates, or Infinity when the safe dates are unsafe too often. */
+function computeLoss(results: StationResult[]): number {
+  const accuracies = FROST_KINDS.map((kind) => computeDateAccuracy(results, kind));
+  return sum(
+    accuracies.map((accuracy) =>
+      accuracy && accuracy.unsafePercent <= MAX_UNSAFE_PERCENT ? accuracy.meanErrorDays : Infinity,
+    ),
+  );
 }
 
 function fitNoise(samples: Sample[]): NoiseParameters {
-  const candidates = SEEDS.flatMap((seed) =>
+  const estimateSamples = createEstimator(samples, []);
+  const [best] = SEEDS.flatMap((seed) =>
     AUTOCORRELATIONS.flatMap((autocorrelation) =>
       YEAR_DEVIATIONS_C.map((yearDeviationC) => ({ seed, autocorrelation, yearDeviationC })),
     ),
-  );
-  return findBestCandidate(candidates, createLossFunction(samples, []));
+  )
+    .map((noise) => ({ noise, loss: computeLoss(estimateSamples(noise)) }))
+    .filter(({ loss }) => Number.isFinite(loss))
+    .sort((first, second) => first.loss - second.loss);
+  if (!best) {
+    throw new Error(`No noise parameters keep unsafePercent at or below ${MAX_UNSAFE_PERCENT}`);
+  }
+  return best.noise;
 }
 
+/** Returns the smallest correction that puts the bias of both spring dates on the safe side. */
 function fitSpringCorrection(samples: Sample[], region: Region, noise: NoiseParameters): SpringCorrection {
   const regionSamples = samples.filter(({ site }) => computeRegionWeight(site, region) >= MIN_REGION_WEIGHT);
-  const candidates = SPRING_OFFSETS_C.map((offsetC) => ({ ...region, offsetC }));
-  return findBestCandidate(candidates, (correction) =>
-    createLossFunction(regionSamples, [correction])(noise),
+  const correction = LOG_DEVIATION_OFFSETS.map((logDeviationOffset) => ({
+    ...region,
+    logDeviationOffset,
+  })).find((candidate) => {
+    const accuracy = computeDateAccuracy(createEstimator(regionSamples, [candidate])(noise), 'spring');
+    return accuracy !== null && accuracy.biasDays >= 0 && accuracy.safeDateBiasDays >= 0;
+  });
+  if (!correction) {
+    throw new Error(`No logDeviationOffset removes the bias around lat ${region.lat}, lon ${region.lon}`);
+  }
+  return correction;
+}
+
+async function loadSamples(stationsPath: string): Promise<Sample[]> {
+  const table = await readClimateTable();
+  const gazetteer = createGazetteer(readGazetteerTable);
+  const stations = readStations(stationsPath).filter(isCalibrationStation).filter(hasRegularFrost);
+  return Promise.all(
+    stations.map(async (station) => ({
+      station,
+      site: { lat: station.lat, lon: station.lon, ...(await gazetteer.findSiteFeatures(station)) },
+      regional: readRegionalClimate(table, station),
+    })),
   );
 }
 
 async function calibrateClimate(stationsPath: string): Promise<void> {
-  const stations = readStations(stationsPath).filter(isCalibrationStation).filter(hasRegularFrost);
-  const samples = await Promise.all(
-    stations.map(async (station) => ({
-      station,
-      site: { lat: station.lat, lon: station.lon, ...(await gazetteer.findSiteFeatures(station)) },
-    })),
-  );
+  const samples = await loadSamples(stationsPath);
   const noise = fitNoise(samples);
   const springCorrections = CORRECTED_REGIONS.map((region) => fitSpringCorrection(samples, region, noise));
   writeFileSync(OUTPUT_PATH, `${JSON.stringify({ noise, springCorrections }, null, 2)}\n`);

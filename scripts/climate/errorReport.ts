@@ -1,47 +1,12 @@
-import { median, quantile } from 'simple-statistics';
-import type { ClimateEstimate } from '../../src/domain/frost/estimateClimate';
+import { median } from 'simple-statistics';
 import { groupBy } from '../../src/domain/records/collections';
-import { FROST_KINDS, type FrostKind } from '../../src/domain/records/garden';
-import { computeDateErrors, hasRegularFrost } from './stationErrors';
-import { getRegionName, isCalibrationStation, type Station } from './stations';
+import { FROST_KINDS } from '../../src/domain/records/garden';
+import { computeDateAccuracy, hasRegularFrost, type DateAccuracy, type StationResult } from './stationErrors';
+import { getRegionName, isCalibrationStation } from './stations';
 
 const MAX_MEDIAN_ERROR_DAYS = 7.5;
 const MAX_P90_ERROR_DAYS = 22;
 const MAX_UNSAFE_PERCENT = 18;
-/** A safe date is unsafe when the station's own lies more than this far beyond it. */
-const UNSAFE_TOLERANCE_DAYS = 7;
-
-export interface StationResult {
-  station: Station;
-  estimate: ClimateEstimate;
-}
-
-interface DateAccuracy {
-  stationCount: number;
-  medianErrorDays: number;
-  p90ErrorDays: number;
-  /** Positive on the safe side. */
-  biasDays: number;
-  unsafePercent: number;
-}
-
-function computeDateAccuracy(results: StationResult[], kind: FrostKind): DateAccuracy | null {
-  const errors = results.map(({ station, estimate }) => computeDateErrors(station, estimate));
-  const medianErrors = errors.map((error) => error[`${kind}Median`]).filter((days) => days !== null);
-  const safeErrors = errors.map((error) => error[`${kind}Safe`]).filter((days) => days !== null);
-  if (medianErrors.length === 0 || safeErrors.length === 0) {
-    return null;
-  }
-  const absoluteErrors = medianErrors.map(Math.abs);
-  return {
-    stationCount: medianErrors.length,
-    medianErrorDays: median(absoluteErrors),
-    p90ErrorDays: quantile(absoluteErrors, 0.9),
-    biasDays: median(medianErrors),
-    unsafePercent:
-      (100 * safeErrors.filter((days) => days < -UNSAFE_TOLERANCE_DAYS).length) / safeErrors.length,
-  };
-}
 
 function formatDateAccuracy(accuracy: DateAccuracy | null): string {
   if (accuracy === null) {

@@ -6,15 +6,19 @@ import { getHemisphere } from '../../src/domain/dates/season';
 import { CLIMATE_YEAR_COUNT } from '../../src/domain/frost/climateHistory';
 import { estimateClimate } from '../../src/domain/frost/estimateClimate';
 import { createBundledClimateSource } from '../../src/services/bundled/climate/bundledClimateSource';
-import { climateTable, gazetteer } from './bundledTables';
+import { createGazetteer } from '../../src/services/bundled/gazetteer';
+import { readGazetteerTable } from '../gazetteer/tableFile';
 import { compareDailySeries } from './dailySeriesCheck';
-import { findMissedThresholds, getReportGroups, printErrorTable, type StationResult } from './errorReport';
+import { findMissedThresholds, getReportGroups, printErrorTable } from './errorReport';
+import type { StationResult } from './stationErrors';
 import { readStations, type Station } from './stations';
+import { readClimateTable } from './tableFile';
 
 const USAGE = 'Usage: npm run evaluate:climate -- STATIONS_CSV [--output FILE] [--daily DIRECTORY]';
 
 async function estimateStations(stations: Station[]): Promise<StationResult[]> {
-  const source = createBundledClimateSource(() => Promise.resolve(climateTable), gazetteer);
+  const pendingTable = readClimateTable();
+  const source = createBundledClimateSource(() => pendingTable, createGazetteer(readGazetteerTable));
   const results: StationResult[] = [];
   for (const station of stations) {
     const history = await source.getClimateHistory(station.lat, station.lon, CLIMATE_YEAR_COUNT);

@@ -1,3 +1,4 @@
+import { mean, median, quantile } from 'simple-statistics';
 import type { MonthDay } from '../../src/domain/dates/isoDate';
 import { getHemisphere } from '../../src/domain/dates/season';
 import { MAX_REGULAR_SEASON_DAYS, type ClimateEstimate } from '../../src/domain/frost/estimateClimate';
@@ -6,15 +7,23 @@ import { countSeasonDays, toDayOffset } from '../../src/domain/frost/frostYear';
 import type { FrostKind } from '../../src/domain/records/garden';
 import type { Station } from './stations';
 
+/** A safe date is unsafe when the station's own lies more than this far beyond it. */
+const UNSAFE_TOLERANCE_DAYS = 7;
+
+export interface StationResult {
+  station: Station;
+  estimate: ClimateEstimate;
+}
+
 /** Days by which each estimated date is safer than the observed one; null when either is missing. */
-export interface DateErrors {
+interface DateErrors {
   springMedian: number | null;
   springSafe: number | null;
   autumnMedian: number | null;
   autumnSafe: number | null;
 }
 
-export function computeDateErrors(station: Station, estimate: ClimateEstimate): DateErrors {
+function computeDateErrors(station: Station, estimate: ClimateEstimate): DateErrors {
   const hemisphere = getHemisphere(station.lat);
   function computeError(
     kind: FrostKind,
@@ -44,4 +53,35 @@ export function hasRegularFrost({ lat, spring_p50, autumn_p50 }: Station): boole
     countSeasonDays(toDayOffset(hemisphere, spring_p50), toDayOffset(hemisphere, autumn_p50)) <=
     MAX_REGULAR_SEASON_DAYS
   );
+}
+
+export interface DateAccuracy {
+  stationCount: number;
+  meanErrorDays: number;
+  medianErrorDays: number;
+  p90ErrorDays: number;
+  /** Both biases are positive on the safe side. */
+  biasDays: number;
+  safeDateBiasDays: number;
+  unsafePercent: number;
+}
+
+export function computeDateAccuracy(results: StationResult[], kind: FrostKind): DateAccuracy | null {
+  const errors = results.map(({ station, estimate }) => computeDateErrors(station, estimate));
+  const medianErrors = errors.map((error) => error[`${kind}Median`]).filter((days) => days !== null);
+  const safeErrors = errors.map((error) => error[`${kind}Safe`]).filter((days) => days !== null);
+  if (medianErrors.length === 0 || safeErrors.length === 0) {
+    return null;
+  }
+  const absoluteErrors = medianErrors.map(Math.abs);
+  return {
+    stationCount: medianErrors.length,
+    meanErrorDays: mean(absoluteErrors),
+    medianErrorDays: median(absoluteErrors),
+    p90ErrorDays: quantile(absoluteErrors, 0.9),
+    biasDays: median(medianErrors),
+    safeDateBiasDays: median(safeErrors),
+    unsafePercent:
+      (100 * safeErrors.filter((days) => days < -UNSAFE_TOLERANCE_DAYS).length) / safeErrors.length,
+  };
 }

@@ -20,10 +20,13 @@ export interface DailyNormal {
   heatProbability: number;
 }
 
-/** A region where the model's spring nights are too warm. */
+/** A region where the model ends the spring frosts too early. */
 export interface SpringCorrection extends Region {
-  /** Added to the nightly minimum at mid-spring, fading to 0 at midwinter and midsummer. */
-  offsetC: number;
+  /**
+   * Widens the spread of nightly minima at mid-spring, fading to 0 at midwinter and midsummer.
+   * Lowering their mean instead would also delay the month in which nights reach 10 C.
+   */
+  logDeviationOffset: number;
 }
 
 /** Mid-July and mid-December, the two months of the table, as day offsets in the frost year. */
@@ -55,13 +58,16 @@ export function computeDailyNormals(
   const summerCosine = Math.cos(getAngle(tableDays.summer));
   const amplitudeC = (summerMeanC - winterMeanC) / (summerCosine - Math.cos(getAngle(tableDays.winter)));
   const lapseC = LAPSE_RATE_C_PER_KM * (features.elevationBelowCellKm - features.elevationAboveCellKm);
-  const springOffsetC = sum(corrections.map((region) => region.offsetC * computeRegionWeight(site, region)));
+  const springLogDeviation = sum(
+    corrections.map((region) => region.logDeviationOffset * computeRegionWeight(site, region)),
+  );
   const maxDeviationC = Math.exp(terms.logSigmaMax);
 
   return Array.from({ length: FROST_YEAR_DAY_COUNT }, (_, dayOffset) => {
     const angle = getAngle(dayOffset);
     const winterWeight = (1 - Math.cos(angle)) / 2;
     const summerWeight = 1 - winterWeight;
+    const springWeight = Math.max(-Math.sin(angle), 0);
     const cellMeanC = summerMeanC + amplitudeC * (Math.cos(angle) - summerCosine);
     const minOffsetC =
       terms.minOffsetAnnual + winterWeight * terms.minOffsetWinter + summerWeight * terms.minOffsetSummer;
@@ -71,13 +77,13 @@ export function computeDailyNormals(
       terms.logSigmaAnnual +
       winterWeight ** 4 * terms.logSigmaMidwinter +
       winterWeight * terms.logSigmaWinter +
-      summerWeight * terms.logSigmaSummer;
+      summerWeight * terms.logSigmaSummer +
+      springWeight * springLogDeviation;
     const meanC = cellMeanC + lapseC + WARMING_SINCE_TABLE_C;
     const fittedMinC = cellMeanC + minOffsetC + SECOND_HARMONIC_SCALE * amplitudeC * secondHarmonic;
-    const springWeight = Math.max(-Math.sin(angle), 0);
     return {
       meanC,
-      expectedMinC: Math.min(fittedMinC, meanC - MIN_NIGHT_COOLING_C) + springWeight * springOffsetC,
+      expectedMinC: Math.min(fittedMinC, meanC - MIN_NIGHT_COOLING_C),
       minDeviationC: Math.exp(logMinDeviation),
       heatProbability: cumulativeStdNormalProbability(
         (cellMeanC + terms.maxOffset - HEAT_DAY_C) / maxDeviationC,
