@@ -99,6 +99,7 @@ export function isPointShaded(mask: ShadeMask, pointIndex: number): boolean {
 
 /** Returns the shaded fraction of the grid, from 0 to 1. */
 export function getShadedShare(mask: ShadeMask): number {
+  'worklet';
   let shadedCount = 0;
   // Each iteration clears the lowest set bit.
   for (let remainingMask = mask; remainingMask !== 0; remainingMask &= remainingMask - 1) shadedCount++;
@@ -107,5 +108,6 @@ export function getShadedShare(mask: ShadeMask): number {
 
 /** Returns the sunlit fraction of the grid, from 0 to 1. */
 export function computeSunlitShare(scene: BedScene, sun: SunVector): number {
+  'worklet';
   return 1 - getShadedShare(computeShadeMask(scene, sun));
 }

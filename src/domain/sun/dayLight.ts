@@ -3,7 +3,7 @@ import { HALF_DAY_MINUTES, type SolarDay } from './solarDay';
 import { computeSunVector } from './solarPosition';
 
 /** A bed is "in sun" while at least this share of it is lit. */
-const IN_SUN_MIN_SHARE = 0.5;
+export const IN_SUN_MIN_SHARE = 0.5;
 const MAX_STEP_MINUTES = 5;
 
 /** Both ends are minutes from solar noon. */

@@ -1,1 +1,51 @@
-export const sunRibbon = {} as const;
+export const sunRibbon = {
+  title: 'Sun ribbon',
+  planSummary:
+    'Plan of {{bedName}}, facing {{direction}}, with the sun’s path and the shadows it casts. {{obstacles}}',
+  noObstacles: 'Nothing stands near it.',
+  northUp: 'Turn the plan north up',
+  frontDown: 'Turn the plan to see the bed from its front',
+  scale: 'Scale: the bar is {{length}} long',
+  sunlitShare: '{{percent}}%',
+  sunlitShareCaption: 'of the bed in sun',
+  elevation: '{{degrees}}°',
+  elevationCaption: 'sun height',
+  timeOfDay: 'Time of day',
+  dayOfYear: 'Day of year',
+  timeValue: '{{time}}, {{percent}}% of the bed in sun',
+  sunrise: 'Sunrise {{time}}',
+  sunset: 'Sunset {{time}}',
+  polarDay: 'The sun does not set',
+  polarNight: 'The sun does not rise: 0 hours of sun',
+  inShade: 'Mostly in shade all day',
+  inSunAllDay: 'In sun all day and all night',
+  inSun: 'In sun from {{periods}}',
+  period: '{{start}} to {{end}}',
+  twoPeriods: '{{first}} and {{second}}',
+  inSunOnAndOff: 'In and out of sun from {{start}} to {{end}}',
+  play: { day: 'Play the day', year: 'Play the year' },
+  pause: 'Pause',
+  legend: {
+    title: 'Reading the ribbon',
+    sky: {
+      title: 'The sky from above',
+      text: 'The rim is the horizon and the centre is straight overhead. The higher the sun, the nearer it is to the centre.',
+    },
+    arc: {
+      title: 'The day’s path',
+      text: 'Gold while at least half the bed is in sun, and dotted while it is mostly in shade.',
+    },
+    band: {
+      title: 'The pale band',
+      text: 'Everywhere the sun goes between midwinter and midsummer, with a line for each hour.',
+    },
+    points: {
+      title: 'The 25 plants',
+      text: 'These are the spots where the light is worked out. Each turns gold while the sun reaches it.',
+    },
+    clock: {
+      title: 'Your garden’s clock',
+      text: 'Times are local to the garden, for a clear sky and a level horizon.',
+    },
+  },
+} as const;

@@ -23,12 +23,14 @@ const darkPlanColors = {
   canopyTop: '#48A152',
   canopyOutline: 'rgba(223, 248, 200, 0.4)',
   trunk: '#4A3020',
-  marker: '#FFFFFF',
+  markerFill: 'rgba(9, 27, 40, 0.72)',
+  markerOutline: '#FFFFFF',
   /** Text and icons on the drawing's bright fills. */
   ink: '#0B2B22',
   /** From deep shade to the brightest sun. */
   lightScale: ['#74A9D8', '#20C997', '#FFD43B', '#FFF1A8'],
   skyDay: '#1C6A9C',
+  skyGlow: '#7FD0F5',
   skyTwilight: '#4B3579',
   skyNight: '#0D1836',
   skyText: '#FFFFFF',

@@ -16,9 +16,24 @@ const PLANT_TO_CELL_RATIO = 0.46;
 const HEART_TO_PLANT_RATIO = 0.4;
 const LEAF_COUNT = 6;
 
-export function getPlantRadius(bed: BedShape, scale: number): number {
+function getPlantRadius(bed: BedShape, scale: number): number {
   const cellSize = (Math.min(bed.widthM, bed.lengthM) * scale) / GRID_SIZE;
   return clampValue(cellSize * PLANT_TO_CELL_RATIO, MIN_PLANT_RADIUS, MAX_PLANT_RADIUS);
+}
+
+/** Returns a plant's outline for each grid point, at `sizeRatio` of its full size. */
+export function buildPlantPaths(
+  bed: BedShape,
+  scale: number,
+  sizeRatio: number,
+  hasLeaves: boolean,
+): string[] {
+  const radius = getPlantRadius(bed, scale) * sizeRatio;
+  return getGridPoints(buildBedScene(bed, []))
+    .map((point) => projectPoint(point, scale))
+    .map((point) =>
+      hasLeaves ? buildRosettePath(point, radius, LEAF_COUNT) : buildCirclePath(point, radius),
+    );
 }
 
 interface BedDrawingProps {
@@ -32,11 +47,6 @@ export function BedDrawing({ bed, scale, isDetailed }: BedDrawingProps) {
   const colors = usePlanColors();
   const width = Math.max(bed.widthM * scale, MIN_SIDE) + FRAME_WIDTH;
   const length = Math.max(bed.lengthM * scale, MIN_SIDE) + FRAME_WIDTH;
-  const plantRadius = getPlantRadius(bed, scale);
-  const points = getGridPoints(buildBedScene(bed, [])).map((point) => projectPoint(point, scale));
-  const plantPaths = points.map((point) =>
-    isDetailed ? buildRosettePath(point, plantRadius, LEAF_COUNT) : buildCirclePath(point, plantRadius),
-  );
 
   return (
     <>
@@ -51,12 +61,9 @@ export function BedDrawing({ bed, scale, isDetailed }: BedDrawingProps) {
         stroke={colors.timber}
         strokeWidth={FRAME_WIDTH}
       />
-      <Path d={plantPaths.join('')} fill={colors.leaf} />
+      <Path d={buildPlantPaths(bed, scale, 1, isDetailed).join('')} fill={colors.leaf} />
       {isDetailed && (
-        <Path
-          d={points.map((point) => buildCirclePath(point, plantRadius * HEART_TO_PLANT_RATIO)).join('')}
-          fill={colors.leafHeart}
-        />
+        <Path d={buildPlantPaths(bed, scale, HEART_TO_PLANT_RATIO, false).join('')} fill={colors.leafHeart} />
       )}
     </>
   );

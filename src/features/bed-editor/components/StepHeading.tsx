@@ -1,0 +1,13 @@
+import { AppText } from '../../../shared/ui/AppText';
+import { Column } from '../../../shared/ui/Stack';
+
+export function StepHeading({ title, help }: { title: string; help?: string }) {
+  return (
+    <Column gap="xs">
+      <AppText variant="title" role="heading">
+        {title}
+      </AppText>
+      {help !== undefined && <AppText tone="secondary">{help}</AppText>}
+    </Column>
+  );
+}
