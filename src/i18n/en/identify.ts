@@ -55,6 +55,7 @@ export const identify = {
     unsureMessage: 'Sowlight would rather say so than guess. Another photo may settle it.',
     safety: 'Sowlight cannot tell whether a plant is safe to eat.',
     addPlanting: 'Add as planting',
+    addCustomCrop: 'Add as your own crop',
     retake: 'Take another photo',
     discard: 'Discard',
     discardTitle: 'Discard this identification?',

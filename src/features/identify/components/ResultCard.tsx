@@ -5,7 +5,7 @@ import { AppText } from '../../../shared/ui/AppText';
 import { Badge } from '../../../shared/ui/Badge';
 import { Button } from '../../../shared/ui/Button';
 import { Column, Row } from '../../../shared/ui/Stack';
-import { AddPlantingButton } from './AddPlantingButton';
+import { AddPlantingButtons } from './AddPlantingButtons';
 import { getAnswerNames } from './answerText';
 import { FootNote } from './FootNote';
 import { PictureCard } from './PictureCard';
@@ -48,7 +48,7 @@ export function ResultCard({ identification, onRetake, onDiscard }: ResultCardPr
         {rank === 'unsure' ? (
           <Button icon="camera-retake" label={t('result.retake')} onPress={onRetake} />
         ) : (
-          <AddPlantingButton identification={identification} />
+          <AddPlantingButtons identification={identification} />
         )}
         <Button
           variant="secondary"

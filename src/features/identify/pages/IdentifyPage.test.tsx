@@ -178,7 +178,7 @@ describe('failures', () => {
 
   it('keeps the photo and the count when the answer cannot be saved', async () => {
     const { database, getIdCount, countPhotoFiles } = await renderIdentifyPage();
-    database.isWriteFailing = true;
+    database.failingStatementIndex = 0;
 
     await pressButton('Choose a photo');
 
