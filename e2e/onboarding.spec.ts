@@ -62,3 +62,10 @@ test('the garden moves to another town from Settings', async ({ page }) => {
   await expectText(page, 'Your garden is now at Munich, Bavaria.');
   await expect(page.getByRole('button', { name: 'Garden location, Munich, Bavaria' })).toBeVisible();
 });
+
+test('a fresh install offers to restore a backup', async ({ page }) => {
+  await openPreview(page);
+  await pressButton(page, 'Restore a backup');
+
+  await expect(page.getByRole('heading', { name: /Restore/ }).first()).toBeVisible();
+});

@@ -27,7 +27,7 @@ function confirmLeedsUntil(expectedText: string) {
 defineScreenshot('onboarding-welcome', {});
 defineScreenshot('location-empty', {}, searchUntil('', 'The nearest town'));
 defineScreenshot('location-filled', {}, searchUntil('newport', 'Isle of Wight'));
-defineScreenshot('location-no-result', {}, searchUntil('Little Snoring by the Sea', 'No town called'));
+defineScreenshot('location-no-result', {}, searchUntil('Little Snoring by the Sea', 'No match for'));
 defineScreenshot('location-loading', { places: 'slow' }, searchUntil('leeds', 'Searching'));
 defineScreenshot('location-error', { places: 'unreachable' }, searchUntil('leeds', 'Needs a connection'));
 defineScreenshot('location-coordinates-error', {}, async (page) => {

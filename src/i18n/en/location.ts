@@ -8,9 +8,9 @@ export const location = {
     loading: 'Searching',
     hintTitle: 'The nearest town is close enough',
     hint: 'If the name is a common one, add your county, state or country, as in “Portland, Maine”.',
-    emptyTitle: 'No town called “{{text}}”',
+    emptyTitle: 'No match for “{{text}}”',
     empty:
-      'Villages of under 1,000 people are not listed. Try the nearest larger town, or enter coordinates.',
+      'Small villages and a few towns are not listed. Try the nearest larger town, or enter coordinates.',
     failed: 'The list of towns could not be searched.',
     enterCoordinates: 'Enter coordinates',
   },
@@ -41,10 +41,10 @@ export const location = {
     },
   },
   sun: {
-    elevation: '{{elevationDeg}}°',
-    belowHorizon: 'Below 0°',
-    midsummer: 'Sun height at midsummer noon',
-    midwinter: 'Sun height at midwinter noon',
+    elevation: '{{elevationDeg}}° up',
+    belowHorizon: 'None',
+    midsummer: 'Midday sun in midsummer',
+    midwinter: 'Midday sun in midwinter',
   },
   units: {
     label: 'Units',

@@ -3,7 +3,7 @@ import type { Place } from '../../services/placeSearch';
 import { awaitServiceResult } from '../../services/serviceResult';
 import { useAppContext } from '../hooks/useAppContext';
 
-export type PlaceSearchState =
+type PlaceSearchState =
   { status: 'idle' | 'loading' | 'failed' } | { status: 'done'; text: string; places: Place[] };
 
 /** A search that answers sooner replaces the previous results directly, without a flash of the spinner. */
