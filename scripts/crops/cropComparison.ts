@@ -14,6 +14,7 @@ const DELIBERATE_DIFFERENCES: Record<string, string> = {
   'asparagus.germDays': 'planted as crowns, not sown',
   'basil.defaultDtm': 'counted from planting out, after six weeks indoors',
   'turnip.germDays': 'spring soil is too cold for 1 to 3 days',
+  'winter-squash.defaultDtm': 'counted from planting out, after three weeks indoors',
 };
 
 export interface Comparison {
