@@ -6,7 +6,7 @@ test('acceptance check 1: a new garden shows "Add your first bed" and no beds', 
   await openPreview(page, { records: { gardens: [buildGarden()] } });
 
   await expectText(page, 'Add your first bed');
-  await expect(page.getByRole('button', { name: /effective sun/ })).toHaveCount(0);
+  await expect(page.getByRole('button', { name: /over the year/ })).toHaveCount(0);
 });
 
 test('acceptance check 6: the last safe sow for a tomato is 8 June', async ({ page }) => {
@@ -18,7 +18,7 @@ test('acceptance check 6: the last safe sow for a tomato is 8 June', async ({ pa
   await pressButton(page, /^Kitchen bed/);
   await pressButton(page, 'See all');
 
-  await expect(page.getByRole('button', { name: /^Tomato, .*Last safe sow 8 June$/ })).toBeVisible();
+  await expect(page.getByRole('img', { name: /^Tomato: .*Last safe sow 8 June$/ })).toBeVisible();
 });
 
 test('fetching climate data on a bed fills "Grows well here"', async ({ page }) => {

@@ -1,6 +1,6 @@
 import { createSelector } from 'reselect';
 import { assessCropFit, type CropFit, type SowingContext } from '../domain/sowing/cropOutlook';
-import { buildSowNowPlan, type SowNowPlan } from '../domain/sowing/sowNow';
+import { buildSowNowPlan, type SowNowFilter, type SowNowPlan } from '../domain/sowing/sowNow';
 import type { AppState } from './appContext';
 import { selectGardenClimate } from './climateSelectors';
 import { selectCrops } from './cropSelectors';
@@ -25,6 +25,8 @@ export const selectSowNowPlan = createSelector(
     selectCrops,
     (state: AppState) => state.records.beds,
     (state: AppState) => state.today,
+    (_state: AppState, filter: SowNowFilter) => filter,
   ],
-  (context, crops, beds, today): SowNowPlan | null => context && buildSowNowPlan(context, crops, beds, today),
+  (context, crops, beds, today, filter): SowNowPlan | null =>
+    context && buildSowNowPlan(context, crops, beds, today, filter),
 );

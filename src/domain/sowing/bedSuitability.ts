@@ -3,6 +3,7 @@ import { computeMeanHours, listGrowingPeriods, type GrowingPeriod } from './grow
 import { getSeasonCalendar } from './seasonCalendar';
 import { computeSowingSchedule } from './sowingSchedule';
 import type { NoWindowReason, SowingSchedule, SowingTraits } from './sowingWindow';
+import type { TemperatureLimit } from './temperatureLimits';
 
 /** Down to this share of the light that it needs, a crop still yields, but later and less. */
 const MARGINAL_LIGHT_SHARE = 0.75;
@@ -11,7 +12,13 @@ export const SUITABILITY_VERDICTS = ['suited', 'marginal', 'unsuited'] as const;
 export type SuitabilityVerdict = (typeof SUITABILITY_VERDICTS)[number];
 
 export type SuitabilityReason =
-  'enoughLight' | 'lowLight' | 'tooShady' | 'marginalClimate' | 'partialHarvest' | NoWindowReason;
+  | 'enoughLight'
+  | 'lowLight'
+  | 'tooShady'
+  | 'marginalClimate'
+  | 'partialHarvest'
+  | TemperatureLimit
+  | NoWindowReason;
 
 export interface DecidingLight {
   /** Rounded to the tenth of an hour that is shown, so that the verdict agrees with the figures. */

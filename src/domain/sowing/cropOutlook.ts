@@ -9,6 +9,7 @@ import {
   type BedSuitability,
 } from './bedSuitability';
 import { getSowingTraits } from './sowingTraits';
+import { findTemperatureLimit } from './temperatureLimits';
 import { listNearbyWindows } from './upcomingWindow';
 
 // Both are memoised by the identity of `climate` and `crop`, so that every bed and page shares one result.
@@ -33,11 +34,11 @@ export interface CropFit extends BedSuitability {
 }
 
 export function assessCropFit({ climate, season }: SowingContext, crop: Crop, bed: Bed): CropFit {
-  return {
-    crop,
-    bed,
-    ...assessBedSuitability(getCropRequirements(climate, crop, season), bed.monthlyEffHours),
-  };
+  const suitability = assessBedSuitability(getCropRequirements(climate, crop, season), bed.monthlyEffHours);
+  const limit = suitability.verdict === 'suited' ? findTemperatureLimit(climate, crop.id) : null;
+  return limit
+    ? { crop, bed, verdict: 'marginal', reason: limit, light: suitability.light }
+    : { crop, bed, ...suitability };
 }
 
 /** Orders `beds` by verdict, and keeps their order within one verdict. */

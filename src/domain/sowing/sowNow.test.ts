@@ -27,6 +27,23 @@ describe('buildSowNowPlan', () => {
     expect(buildPlan('2027-05-20').open[0]).toMatchObject({ method: 'plantOut', isLastChance: false });
   });
 
+  it('leaves out indoor starts when filtered to outside', () => {
+    const plan = buildSowNowPlan(
+      { climate: buildClimate(), season: 2027 },
+      crops,
+      [buildBed()],
+      '2027-03-20',
+      'outside',
+    );
+
+    expect(plan.open).toEqual([]);
+    expect(plan.upcoming[1]).toMatchObject({
+      crop: { id: 'tomato' },
+      method: 'plantOut',
+      startDate: '2027-05-04',
+    });
+  });
+
   it('marks a window that closes within the week', () => {
     expect(buildPlan('2027-06-02').open[0]).toMatchObject({ endDate: '2027-06-08', isLastChance: true });
   });

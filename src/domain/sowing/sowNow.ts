@@ -3,10 +3,13 @@ import type { Bed } from '../records/bed';
 import type { Crop } from '../records/crop';
 import { assessCropFit, getCropWindows, type SowingContext } from './cropOutlook';
 import { toEpochDay } from './dayRange';
-import { findNextOpportunity, type SowingOpportunity } from './sowingOpportunity';
+import { findNextOpportunity, listOpportunities, type SowingOpportunity } from './sowingOpportunity';
 import { getSowingTraits } from './sowingTraits';
 
 const DAYS_AHEAD = 6;
+
+export const SOW_NOW_FILTERS = ['all', 'indoors', 'outside'] as const;
+export type SowNowFilter = (typeof SOW_NOW_FILTERS)[number];
 
 export interface SowNowEntry extends SowingOpportunity {
   crop: Crop;
@@ -27,6 +30,7 @@ export function buildSowNowPlan(
   crops: readonly Crop[],
   beds: readonly Bed[],
   today: IsoDate,
+  filter: SowNowFilter = 'all',
 ): SowNowPlan {
   const weekEndDate = addDays(today, DAYS_AHEAD);
   const entries = crops.flatMap((crop): SowNowEntry[] => {
@@ -34,7 +38,10 @@ export function buildSowNowPlan(
       return [];
     }
     const windows = getCropWindows(context.climate, crop, context.season);
-    const opportunity = findNextOpportunity(getSowingTraits(crop), windows, today);
+    const opportunities = listOpportunities(getSowingTraits(crop), windows).filter(
+      ({ method }) => filter === 'all' || (method === 'startIndoors') === (filter === 'indoors'),
+    );
+    const opportunity = findNextOpportunity(opportunities, today);
     if (!opportunity) {
       return [];
     }

@@ -27,7 +27,7 @@ export function isOpenAllYear({ outdoorDate, lastSafeSowDate }: SowingWindow): b
   );
 }
 
-function listOpportunities(traits: SowingTraits, { window }: SeasonWindow): SowingOpportunity[] {
+function listWindowOpportunities(traits: SowingTraits, { window }: SeasonWindow): SowingOpportunity[] {
   const { indoorStartDate, lastIndoorStartDate, outdoorDate, lastSafeSowDate } = window;
   const isAllYear = isOpenAllYear(window);
   const outdoor = {
@@ -44,14 +44,21 @@ function listOpportunities(traits: SowingTraits, { window }: SeasonWindow): Sowi
     : [outdoor];
 }
 
-/** Returns the way to start the crop soonest from `today`. Of two open ways, seed comes before plants. */
-export function findNextOpportunity(
+/** A window's indoor start comes before its outdoor dates. */
+export function listOpportunities(
   traits: SowingTraits,
   windows: readonly SeasonWindow[],
+): SowingOpportunity[] {
+  return windows.flatMap((window) => listWindowOpportunities(traits, window));
+}
+
+/** Returns the opportunity that can be taken soonest from `today`; of two that are open, the first. */
+export function findNextOpportunity(
+  opportunities: readonly SowingOpportunity[],
   today: IsoDate,
 ): SowingOpportunity | null {
   let next: SowingOpportunity | null = null;
-  for (const opportunity of windows.flatMap((window) => listOpportunities(traits, window))) {
+  for (const opportunity of opportunities) {
     const isSooner =
       !next || getLaterDate(opportunity.startDate, today) < getLaterDate(next.startDate, today);
     if (opportunity.endDate >= today && isSooner) {

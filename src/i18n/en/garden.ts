@@ -38,7 +38,7 @@ export const garden = {
     plantingCount_one: '{{count}} planting',
     plantingCount_other: '{{count}} plantings',
     noPlantings: 'Nothing planted yet',
-    summary: '{{name}}, {{hours}} of effective sun in {{month}}, {{lightClass}}, {{annual}}, {{plantings}}',
+    summary: '{{name}}, {{lightClass}}, {{hours}} in {{month}}, {{annual}}, {{plantings}}',
   },
   empty: {
     title: 'Add your first bed',

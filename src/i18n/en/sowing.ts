@@ -7,6 +7,8 @@ export const sowing = {
     lowLight: 'A little shady: gets {{hours}} {{months}}; needs {{minHours}}',
     tooShady: 'Too shady: gets {{hours}} {{months}}; needs {{minHours}}',
     marginalClimate: 'Enough light, but no month here has the right temperature',
+    coolSummer: 'Enough light, but your summers are cool for it: best under cover',
+    coldWinter: 'Enough light, but it may not survive your winters unprotected',
     partialHarvest: 'Enough light, but frost will cut the harvest short',
     seasonTooShort: 'No window this year: the season is too short',
     frostEveryMonth: 'No window this year: frost can come in any month',
@@ -106,6 +108,7 @@ export const sowing = {
   sowNow: {
     title: 'Sow now',
     subtitle: 'The week from {{date}}',
+    filters: { label: 'Where to start', all: 'All', indoors: 'Indoors', outside: 'Outside' },
     lastChance: 'Last chance this week',
     upcoming: 'Opens next',
     until: '{{method}} until {{date}}',
@@ -115,8 +118,12 @@ export const sowing = {
     moreBeds: '{{names}} and {{count}} more',
     marginalBeds: '{{beds}} (marginal)',
     nothingOpen: {
-      title: 'Nothing to start this week',
-      message: 'The next window opens on {{date}}. Add a crop now and it will be on your calendar.',
+      title: {
+        all: 'Nothing to start this week',
+        indoors: 'Nothing to start indoors this week',
+        outside: 'Nothing to go outside this week',
+      },
+      message: 'The next window opens on {{date}}. Add a crop now and its dates go on your calendar.',
     },
     nothingSuited: {
       title: 'No crop suits your beds yet',

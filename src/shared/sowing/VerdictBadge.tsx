@@ -4,7 +4,7 @@ import type { AccentName } from '../theme/colors';
 import { Badge } from '../ui/Badge';
 import type { IconName } from '../ui/Icon';
 
-const APPEARANCES: Record<SuitabilityVerdict, { accent: AccentName; icon: IconName }> = {
+export const VERDICT_APPEARANCES: Record<SuitabilityVerdict, { accent: AccentName; icon: IconName }> = {
   suited: { accent: 'green', icon: 'check-circle-outline' },
   marginal: { accent: 'orange', icon: 'alert-outline' },
   unsuited: { accent: 'red', icon: 'close-circle-outline' },
@@ -12,5 +12,5 @@ const APPEARANCES: Record<SuitabilityVerdict, { accent: AccentName; icon: IconNa
 
 export function VerdictBadge({ verdict }: { verdict: SuitabilityVerdict }) {
   const { t } = useTranslation('sowing');
-  return <Badge label={t(`verdicts.${verdict}`)} {...APPEARANCES[verdict]} />;
+  return <Badge label={t(`verdicts.${verdict}`)} {...VERDICT_APPEARANCES[verdict]} />;
 }

@@ -3,17 +3,27 @@ import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 import type { Bed } from '../../../domain/records/bed';
+import type { Task } from '../../../domain/records/planting';
 import { computeMonthlyLight } from '../../../domain/sun/effectiveHours';
 import { useAppState } from '../../../shared/hooks/useAppContext';
 import { LightCostCard } from '../../../shared/light/LightCostCard';
 import { LightMapCard } from '../../../shared/light/LightMapCard';
+import { TaskTile } from '../../../shared/tasks/TaskTile';
 import { Button } from '../../../shared/ui/Button';
 import { EntryAnimation } from '../../../shared/ui/EntryAnimation';
 import { ScreenScrollView } from '../../../shared/ui/Screen';
+import type { AppState } from '../../../store/appContext';
 import { selectGarden, selectObstaclesByBedId } from '../../../store/gardenSelectors';
+import { selectPlantingsById } from '../../../store/plantingSelectors';
+import { selectOpenTasks } from '../../../store/taskSelectors';
 import { GrowsWellStrip } from './GrowsWellStrip';
 import { LightSummaryCard } from './LightSummaryCard';
 import { MonthlyLightTable } from './MonthlyLightTable';
+
+function selectNextBedTask(state: AppState, bedId: string): Task | undefined {
+  const plantingsById = selectPlantingsById(state);
+  return selectOpenTasks(state).find((task) => plantingsById.get(task.plantingId)?.bedId === bedId);
+}
 
 export function BedLightView({ bed }: { bed: Bed }) {
   const { t } = useTranslation('bedDetail');
@@ -21,6 +31,7 @@ export function BedLightView({ bed }: { bed: Bed }) {
   const garden = useAppState(selectGarden);
   const obstacles = useAppState(useShallow((state) => selectObstaclesByBedId(state).get(bed.id) ?? []));
   const { plainHours } = useMemo(() => computeMonthlyLight(garden, bed, obstacles), [garden, bed, obstacles]);
+  const nextTask = useAppState((state) => selectNextBedTask(state, bed.id));
   const hours = { effectiveHours: bed.monthlyEffHours, plainHours };
   // The cards below the fold must not delay the transition to this page.
   const isAfterFirstRender = useDeferredValue(true, false);
@@ -42,6 +53,7 @@ export function BedLightView({ bed }: { bed: Bed }) {
       </EntryAnimation>
       {isAfterFirstRender && (
         <>
+          {nextTask && <TaskTile task={nextTask} />}
           <LightMapCard bed={bed} obstacles={obstacles} />
           <LightCostCard bed={bed} obstacles={obstacles} />
           <MonthlyLightTable {...hours} />

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import type { CropFit } from '../../../domain/sowing/cropOutlook';
 import { CropIllustration } from '../../../shared/crops/CropIllustration';
 import type { AccentName } from '../../../shared/theme/colors';
@@ -36,8 +36,13 @@ export function CropCard({ fit, summary, spokenSummary, accent, children }: Crop
             {summary}
           </Column>
         </Row>
-        {children}
       </Touchable>
+      {children && (
+        // This widens the touch area only: a screen reader reaches the children themselves.
+        <Pressable accessible={false} focusable={false} onPress={openCrop} style={styles.details}>
+          {children}
+        </Pressable>
+      )}
       <View style={styles.addButton}>
         <IconButton icon="plus" variant="primary" {...addAction} />
       </View>
@@ -47,7 +52,8 @@ export function CropCard({ fit, summary, spokenSummary, accent, children }: Crop
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0 },
-  content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  details: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   heading: { minHeight: sizes.touchTarget, paddingRight: sizes.touchTarget },
   addButton: { position: 'absolute', top: spacing.md, right: spacing.md },
 });

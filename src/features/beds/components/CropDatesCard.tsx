@@ -45,7 +45,12 @@ export function CropDatesCard({ context, crop }: { context: SowingContext; crop:
   return (
     <Card>
       <CardTitle icon="calendar-range" title={t('crop.year')} />
-      <CropSeasonBar context={context} crop={crop} label={isAllYear ? t('crop.allYear') : spokenDates} />
+      <CropSeasonBar
+        hasLegend
+        context={context}
+        crop={crop}
+        label={isAllYear ? t('crop.allYear') : spokenDates}
+      />
       {isAllYear ? (
         <AppText variant="bodyStrong">{t('crop.allYear')}</AppText>
       ) : (

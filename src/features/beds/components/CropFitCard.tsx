@@ -14,7 +14,7 @@ import { CropSeasonBar } from './CropSeasonBar';
 
 function KeyDates({ dates }: { dates: readonly WindowDate[] }) {
   return (
-    <Row isSpread isWrapping>
+    <Row isSpread isWrapping aria-hidden>
       {dates.map(({ label, date, accent }) => (
         <Column key={label}>
           <AppText variant="micro" tone={accent}>
@@ -45,7 +45,7 @@ export const CropFitCard = memo(function CropFitCard({ context, fit, hasBadge }:
   return (
     <CropCard
       fit={fit}
-      spokenSummary={[t(`verdicts.${fit.verdict}`), reason, spokenDates].filter(Boolean).join(', ')}
+      spokenSummary={hasBadge ? `${t(`verdicts.${fit.verdict}`)}, ${reason}` : reason}
       summary={
         <>
           {hasBadge && (
@@ -61,7 +61,7 @@ export const CropFitCard = memo(function CropFitCard({ context, fit, hasBadge }:
     >
       {window && (
         <Column gap="sm">
-          <CropSeasonBar context={context} crop={fit.crop} />
+          <CropSeasonBar context={context} crop={fit.crop} label={`${fit.crop.name}: ${spokenDates}`} />
           {isAllYear ? <AppText variant="label">{t('crop.allYear')}</AppText> : <KeyDates dates={dates} />}
         </Column>
       )}

@@ -42,11 +42,12 @@ function buildLanes({ climate, season }: SowingContext, crop: Crop) {
 interface CropSeasonBarProps {
   context: SowingContext;
   crop: Crop;
-  /** The spoken summary of a bar that stands alone. Such a bar also has a legend. */
-  label?: string;
+  /** The spoken summary. */
+  label: string;
+  hasLegend?: boolean;
 }
 
-export function CropSeasonBar({ context, crop, label }: CropSeasonBarProps) {
+export function CropSeasonBar({ context, crop, label, hasLegend }: CropSeasonBarProps) {
   const today = useAppState((state) => state.today);
   const { climate, season } = context;
   const axis = getSeasonRange(climate.hemisphere, season);
@@ -58,7 +59,7 @@ export function CropSeasonBar({ context, crop, label }: CropSeasonBarProps) {
         <SeasonBar axis={axis} lanes={spans} climate={climate} today={today} label={label} />
         <SeasonAxis axis={axis} />
       </Column>
-      {label !== undefined && <SeasonLegend items={lanes} climate={climate} />}
+      {hasLegend && <SeasonLegend items={lanes} climate={climate} />}
     </Column>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { rankBedsForCrop, type CropFit, type SowingContext } from '../../../domain/sowing/cropOutlook';
 import { useAppState } from '../../../shared/hooks/useAppContext';
 import { formatSuitabilityReason } from '../../../shared/sowing/suitabilityText';
-import { VerdictBadge } from '../../../shared/sowing/VerdictBadge';
+import { VERDICT_APPEARANCES } from '../../../shared/sowing/VerdictBadge';
 import { Card } from '../../../shared/ui/Card';
 import { CardTitle } from '../../../shared/ui/CardTitle';
 import { ListRow } from '../../../shared/ui/ListRow';
@@ -34,8 +34,8 @@ export function OtherBedsCard({ context, fit: { crop, bed, light }, onSelectBed 
         <ListRow
           key={fit.bed.id}
           title={fit.bed.name}
-          subtitle={formatSuitabilityReason(fit)}
-          trailing={<VerdictBadge verdict={fit.verdict} />}
+          subtitle={`${t(`verdicts.${fit.verdict}`)} · ${formatSuitabilityReason(fit)}`}
+          {...VERDICT_APPEARANCES[fit.verdict]}
           onPress={() => onSelectBed(fit.bed.id)}
         />
       ))}

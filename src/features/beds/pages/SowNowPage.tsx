@@ -1,11 +1,13 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SOW_NOW_FILTERS, type SowNowFilter } from '../../../domain/sowing/sowNow';
 import { formatDay } from '../../../shared/format/dateText';
 import { useAppState } from '../../../shared/hooks/useAppContext';
 import type { PageProps } from '../../../shared/navigation/routes';
 import { EntryAnimation } from '../../../shared/ui/EntryAnimation';
 import { Screen, ScreenList } from '../../../shared/ui/Screen';
 import { SectionHeading } from '../../../shared/ui/SectionHeading';
+import { SegmentedControl } from '../../../shared/ui/SegmentedControl';
 import { StateCard } from '../../../shared/ui/StateCard';
 import { selectSowingContext, selectSowNowPlan } from '../../../store/sowingSelectors';
 import { NoClimateScreen } from '../components/NoClimateScreen';
@@ -29,7 +31,10 @@ export function SowNowPage({ navigation }: PageProps<'SowNow'>) {
   const { t } = useTranslation('sowing', { keyPrefix: 'sowNow' });
   const today = useAppState((state) => state.today);
   const context = useAppState(selectSowingContext);
-  const plan = useAppState(selectSowNowPlan);
+  const [filter, setFilter] = useState<SowNowFilter>('all');
+  // The segments answer first; the list follows.
+  const listedFilter = useDeferredValue(filter);
+  const plan = useAppState((state) => selectSowNowPlan(state, listedFilter));
   const emptyState = useAppState((state) => (state.records.beds.length > 0 ? 'nothingSuited' : 'noBeds'));
   const rows = useMemo(() => (plan ? listSowNowRows(plan) : []), [plan]);
 
@@ -38,8 +43,21 @@ export function SowNowPage({ navigation }: PageProps<'SowNow'>) {
   }
   const nextEntry = plan.open.length === 0 ? plan.upcoming.at(0) : undefined;
   return (
-    <Screen title={t('title')} subtitle={t('subtitle', { date: formatDay(today) })}>
+    <Screen
+      title={t('title')}
+      subtitle={t('subtitle', { date: formatDay(today) })}
+      headerContent={
+        <SegmentedControl
+          kind="tabs"
+          label={t('filters.label')}
+          choices={SOW_NOW_FILTERS.map((value) => ({ value, label: t(`filters.${value}`) }))}
+          value={filter}
+          onChange={setFilter}
+        />
+      }
+    >
       <ScreenList
+        key={listedFilter}
         data={rows}
         renderItem={({ item, index }) => (
           <EntryAnimation index={index}>
@@ -54,7 +72,7 @@ export function SowNowPage({ navigation }: PageProps<'SowNow'>) {
           nextEntry && (
             <StateCard
               icon="timer-sand"
-              title={t('nothingOpen.title')}
+              title={t(`nothingOpen.title.${listedFilter}`)}
               message={t('nothingOpen.message', { date: formatDay(nextEntry.startDate) })}
             />
           )

@@ -20,7 +20,7 @@ export function SowNowCard() {
   const isLargeText = useIsLargeText();
   // The plan dates the whole catalogue, which must not delay the app's first frame.
   const isAfterFirstRender = useDeferredValue(true, false);
-  const plan = useAppState((state) => (isAfterFirstRender ? selectSowNowPlan(state) : null));
+  const plan = useAppState((state) => (isAfterFirstRender ? selectSowNowPlan(state, 'all') : null));
   const { open = [], upcoming = [] } = plan ?? {};
 
   function getSummary(): string {

@@ -1,0 +1,45 @@
+import type { GardenClimate } from '../frost/gardenClimate';
+
+export type TemperatureLimit = 'coolSummer' | 'coldWinter';
+
+// Frost dates say how long a season is, not how warm. These model-compiled limits cover the catalogue
+// crops for which the difference matters.
+
+/** In the open, the crops below ripen poorly unless the warmest month reaches this mean. */
+const MIN_WARMEST_MONTH_MEAN_C = 19;
+
+export const HEAT_LOVING_CROP_IDS: ReadonlySet<string> = new Set([
+  'aubergine',
+  'black-eyed-bean',
+  'butter-bean',
+  'cape-gooseberry',
+  'chilli',
+  'edamame',
+  'lemongrass',
+  'melon',
+  'okra',
+  'peanut',
+  'sweet-pepper',
+  'sweet-potato',
+  'watermelon',
+]);
+
+/** The lowest winter minimum that a crop survives in its bed without protection. */
+export const HARDINESS_C_BY_CROP_ID: ReadonlyMap<string, number> = new Map([
+  ['bay', -12],
+  ['globe-artichoke', -12],
+  ['rosemary', -12],
+  ['autumn-onion', -20],
+  ['elephant-garlic', -20],
+  ['loganberry', -20],
+  ['blackberry', -23],
+  ['grape', -23],
+  ['lavender', -26],
+]);
+
+export function findTemperatureLimit(climate: GardenClimate, cropId: string): TemperatureLimit | null {
+  if (HEAT_LOVING_CROP_IDS.has(cropId) && Math.max(...climate.monthlyMeanC) < MIN_WARMEST_MONTH_MEAN_C) {
+    return 'coolSummer';
+  }
+  return climate.winterMinC < (HARDINESS_C_BY_CROP_ID.get(cropId) ?? -Infinity) ? 'coldWinter' : null;
+}
