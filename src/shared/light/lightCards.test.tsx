@@ -49,7 +49,9 @@ describe('MonthlyLightChart', () => {
   it('speaks the hours and class of each month', async () => {
     await renderComponent(<MonthlyLightChart monthlyHours={bed.monthlyEffHours} />);
 
-    expect(screen.getByRole('img', { name: /January 1.8 hours, Shade.*June 9.9 hours, Full sun/ })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('img', { name: /January 1.8 hours, Shade.*June 9.9 hours, Full sun/ }),
+    ).toBeOnTheScreen();
   });
 });
 

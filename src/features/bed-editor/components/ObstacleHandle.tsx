@@ -9,7 +9,7 @@ import { usePlanColors } from '../../../shared/theme/planColors';
 import { useTheme } from '../../../shared/theme/theme';
 import { Icon } from '../../../shared/ui/Icon';
 
-const DISC_SIZE = 30;
+const DISC_SIZE = 26;
 
 interface ObstacleHandleProps {
   testID: string;

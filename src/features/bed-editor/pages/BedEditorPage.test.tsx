@@ -1,10 +1,20 @@
 import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { buildBed, buildHarvest, buildObstacle, buildPlanting, buildTask } from '../../../../test/recordBuilders';
+import {
+  buildBed,
+  buildHarvest,
+  buildObstacle,
+  buildPlanting,
+  buildTask,
+} from '../../../../test/recordBuilders';
 import { fillField, flushPromises, pressButton, pressControl, renderPage } from '../../../../test/renderApp';
 
 function renderExistingBed(records = {}, options = {}) {
-  return renderPage('BedEditor', { bedId: 'bed' }, { records: { beds: [buildBed()], ...records }, ...options });
+  return renderPage(
+    'BedEditor',
+    { bedId: 'bed' },
+    { records: { beds: [buildBed()], ...records }, ...options },
+  );
 }
 
 async function openShadeStep() {

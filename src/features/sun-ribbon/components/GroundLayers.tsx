@@ -13,11 +13,11 @@ import { buildSolsticeBandPaths } from '../drawing/skyPaths';
 import { buildSunlitPointsPath } from '../drawing/sunlitPointsPath';
 import type { RibbonModel } from '../hooks/useRibbonModel';
 import type { SunState } from '../hooks/useSunState';
-import { FadingCircle, SunGlow, type ElevationFade } from './SunGlow';
+import { FadingCircle, SunGlow, type ElevationFade } from './FadingCircle';
 import { AnimatedPath, SvgLayer } from './SvgLayer';
 
-const DUSK_FADE: ElevationFade = { elevationsDeg: [-6, 0, 20], opacities: [0.76, 0.4, 0] };
-const GOLDEN_HOUR_FADE: ElevationFade = { elevationsDeg: [-8, 1, 12, 30], opacities: [0, 0.8, 0.6, 0] };
+const DUSK_FADE: ElevationFade = { elevationsDeg: [-4, 0, 16], opacities: [0.72, 0.26, 0] };
+const GOLDEN_HOUR_FADE: ElevationFade = { elevationsDeg: [-3, 1, 12, 30], opacities: [0, 0.9, 0.75, 0] };
 const DAYLIGHT_FADE: ElevationFade = { elevationsDeg: [4, 30], opacities: [0, 0.42] };
 
 const SUNLIT_POINT_SIZE_RATIO = 0.62;
@@ -44,19 +44,19 @@ export function GroundLayers({ model, sun, scale }: GroundLayersProps) {
     <>
       <SvgLayer viewBox={PLAN_VIEW_BOX}>
         <Lawn isDetailed />
+        <Path d={band} fill={colors.solsticeBand} />
         <CanopyLayers paths={obstaclePaths} />
         <BedDrawing bed={bed} scale={scale} isDetailed />
       </SvgLayer>
       <SvgLayer viewBox={PLAN_VIEW_BOX}>
         <FadingCircle sun={sun} fade={DUSK_FADE} radius={PLAN_RADIUS} color={colors.skyNight} />
         <SunGlow sun={sun} fade={DAYLIGHT_FADE} radius={1.3 * PLAN_RADIUS} color={colors.sunGlow} />
-        <SunGlow sun={sun} fade={GOLDEN_HOUR_FADE} radius={2 * PLAN_RADIUS} color={colors.sunsetGlow} />
+        <SunGlow sun={sun} fade={GOLDEN_HOUR_FADE} radius={2.3 * PLAN_RADIUS} color={colors.goldenHour} />
         <AnimatedPath testID="ribbon-shadows" fill={colors.shadow} animatedProps={shadowProps} />
         <AnimatedPath fill={colors.sun} animatedProps={sunlitPointProps} />
       </SvgLayer>
       <SvgLayer viewBox={PLAN_VIEW_BOX}>
         <StructureLayers paths={obstaclePaths} />
-        <Path d={band} fill={colors.solsticeBand} />
         <Path d={band + hourLines} fill="none" stroke={colors.hourLine} strokeWidth={0.4} />
       </SvgLayer>
     </>

@@ -25,7 +25,7 @@ import { SkyRing } from './SkyRing';
 import { SunArcLayer } from './SunArcLayer';
 
 /** Leaves the time slider on screen beside the whole dial on a short phone. */
-const MAX_WINDOW_HEIGHT_SHARE = 0.41;
+const MAX_WINDOW_HEIGHT_SHARE = 0.43;
 
 /** Renders once. Every later frame comes from the model's shared values, on the UI thread. */
 export function RibbonPlan({ model }: { model: RibbonModel }) {

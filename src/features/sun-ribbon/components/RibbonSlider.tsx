@@ -56,11 +56,12 @@ export function RibbonSlider(props: RibbonSliderProps) {
           ))}
         </Row>
         <Slider
-          aria-label={label}
+          // React Native translates `aria-*` only on its own components, so the phone needs these two.
+          accessibilityLabel={label}
+          accessibilityValue={{ text: valueText }}
           aria-valuemin={0}
           aria-valuemax={maxValue}
           aria-valuenow={value}
-          aria-valuetext={valueText}
           value={value}
           maximumValue={maxValue}
           step={1}

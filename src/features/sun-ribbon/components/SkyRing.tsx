@@ -4,7 +4,7 @@ import { buildPolylinePath } from '../../../shared/light/plan/svgPath';
 import { usePlanColors } from '../../../shared/theme/planColors';
 import { DIAL_RADIUS, DIAL_VIEW_BOX } from '../drawing/dialGeometry';
 import type { SunState } from '../hooks/useSunState';
-import { FadingCircle, SunGlow, type ElevationFade } from './SunGlow';
+import { FadingCircle, SunGlow, type ElevationFade } from './FadingCircle';
 import { SvgLayer } from './SvgLayer';
 
 const TWILIGHT_FADE: ElevationFade = { elevationsDeg: [-7, 1], opacities: [0, 1] };

@@ -16,7 +16,9 @@ describe('sky paths', () => {
       .split('L')
       .map((pair) => pair.split(' ').map(Number));
 
-    const stepLengths = points.slice(1).map(([x, y], index) => Math.hypot(x - points[index][0], y - points[index][1]));
+    const stepLengths = points
+      .slice(1)
+      .map(([x, y], index) => Math.hypot(x - points[index][0], y - points[index][1]));
     expect(Math.max(...stepLengths)).toBeLessThan(3);
     expect(points.every(([, y]) => y < 0)).toBe(true);
   });

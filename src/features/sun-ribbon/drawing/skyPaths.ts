@@ -9,18 +9,34 @@ import {
   type SunVector,
 } from '../../../domain/sun/solarPosition';
 import { AXIAL_TILT_DEG } from '../../../domain/sun/sunSamples';
-import { PLAN_RADIUS, type PlanPoint } from '../../../shared/light/plan/planGeometry';
+import { getPolarPoint, PLAN_RADIUS, type PlanPoint } from '../../../shared/light/plan/planGeometry';
 import { buildPolygonPath, buildPolylinePath, EMPTY_PATH } from '../../../shared/light/plan/svgPath';
 
 const ARC_SEGMENT_COUNT = 96;
 const DECLINATION_STEP_COUNT = 24;
 const MINUTES_PER_HOUR = 60;
+const RAY_STEP_DEG = 30;
+
+/** Where a ray starts and ends, in radii of the sun's disc. */
+const RAY_RADIUS_RATIOS = [1.3, 1.7];
 
 /** The sky dome from above: the horizon is the rim of the plan. A sun below it stays on the rim. */
 export function projectSun({ east, north, up }: SunVector): PlanPoint {
   'worklet';
   const radius = up >= 0 ? PLAN_RADIUS : PLAN_RADIUS / Math.max(Math.hypot(east, north), Number.EPSILON);
   return { x: east * radius, y: -north * radius };
+}
+
+export function buildSunRaysPath(sun: SunVector, sunRadius: number): string {
+  'worklet';
+  let path = EMPTY_PATH;
+  if (sun.up <= 0) return path;
+  const center = projectSun(sun);
+  for (let angleDeg = 0; angleDeg < 360; angleDeg += RAY_STEP_DEG) {
+    const offsets = RAY_RADIUS_RATIOS.map((ratio) => getPolarPoint(angleDeg, ratio * sunRadius));
+    path += buildPolylinePath(offsets.map(({ x, y }) => ({ x: center.x + x, y: center.y + y })));
+  }
+  return path;
 }
 
 /** Returns the sun at equal steps from sunrise to sunset. */

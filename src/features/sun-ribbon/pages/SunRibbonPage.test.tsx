@@ -10,7 +10,11 @@ const MELBOURNE = buildGarden({ lat: -37.81, lon: 145, tz: 'Australia/Melbourne'
 const LAST_TIME_STEP = 240;
 
 function renderRibbon(today, records = {}, services = {}) {
-  return renderPage('SunRibbon', { bedId: 'bed' }, { today, services, records: { beds: [buildBed()], ...records } });
+  return renderPage(
+    'SunRibbon',
+    { bedId: 'bed' },
+    { today, services, records: { beds: [buildBed()], ...records } },
+  );
 }
 
 async function advanceTime(durationMs) {
@@ -18,7 +22,7 @@ async function advanceTime(durationMs) {
 }
 
 async function moveSlider(label, value) {
-  const slider = screen.UNSAFE_getAllByType(Slider).find(({ props }) => props['aria-label'] === label);
+  const slider = screen.UNSAFE_getAllByType(Slider).find(({ props }) => props.accessibilityLabel === label);
   fireEvent(slider, 'valueChange', value);
   await advanceTime(100);
 }
@@ -52,7 +56,11 @@ describe('SunRibbonPage', () => {
     await renderRibbon('2027-04-15', { obstacles: [buildObstacle()] });
     await advanceTime(1000);
     // A render gives every element below it a new props object.
-    const getLayerProps = () => screen.UNSAFE_getByType(RibbonPlan).findAllByType(Svg).map((layer) => layer.props);
+    const getLayerProps = () =>
+      screen
+        .UNSAFE_getByType(RibbonPlan)
+        .findAllByType(Svg)
+        .map((layer) => layer.props);
     const initialLayerProps = getLayerProps();
     const initialShadowPath = getShadowPath();
 
@@ -91,7 +99,11 @@ describe('SunRibbonPage', () => {
   it.each(['2027-03-02T00:10', '2027-03-02T23:50'])(
     'shows a chosen date on the clock of a Melbourne garden when the phone reads %s',
     async (phoneTime) => {
-      await renderRibbon(undefined, { gardens: [MELBOURNE] }, { clock: { getNow: () => new Date(phoneTime) } });
+      await renderRibbon(
+        undefined,
+        { gardens: [MELBOURNE] },
+        { clock: { getNow: () => new Date(phoneTime) } },
+      );
 
       await moveSlider('Day of year', 163);
 

@@ -13,7 +13,7 @@ export const PLAN_EXTENT = 2.6 * PLAN_RADIUS;
 
 /** View radii, in multiples of the distance from the bed's centre to a corner. */
 const MIN_VIEW_RATIO = 1.6;
-const MAX_VIEW_RATIO = 3.4;
+const MAX_VIEW_RATIO = 3.9;
 const OBSTACLE_MARGIN_RATIO = 1.3;
 
 export interface PlanPoint {
