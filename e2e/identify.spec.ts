@@ -1,6 +1,14 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { submitPhoto } from './support/identify';
-import { expectText, openPreview, pressButton, selectTab, setPreviewOptions, test } from './support/preview';
+import {
+  expectText,
+  openPreview,
+  pressButton,
+  selectTab,
+  setPreviewOptions,
+  test,
+  type PreviewSetup,
+} from './support/preview';
 
 test('acceptance check 7: at idCount 10, tapping Identify opens the paywall', async ({ page }) => {
   await openPreview(page, { sample: 'leeds', settings: { idMonth: '2027-04', idCount: 10 } });
@@ -46,4 +54,33 @@ test('acceptance check 11: offline, "Needs a connection" is shown and idCount is
   await expectText(page, 'Needs a connection');
   await pressButton(page, 'Cancel');
   await expectText(page, '6 of 10 left this month');
+});
+
+test.describe('Add as planting', () => {
+  async function addAsPlanting(page: Page, reply: PreviewSetup['reply']) {
+    await openPreview(page, { sample: 'leeds', reply });
+    await selectTab(page, 'Identify');
+    await submitPhoto(page);
+    await pressButton(page, 'Add as planting');
+  }
+
+  test('opens the editor with the crop of a species', async ({ page }) => {
+    await addAsPlanting(page, 'species');
+
+    await expect(page.getByRole('button', { name: 'Crop: Tomato' })).toBeVisible();
+  });
+
+  test('offers a choice among the crops of a genus', async ({ page }) => {
+    await addAsPlanting(page, 'genus');
+
+    await expectText(page, /^Garlic$/);
+    await expectText(page, /^Leek$/);
+    await expect(page.getByText('Tomato', { exact: true }).filter({ visible: true })).toHaveCount(0);
+  });
+
+  test('fills in a custom crop when no crop matches', async ({ page }) => {
+    await addAsPlanting(page, 'variety');
+
+    await expect(page.getByRole('textbox', { name: 'Crop name' })).toHaveValue('Rose');
+  });
 });

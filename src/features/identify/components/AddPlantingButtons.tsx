@@ -16,8 +16,6 @@ export function AddPlantingButtons({ identification }: { identification: Identif
     () => findMatchingCrops(crops, identification).map((crop) => crop.id),
     [crops, identification],
   );
-  // A genus never preselects a crop, even its only one: the photo may show a wild or ornamental relative.
-  const isGenus = identification.rank === 'genus';
 
   function addCustomCrop() {
     const customCrop = {
@@ -28,13 +26,12 @@ export function AddPlantingButtons({ identification }: { identification: Identif
   }
 
   function addMatchingCrop() {
-    navigation.navigate(
-      'PlantingEditor',
-      cropIds.length === 1 && !isGenus ? { cropId: cropIds[0] } : { cropIds },
-    );
+    navigation.navigate('PlantingEditor', cropIds.length === 1 ? { cropId: cropIds[0] } : { cropIds });
   }
 
   const hasMatch = cropIds.length > 0;
+  // The photo of a genus may show a wild or ornamental relative of its crops.
+  const mayBeRelative = hasMatch && identification.rank === 'genus';
   return (
     <>
       <Button
@@ -42,7 +39,7 @@ export function AddPlantingButtons({ identification }: { identification: Identif
         label={t('result.addPlanting')}
         onPress={hasMatch ? addMatchingCrop : addCustomCrop}
       />
-      {hasMatch && isGenus && (
+      {mayBeRelative && (
         <Button variant="secondary" icon="plus" label={t('result.addCustomCrop')} onPress={addCustomCrop} />
       )}
     </>
