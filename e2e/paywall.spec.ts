@@ -16,5 +16,5 @@ test('a trial starts, survives an unreachable store, lapses and is restored', as
 
   await setPreviewOptions(page, { subscription: 'restorable' });
   await pressButton(page, 'Restore purchases');
-  await expectText(page, 'Manage subscription');
+  await expectText(page, 'You have Sowlight Pro');
 });

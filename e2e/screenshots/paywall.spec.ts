@@ -19,6 +19,7 @@ function definePaywallScreenshot(
 const startTrial = (page: Page) => pressButton(page, 'Start free trial');
 
 definePaywallScreenshot('offer', {}, 'Start free trial');
+definePaywallScreenshot('allowance-used', { settings: { idMonth: '2027-04', idCount: 10 } }, 'Renews until');
 definePaywallScreenshot('loading', { billing: 'slow' }, 'Asking the store');
 definePaywallScreenshot('unreachable', { billing: 'unreachable' }, 'Needs a connection');
 definePaywallScreenshot('pending', { subscription: 'purchasePending' }, 'Waiting for approval', startTrial);

@@ -6,6 +6,10 @@ export const paywall = {
     message: 'Six tools that learn from your own beds, and no limit on identifying plants.',
     featureTitle: '{{feature}} is part of Pro',
   },
+  allowanceUsed: {
+    title: 'You have used your {{freeCount}} free identifications',
+    message: 'They start again on {{date}}. Pro has no limit, and six tools for your beds.',
+  },
   lapsed: {
     title: 'Your subscription has ended',
     message:
@@ -99,6 +103,7 @@ export const paywall = {
     nothingToRestore: 'This store account has no active subscription.',
     failed: 'The store could not be reached. Check your connection and try again.',
   },
+  manage: 'Manage subscription',
   terms: 'Terms of use',
   privacy: 'Privacy',
   linkFailed: 'That page could not be opened.',
@@ -112,7 +117,6 @@ export const paywall = {
     daysLeft_zero: 'Ends today',
     daysLeft_one: '1 day left',
     daysLeft_other: '{{count}} days left',
-    manage: 'Manage subscription',
     recordsStay: 'If Pro ends, your records and tasks stay, and you can still export them.',
   },
 } as const;

@@ -56,6 +56,9 @@ export function PurchasePanel({ products }: { products: BillingProduct[] }) {
           </Column>
         ))}
       </Column>
+      <AppText variant="caption" tone="secondary" align="center">
+        {formatPlanSummary(selectedProduct)}
+      </AppText>
       {purchaseResult === 'cancelled' && <Notice message={t('cancelled')} />}
       {purchaseResult === 'failed' && <Notice kind="error" message={t('failed')} />}
       <Button
@@ -63,9 +66,6 @@ export function PurchasePanel({ products }: { products: BillingProduct[] }) {
         isBusy={isRunning}
         onPress={startPurchase}
       />
-      <AppText variant="caption" tone="secondary" align="center">
-        {formatPlanSummary(selectedProduct)}
-      </AppText>
     </Column>
   );
 }

@@ -1,36 +1,23 @@
 import { useTranslation } from 'react-i18next';
-import { FREE_IDENTIFICATIONS_PER_MONTH } from '../../domain/identification/allowance';
 import { useAppState } from '../hooks/useAppContext';
 import { AppText } from '../ui/AppText';
 import { EntryAnimation } from '../ui/EntryAnimation';
 import { Column } from '../ui/Stack';
 import { ConnectionErrorCard, LoadingCard } from '../ui/StateCard';
+import { ManageSubscriptionButton } from './ManageSubscriptionButton';
 import { PaidFeatureList } from './PaidFeatureList';
 import type { PaidFeature } from './paidFeatures';
 import { PaywallHero } from './PaywallHero';
 import { PurchasePanel } from './PurchasePanel';
 import { RestoreButton } from './RestoreButton';
 import { SubscriptionTerms } from './SubscriptionTerms';
+import { useHeadline } from './useHeadline';
 import { useProducts } from './useProducts';
-
-function useHeadline(feature: PaidFeature | undefined): { title: string; message: string } {
-  const { t } = useTranslation('paywall');
-  const hasLapsed = useAppState((state) => state.settings.hasBeenPro);
-  if (hasLapsed) {
-    return { title: t('lapsed.title'), message: t('lapsed.message') };
-  }
-  if (!feature) {
-    return { title: t('offer.title'), message: t('offer.message') };
-  }
-  return {
-    title: t('offer.featureTitle', { feature: t(`features.${feature}.title`) }),
-    message: t(`features.${feature}.description`, { freeCount: FREE_IDENTIFICATIONS_PER_MONTH }),
-  };
-}
 
 /** The paywall's content, for a gardener who is not on the paid tier. */
 export function SubscriptionOffer({ feature }: { feature?: PaidFeature }) {
   const { t } = useTranslation('paywall');
+  const hasLapsed = useAppState((state) => state.settings.hasBeenPro);
   const headline = useHeadline(feature);
   const { productsResult, reloadProducts } = useProducts();
 
@@ -47,6 +34,8 @@ export function SubscriptionOffer({ feature }: { feature?: PaidFeature }) {
           )}
           {productsResult?.isOk && <PurchasePanel products={productsResult.value} />}
           <RestoreButton />
+          {/* A subscription that is paused or whose payment failed is resumed in the store. */}
+          {hasLapsed && <ManageSubscriptionButton />}
         </Column>
       </EntryAnimation>
       <EntryAnimation index={2}>

@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { countDaysBetween, toIsoDate, type IsoDate } from '../../../domain/dates/isoDate';
+import { ManageSubscriptionButton } from '../../../shared/billing/ManageSubscriptionButton';
 import { PaidFeatureList } from '../../../shared/billing/PaidFeatureList';
 import { PaywallHero } from '../../../shared/billing/PaywallHero';
 import { SubscriptionTerms } from '../../../shared/billing/SubscriptionTerms';
-import { useStoreLinks } from '../../../shared/billing/useStoreLinks';
 import { formatDayOrFullDate } from '../../../shared/format/dateText';
 import { useAppState } from '../../../shared/hooks/useAppContext';
 import { AppText } from '../../../shared/ui/AppText';
 import { Badge } from '../../../shared/ui/Badge';
-import { Button } from '../../../shared/ui/Button';
 import { Card } from '../../../shared/ui/Card';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { Column, Row } from '../../../shared/ui/Stack';
@@ -24,7 +23,6 @@ export function ActiveSubscription() {
   const { t } = useTranslation('paywall', { keyPrefix: 'active' });
   const today = useAppState((state) => state.today);
   const trialEndDate = useAppState(selectTrialEndDate);
-  const { openSubscriptionSettings } = useStoreLinks();
 
   return (
     <Column gap="md">
@@ -48,12 +46,7 @@ export function ActiveSubscription() {
         ) : (
           <ListRow icon="check-decagram-outline" title={t('subscribed')} subtitle={t('subscribedDetail')} />
         )}
-        <Button
-          variant="secondary"
-          icon="open-in-new"
-          label={t('manage')}
-          onPress={openSubscriptionSettings}
-        />
+        <ManageSubscriptionButton />
       </Card>
       <PaidFeatureList />
       <AppText tone="secondary" align="center">

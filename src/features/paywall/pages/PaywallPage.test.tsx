@@ -109,6 +109,12 @@ it('shows no trial whose stored end date has passed', async () => {
   expect(screen.queryByText(/Free trial until/)).toBeNull();
 });
 
+it('says when the free identifications return once they are used', async () => {
+  await renderPaywall({ settings: { idMonth: '2027-03', idCount: 10 } });
+
+  expect(screen.getByText(/They start again on 1 April/)).toBeOnTheScreen();
+});
+
 it('offers no second trial after a lapse', async () => {
   await renderPaywall({ scenario: 'lapsed', settings: { hasBeenPro: true } });
 
