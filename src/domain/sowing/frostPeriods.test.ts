@@ -89,6 +89,20 @@ describe('computeSowingSchedule on the frost basis', () => {
     expect(computeSowingSchedule(climate, LETTUCE_TRAITS, 2027).warmNightsDate).toBeNull();
   });
 
+  it('opens an overwintered crop 60 days before the coldest day where the first frost is later', () => {
+    // The coldest day of the default climate is 16 January.
+    const frostDates = {
+      springMedian: '03-04',
+      springSafe: '04-01',
+      autumnSafe: '11-25',
+      autumnMedian: '12-20',
+    };
+
+    expect(computeSowingSchedule(buildClimate({ frostDates }), GARLIC_TRAITS, 2026).windows).toMatchObject([
+      { outdoorDate: '2026-11-17', lastSafeSowDate: '2027-01-31' },
+    ]);
+  });
+
   it('lets a perennial go in until six weeks before the autumn median, whatever its dtm', () => {
     expect(computeSowingSchedule(climate, ASPARAGUS_TRAITS, 2027).windows).toMatchObject([
       { outdoorDate: '2027-04-20', lastSafeSowDate: '2027-08-29' },

@@ -1,10 +1,9 @@
+import { monthsInYear } from 'date-fns/constants';
 import { getMonthIndex, getYear } from '../dates/isoDate';
 import { formatEpochDay, getMonthRange, toEpochDay, type DayRange } from './dayRange';
 import type { SeasonCalendar } from './seasonCalendar';
 import { computeLastHarvestDate } from './sowingDates';
 import type { SowingSchedule, SowingTraits, SowingWindow } from './sowingWindow';
-
-const MONTH_COUNT = 12;
 
 /** The frost-free months that a crop spends in the ground, which decide whether a bed has enough light. */
 export interface GrowingPeriod {
@@ -19,7 +18,7 @@ function buildGrowingPeriod({ startDay, endDay }: DayRange): GrowingPeriod {
   const year = getYear(startDate);
   const firstMonthIndex = getMonthIndex(startDate);
   const monthlyDayCounts: number[] = [];
-  for (let day = startDay; day <= endDay && monthlyDayCounts.length < MONTH_COUNT;) {
+  for (let day = startDay; day <= endDay && monthlyDayCounts.length < monthsInYear;) {
     const nextMonthDay = getMonthRange(year, firstMonthIndex + monthlyDayCounts.length).endDay + 1;
     monthlyDayCounts.push(Math.min(nextMonthDay, endDay + 1) - day);
     day = nextMonthDay;
@@ -64,7 +63,7 @@ export function computeMeanHours(period: GrowingPeriod, monthlyHours: readonly n
   let totalHours = 0;
   let totalDayCount = 0;
   period.monthlyDayCounts.forEach((dayCount, monthOffset) => {
-    totalHours += dayCount * (monthlyHours[(period.firstMonthIndex + monthOffset) % MONTH_COUNT] ?? 0);
+    totalHours += dayCount * (monthlyHours[(period.firstMonthIndex + monthOffset) % monthsInYear] ?? 0);
     totalDayCount += dayCount;
   });
   return totalHours / totalDayCount;

@@ -5,6 +5,8 @@ import type { SeasonCalendar } from './seasonCalendar';
 import type { SowingTraits } from './sowingWindow';
 
 const PLANTING_DAYS_AFTER_AUTUMN_MEDIAN = 42;
+/** Where the first frost comes near midwinter, waiting for it leaves no autumn to root in. */
+const LATEST_OPENING_DAYS_BEFORE_COLDEST = 60;
 const FIRST_PLANTING_DAYS_BEFORE_COLDEST = 90;
 const LAST_PLANTING_DAYS_BEFORE_COLDEST = 30;
 
@@ -15,17 +17,22 @@ const HOT_CLIMATE_SPRING_DAYS_AFTER_COLDEST = 30;
 /** Without a month below this mean, the crop lacks the cold spell that makes it bulb or flower. */
 const CHILLING_MEAN_C = 20;
 
-function listPlantingRanges({ basis, frostFreeRanges, winterAnchorDays }: SeasonCalendar): DayRange[] {
+function listPlantingRanges({ basis, frostFreeRanges, coldestDays }: SeasonCalendar): DayRange[] {
   if (basis === 'temperature') {
-    return winterAnchorDays.map((coldestDay) => ({
+    return coldestDays.map((coldestDay) => ({
       startDay: coldestDay - FIRST_PLANTING_DAYS_BEFORE_COLDEST,
       endDay: coldestDay - LAST_PLANTING_DAYS_BEFORE_COLDEST,
     }));
   }
-  return (frostFreeRanges ?? []).map(({ endDay: autumnMedianDay }) => ({
-    startDay: autumnMedianDay,
-    endDay: autumnMedianDay + PLANTING_DAYS_AFTER_AUTUMN_MEDIAN,
-  }));
+  return (frostFreeRanges ?? []).map(({ endDay: autumnMedianDay }) => {
+    const coldestDay =
+      coldestDays.find((day) => Math.abs(day - autumnMedianDay) < LATEST_OPENING_DAYS_BEFORE_COLDEST) ??
+      Infinity;
+    return {
+      startDay: Math.min(autumnMedianDay, coldestDay - LATEST_OPENING_DAYS_BEFORE_COLDEST),
+      endDay: autumnMedianDay + PLANTING_DAYS_AFTER_AUTUMN_MEDIAN,
+    };
+  });
 }
 
 export function computeOverwinteredPeriods(climate: GardenClimate, calendar: SeasonCalendar): OutdoorPeriods {

@@ -1,15 +1,19 @@
+import { monthsInYear } from 'date-fns/constants';
 import { weakMapMemoize } from 'reselect';
 import { getSeasonRange } from '../dates/season';
 import type { FrostDates, GardenClimate } from '../frost/gardenClimate';
 import { getSeasonFrostDates } from '../frost/seasonFrostDates';
 import { getMonthRange, mergeRanges, toEpochDay, type DayRange, type EpochDay } from './dayRange';
+import {
+  findColdestDay,
+  findWarmingPeriod,
+  listFallbackMonthFlags,
+  MIN_GROWING_TEMPERATURE_C,
+} from './monthlyTemperatures';
 import { getSowingBasis, listHotMonthFlags } from './sowingBasis';
 
-/** A tender crop stalls in colder nights, and a cool-season crop in a colder mean temperature. */
-export const MIN_GROWING_TEMPERATURE_C = 10;
-const FALLBACK_MONTH_COUNT = 3;
-const MONTH_COUNT = 12;
-const DAYS_PER_MONTH = 30;
+/** A monthly mean from this value up rounds to `MIN_GROWING_TEMPERATURE_C`. */
+const WARM_NIGHT_MIN_C = MIN_GROWING_TEMPERATURE_C - 0.5;
 
 /** A window of one season can end in the next, and a southern season spans two calendar years. */
 const YEAR_OFFSETS = [-1, 0, 1, 2];
@@ -31,12 +35,9 @@ export interface SeasonCalendar {
   fallbackRanges: DayRange[];
   /** The last day that the range lists cover. */
   horizonDay: EpochDay;
+  coldestDays: EpochDay[];
   /** In date order: the spring median dates, or the coldest days on the temperature basis. */
   winterAnchorDays: EpochDay[];
-}
-
-function getCyclicValue(monthlyValues: readonly number[], monthIndex: number): number {
-  return monthlyValues[(monthIndex + MONTH_COUNT) % MONTH_COUNT] ?? 0;
 }
 
 function listMonthRanges(season: number, monthFlags: readonly boolean[]): DayRange[] {
@@ -61,45 +62,13 @@ function getFrostDays(climate: GardenClimate, season: number): FrostDates<EpochD
   );
 }
 
-/** Selects the coolest months, or the warmest in a climate that is too cold all year. */
-function listFallbackMonthFlags({ monthlyMeanC }: GardenClimate): boolean[] {
-  const totalsC = monthlyMeanC.map(
-    (meanC, index) =>
-      getCyclicValue(monthlyMeanC, index - 1) + meanC + getCyclicValue(monthlyMeanC, index + 1),
+/** Starts on the day that nights warm up when that is before the first warm month, so that 9.4 C does not cost a month. */
+function listWarmNightRanges(climate: GardenClimate, season: number): DayRange[] {
+  const monthFlags = climate.monthlyMeanMinC.map((minC) => minC >= WARM_NIGHT_MIN_C);
+  const warmingRanges = YEAR_OFFSETS.flatMap(
+    (yearOffset) => findWarmingPeriod(climate, season + yearOffset, WARM_NIGHT_MIN_C) ?? [],
   );
-  const isTooWarm = Math.min(...monthlyMeanC) >= MIN_GROWING_TEMPERATURE_C;
-  const centerIndex = totalsC.indexOf(isTooWarm ? Math.min(...totalsC) : Math.max(...totalsC));
-  return totalsC.map(
-    (_, index) => (index - centerIndex + 1 + MONTH_COUNT) % MONTH_COUNT < FALLBACK_MONTH_COUNT,
-  );
-}
-
-/** Takes the vertex of the parabola through the coldest monthly mean and its two neighbours. */
-function listColdestDays({ monthlyMeanC }: GardenClimate, season: number): EpochDay[] {
-  const coldestC = Math.min(...monthlyMeanC);
-  const monthIndex = monthlyMeanC.indexOf(coldestC);
-  const riseBeforeC = getCyclicValue(monthlyMeanC, monthIndex - 1) - coldestC;
-  const riseAfterC = getCyclicValue(monthlyMeanC, monthIndex + 1) - coldestC;
-  const totalRiseC = riseBeforeC + riseAfterC;
-  const monthFraction = totalRiseC === 0 ? 0.5 : riseBeforeC / totalRiseC;
-  const dayOffset = Math.round(monthFraction * DAYS_PER_MONTH);
-  return YEAR_OFFSETS.map(
-    (yearOffset) => getMonthRange(season + yearOffset, monthIndex).startDay + dayOffset,
-  );
-}
-
-/** Interpolates between the monthly means, each taken as the value at the middle of its month. */
-function findWarmNightsDay({ hemisphere, monthlyMeanMinC }: GardenClimate, season: number): EpochDay | null {
-  const firstMonthIndex = hemisphere === 'north' ? 0 : MONTH_COUNT / 2;
-  for (let monthIndex = firstMonthIndex; monthIndex < firstMonthIndex + MONTH_COUNT; monthIndex++) {
-    const minC = getCyclicValue(monthlyMeanMinC, monthIndex);
-    const nextMinC = getCyclicValue(monthlyMeanMinC, monthIndex + 1);
-    if (minC < MIN_GROWING_TEMPERATURE_C && nextMinC >= MIN_GROWING_TEMPERATURE_C) {
-      const monthFraction = 0.5 + (MIN_GROWING_TEMPERATURE_C - minC) / (nextMinC - minC);
-      return getMonthRange(season, monthIndex).startDay + Math.round(monthFraction * DAYS_PER_MONTH);
-    }
-  }
-  return null;
+  return mergeRanges([...listMonthRanges(season, monthFlags), ...warmingRanges]);
 }
 
 function buildSeasonCalendar(climate: GardenClimate, season: number): SeasonCalendar {
@@ -110,7 +79,7 @@ function buildSeasonCalendar(climate: GardenClimate, season: number): SeasonCale
   );
   const hotFlags = listHotMonthFlags(climate);
   const nonHotFlags = hotFlags.map((isHot) => !isHot);
-  const warmNightFlags = climate.monthlyMeanMinC.map((minC) => Math.round(minC) >= MIN_GROWING_TEMPERATURE_C);
+  const coldestDays = YEAR_OFFSETS.map((yearOffset) => findColdestDay(climate, season + yearOffset));
   const mildMeanFlags = climate.monthlyMeanC.map((meanC) => meanC >= MIN_GROWING_TEMPERATURE_C);
   return {
     basis,
@@ -121,13 +90,13 @@ function buildSeasonCalendar(climate: GardenClimate, season: number): SeasonCale
       yearlyFrostDays.map((days) => ({ startDay: days.springSafe, endDay: days.autumnMedian })),
     hotMonthCount: hotFlags.filter(Boolean).length,
     nonHotRanges: listMonthRanges(season, nonHotFlags),
-    warmNightRanges: listMonthRanges(season, warmNightFlags),
-    warmNightsDay: findWarmNightsDay(climate, season),
+    warmNightRanges: listWarmNightRanges(climate, season),
+    warmNightsDay: findWarmingPeriod(climate, season, MIN_GROWING_TEMPERATURE_C)?.startDay ?? null,
     mildMeanRanges: listMonthRanges(season, mildMeanFlags),
     fallbackRanges: listMonthRanges(season, listFallbackMonthFlags(climate)),
-    horizonDay: getMonthRange(season + Math.max(...YEAR_OFFSETS), MONTH_COUNT - 1).endDay,
-    winterAnchorDays:
-      basis === 'frost' ? yearlyFrostDays.map((days) => days.springMedian) : listColdestDays(climate, season),
+    horizonDay: getMonthRange(season + Math.max(...YEAR_OFFSETS), monthsInYear - 1).endDay,
+    coldestDays,
+    winterAnchorDays: basis === 'frost' ? yearlyFrostDays.map((days) => days.springMedian) : coldestDays,
   };
 }
 

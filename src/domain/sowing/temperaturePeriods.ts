@@ -1,3 +1,4 @@
+import { monthsInYear } from 'date-fns/constants';
 import { intersectRanges, mergeRanges, shiftRanges, type DayRange } from './dayRange';
 import { countLateSowingDays } from './lastSafeSow';
 import {
@@ -13,7 +14,6 @@ import type { SowingTraits } from './sowingWindow';
 
 /** A warm-season crop flowers between these days after it goes out, and sets no fruit if both are hot. */
 const FLOWERING_DAYS = [30, 60];
-const MONTH_COUNT = 12;
 
 interface PeriodConstraints {
   /** The crop spends `requiredDays` inside one of these ranges. */
@@ -32,7 +32,7 @@ function getWarmSeasonConstraints(calendar: SeasonCalendar, traits: SowingTraits
     growingRanges,
     requiredDays: endsInCoolAutumn ? countLateSowingDays(traits) : countMaturingDays(traits),
     outdoorRanges:
-      hotMonthCount === MONTH_COUNT
+      hotMonthCount === monthsInYear
         ? growingRanges
         : mergeRanges([...growingRanges.map(getSpringOpening), ...coolFloweringRanges]),
   };

@@ -1,11 +1,10 @@
+import { monthsInYear } from 'date-fns/constants';
 import { getMonthIndex, getYear, type IsoDate } from '../../domain/dates/isoDate';
 import { getSeasonOfDate, type DateRange } from '../../domain/dates/season';
 import { getDateInFrostYear } from '../../domain/frost/frostYear';
 import type { GardenClimate } from '../../domain/frost/gardenClimate';
 import { getSeasonFrostDates } from '../../domain/frost/seasonFrostDates';
 import { countRangeDays, formatEpochDay, getMonthRange, toEpochDay } from '../../domain/sowing/dayRange';
-
-const MONTH_COUNT = 12;
 
 /** A horizontal extent in percent of the axis. */
 export interface BarExtent {
@@ -35,7 +34,7 @@ function getMonthDates(date: IsoDate, monthOffset: number): DateRange {
 
 export function listAxisMonths({ startDate, endDate }: DateRange): DateRange[] {
   const yearCount = getYear(endDate) - getYear(startDate);
-  const monthCount = yearCount * MONTH_COUNT + getMonthIndex(endDate) - getMonthIndex(startDate) + 1;
+  const monthCount = yearCount * monthsInYear + getMonthIndex(endDate) - getMonthIndex(startDate) + 1;
   return Array.from({ length: monthCount }, (_, monthOffset) => getMonthDates(startDate, monthOffset));
 }
 
@@ -44,7 +43,7 @@ export function fitAxis(season: DateRange, dates: DateRange): DateRange {
   if (dates.startDate >= season.startDate && dates.endDate <= season.endDate) {
     return season;
   }
-  const twelfthMonth = getMonthDates(dates.startDate, MONTH_COUNT - 1);
+  const twelfthMonth = getMonthDates(dates.startDate, monthsInYear - 1);
   const lastMonth = dates.endDate > twelfthMonth.endDate ? getMonthDates(dates.endDate, 0) : twelfthMonth;
   return { startDate: getMonthDates(dates.startDate, 0).startDate, endDate: lastMonth.endDate };
 }

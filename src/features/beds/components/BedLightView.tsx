@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useShallow } from 'zustand/react/shallow';
 import type { Bed } from '../../../domain/records/bed';
 import type { Task } from '../../../domain/records/planting';
 import { computeMonthlyLight } from '../../../domain/sun/effectiveHours';
@@ -13,7 +12,8 @@ import { Button } from '../../../shared/ui/Button';
 import { EntryAnimation } from '../../../shared/ui/EntryAnimation';
 import { ScreenScrollView } from '../../../shared/ui/Screen';
 import type { AppState } from '../../../store/appContext';
-import { selectGarden, selectObstaclesByBedId } from '../../../store/gardenSelectors';
+import { selectBedObstacles } from '../../../store/bedSelectors';
+import { selectGarden } from '../../../store/gardenSelectors';
 import { selectPlantingsById } from '../../../store/plantingSelectors';
 import { selectOpenTasks } from '../../../store/taskSelectors';
 import { GrowsWellStrip } from './GrowsWellStrip';
@@ -29,7 +29,7 @@ export function BedLightView({ bed }: { bed: Bed }) {
   const { t } = useTranslation('bedDetail');
   const navigation = useNavigation();
   const garden = useAppState(selectGarden);
-  const obstacles = useAppState(useShallow((state) => selectObstaclesByBedId(state).get(bed.id) ?? []));
+  const obstacles = useAppState((state) => selectBedObstacles(state, bed.id));
   const { plainHours } = useMemo(() => computeMonthlyLight(garden, bed, obstacles), [garden, bed, obstacles]);
   const nextTask = useAppState((state) => selectNextBedTask(state, bed.id));
   const hours = { effectiveHours: bed.monthlyEffHours, plainHours };

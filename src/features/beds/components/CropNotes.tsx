@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Crop } from '../../../domain/records/crop';
 import { getCropRequirements, type SowingContext } from '../../../domain/sowing/cropOutlook';
-import { MIN_GROWING_TEMPERATURE_C } from '../../../domain/sowing/seasonCalendar';
+import { MIN_GROWING_TEMPERATURE_C } from '../../../domain/sowing/monthlyTemperatures';
 import { formatDay } from '../../../shared/format/dateText';
 import { formatTemperature } from '../../../shared/format/measureText';
 import { useAppState } from '../../../shared/hooks/useAppContext';

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { buildBed, buildPlanting } from '../../../../test/recordBuilders';
 import { pressButton, pressControl, renderPage } from '../../../../test/renderApp';
 
@@ -9,6 +10,9 @@ const plantings = [
 ];
 
 describe('BedDetailPage', () => {
+  // The Jest preset's default font scale is 2.
+  beforeAll(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } }));
+
   it('gives each month a class, and plain hours beside effective hours', async () => {
     await renderPage('BedDetail', { bedId: 'bed' }, { records: { beds } });
 

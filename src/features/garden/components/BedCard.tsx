@@ -17,7 +17,8 @@ import { sizes, spacing } from '../../../shared/theme/metrics';
 import { AppText } from '../../../shared/ui/AppText';
 import { PressableCard } from '../../../shared/ui/Card';
 import { Column, Row } from '../../../shared/ui/Stack';
-import { selectHemisphere, selectObstaclesByBedId } from '../../../store/gardenSelectors';
+import { selectBedObstacles } from '../../../store/bedSelectors';
+import { selectHemisphere } from '../../../store/gardenSelectors';
 import { selectBedPlantings } from '../../../store/plantingSelectors';
 import { CropIllustrationRow } from './CropIllustrationRow';
 
@@ -30,7 +31,7 @@ export const BedCard = memo(function BedCard({ bed }: { bed: Bed }) {
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
   const isCompact = useWindowDimensions().width <= COMPACT_MAX_WINDOW_WIDTH || isLargeText;
-  const obstacles = useAppState(useShallow((state) => selectObstaclesByBedId(state).get(bed.id) ?? []));
+  const obstacles = useAppState((state) => selectBedObstacles(state, bed.id));
   const cropIds = useAppState(
     useShallow((state) => selectBedPlantings(state, bed.id).current.map((planting) => planting.cropId)),
   );
