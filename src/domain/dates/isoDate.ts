@@ -1,6 +1,8 @@
 import { addDays as addDaysToDate } from 'date-fns/addDays';
+import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
+import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import { parseISO } from 'date-fns/parseISO';
 
 /** A calendar date as `YYYY-MM-DD`, never an instant. String order is date order. */
@@ -25,6 +27,14 @@ export function addDays(date: IsoDate, dayCount: number): IsoDate {
 
 export function subtractDays(date: IsoDate, dayCount: number): IsoDate {
   return addDays(date, -dayCount);
+}
+
+export function addMonths(date: IsoDate, monthCount: number): IsoDate {
+  return toIsoDate(addMonthsToDate(parseIsoDate(date), monthCount));
+}
+
+export function getMonthBounds(date: IsoDate): { startDate: IsoDate; endDate: IsoDate } {
+  return { startDate: `${date.slice(0, 7)}-01`, endDate: toIsoDate(lastDayOfMonth(parseIsoDate(date))) };
 }
 
 /** The result is negative when `endDate` is before `startDate`. */

@@ -1,1 +1,32 @@
-export const calendar = {} as const;
+export const calendar = {
+  title: 'Calendar',
+  views: { label: 'Calendar view', month: 'Month', agenda: 'Agenda', season: 'Season' },
+  addPlanting: 'Add a planting',
+  sowNow: 'What can I sow now?',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  previousSeason: 'Previous season',
+  nextSeason: 'Next season',
+  overdue: 'Overdue',
+  taskCount_zero: 'no tasks',
+  taskCount_one: '1 task',
+  taskCount_other: '{{count}} tasks',
+  plantingCount_one: '1 planting',
+  plantingCount_other: '{{count}} plantings',
+  nothingToday: 'Nothing to do today.',
+  nothingThatDay: 'Nothing on this day.',
+  seasonTitle: '{{season}} season',
+  emptySeason: {
+    title: 'Nothing planted this season',
+    message: 'Each planting gets a bar here, from sowing to harvest.',
+  },
+  noPlantings: {
+    title: 'Plan your first sowing',
+    message: 'Choose a crop and a bed, and its sowing, planting and harvest days appear here.',
+  },
+  noBeds: {
+    title: 'Start with a bed',
+    message: 'Describe a bed first, then choose what to grow in it.',
+    action: 'Add a bed',
+  },
+} as const;

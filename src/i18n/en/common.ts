@@ -57,11 +57,27 @@ export const common = {
     outOfRange: 'Enter a number from {{min}} to {{max}}.',
     outOfUnitRange: 'Enter {{min}} to {{max}} {{unit}}.',
   },
+  relativeDay: {
+    today: 'Today',
+    future: {
+      day_one: 'Tomorrow',
+      day_other: 'In {{count}} days',
+      week: 'In {{count}} weeks',
+      month: 'In {{count}} months',
+    },
+    past: {
+      day_one: 'Yesterday',
+      day_other: '{{count}} days ago',
+      week: '{{count}} weeks ago',
+      month: '{{count}} months ago',
+    },
+  },
   datePatterns: {
     day: 'd MMMM',
     shortDay: 'd MMM',
     fullDate: 'd MMMM yyyy',
     weekdayDate: 'EEEE d MMMM',
+    weekdayInitial: 'EEEEE',
     monthYear: 'MMMM yyyy',
     month: 'MMMM',
     shortMonth: 'MMM',

@@ -1,12 +1,25 @@
 import { format } from 'date-fns/format';
-import { getYear, parseIsoDate, type IsoDate, type MonthDay } from '../../domain/dates/isoDate';
+import { setDay } from 'date-fns/setDay';
+import {
+  countDaysBetween,
+  getYear,
+  parseIsoDate,
+  type IsoDate,
+  type MonthDay,
+} from '../../domain/dates/isoDate';
+import type { common } from '../../i18n/en/common';
 import { i18n } from '../../i18n/i18n';
 
-type DatePattern =
-  'day' | 'shortDay' | 'fullDate' | 'weekdayDate' | 'monthYear' | 'month' | 'shortMonth' | 'narrowMonth';
+type DatePattern = keyof typeof common.datePatterns;
 
 /** Any year without 29 February serves for a date whose year is not shown. */
 const COMMON_YEAR = 2001;
+
+const DAY_UNIT = { name: 'day', dayCount: 1 } as const;
+const RELATIVE_UNITS = [
+  { name: 'month', dayCount: 30.4, fromDayCount: 70 },
+  { name: 'week', dayCount: 7, fromDayCount: 21 },
+] as const;
 
 function formatDate(date: Date, pattern: DatePattern): string {
   return format(date, i18n.t(`datePatterns.${pattern}`));
@@ -36,9 +49,21 @@ export function formatDayOrFullDate(date: IsoDate, today: IsoDate): string {
   return getYear(date) === getYear(today) ? formatDay(date) : formatFullDate(date);
 }
 
-/** "Thursday 15 April" */
-export function formatWeekdayDate(date: IsoDate): string {
-  return formatDate(parseIsoDate(date), 'weekdayDate');
+/** "Thursday 15 April", with the year when it is not that of `today`. */
+export function formatWeekdayDate(date: IsoDate, today: IsoDate = date): string {
+  return formatDate(parseIsoDate(date), getYear(date) === getYear(today) ? 'weekdayDate' : 'fullDate');
+}
+
+/** "Today", "Yesterday", "In 3 days" or "5 weeks ago". */
+export function formatRelativeDay(date: IsoDate, today: IsoDate): string {
+  const dayCount = countDaysBetween(today, date);
+  if (dayCount === 0) {
+    return i18n.t('relativeDay.today');
+  }
+  const distance = Math.abs(dayCount);
+  const unit = RELATIVE_UNITS.find(({ fromDayCount }) => distance >= fromDayCount) ?? DAY_UNIT;
+  const direction = dayCount > 0 ? 'future' : 'past';
+  return i18n.t(`relativeDay.${direction}.${unit.name}`, { count: Math.round(distance / unit.dayCount) });
 }
 
 /** "April 2027" */
@@ -52,6 +77,11 @@ export function formatMonth(
   pattern: 'month' | 'shortMonth' | 'narrowMonth' = 'month',
 ): string {
   return formatDate(new Date(COMMON_YEAR, monthIndex), pattern);
+}
+
+/** "M" for `weekdayIndex` 1. Sunday is 0 and 7. */
+export function formatWeekdayInitial(weekdayIndex: number): string {
+  return formatDate(setDay(new Date(COMMON_YEAR, 0), weekdayIndex), 'weekdayInitial');
 }
 
 /** "08:05" for 485. */

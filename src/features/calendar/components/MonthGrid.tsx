@@ -1,0 +1,103 @@
+import { useCallback, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Calendar, type DateData } from 'react-native-calendars';
+import { addMonths, getMonthBounds, type IsoDate } from '../../../domain/dates/isoDate';
+import { getTaskDate } from '../../../domain/plantings/taskStatus';
+import { groupBy } from '../../../domain/records/collections';
+import type { Task } from '../../../domain/records/planting';
+import { formatMonthYear, formatWeekdayInitial } from '../../../shared/format/dateText';
+import { useAppState } from '../../../shared/hooks/useAppContext';
+import { fontScaleLimits, spacing } from '../../../shared/theme/metrics';
+import { AppText } from '../../../shared/ui/AppText';
+import { Card } from '../../../shared/ui/Card';
+import { selectTasksInRange } from '../../../store/taskSelectors';
+import { DayCell, type DayMarking } from './DayCell';
+import { PeriodStepper } from './PeriodStepper';
+
+const SUNDAY = 0;
+const MONDAY = 1;
+const DAYS_IN_WEEK = 7;
+const CALENDAR_THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
+
+/** The library's header has no screen-reader buttons, so the card draws its own above the grid. */
+function WeekdayHeader({ firstDay }: { firstDay: number }) {
+  return (
+    <View style={styles.weekdays} aria-hidden>
+      {Array.from({ length: DAYS_IN_WEEK }, (_, index) => (
+        <AppText
+          key={index}
+          variant="caption"
+          tone="secondary"
+          align="center"
+          maxFontSizeMultiplier={fontScaleLimits.fixedWidth}
+          style={styles.weekday}
+        >
+          {formatWeekdayInitial(firstDay + index)}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+function buildMarkings(tasks: readonly Task[], selectedDate: IsoDate, today: IsoDate) {
+  const markings: Record<IsoDate, DayMarking> = {};
+  for (const [date, dayTasks] of groupBy(tasks, getTaskDate)) {
+    const kinds = dayTasks.filter((task) => !task.isSkipped).map((task) => task.kind);
+    markings[date] = { taskCount: kinds.length, kinds: [...new Set(kinds)] };
+  }
+  markings[today] = { ...markings[today], today: true };
+  markings[selectedDate] = { ...markings[selectedDate], selected: true };
+  return markings;
+}
+
+interface MonthGridProps {
+  selectedDate: IsoDate;
+  onSelect(date: IsoDate): void;
+}
+
+export function MonthGrid({ selectedDate, onSelect }: MonthGridProps) {
+  const { t } = useTranslation('calendar');
+  const today = useAppState((state) => state.today);
+  // The countries that use feet start the week on Sunday.
+  const firstDay = useAppState((state) => (state.settings.units === 'imperial' ? SUNDAY : MONDAY));
+  const { startDate, endDate } = useMemo(() => getMonthBounds(selectedDate), [selectedDate]);
+  const tasks = useAppState((state) => selectTasksInRange(state, startDate, endDate));
+
+  // A stable callback lets the library skip the cells whose marking has not changed.
+  const selectDay = useCallback(({ dateString }: DateData) => onSelect(dateString), [onSelect]);
+
+  function stepMonth(offset: number) {
+    const month = getMonthBounds(addMonths(startDate, offset));
+    onSelect(month.startDate <= today && today <= month.endDate ? today : month.startDate);
+  }
+
+  return (
+    <Card style={styles.card}>
+      <PeriodStepper
+        title={formatMonthYear(startDate)}
+        previousLabel={t('previousMonth')}
+        nextLabel={t('nextMonth')}
+        onStep={stepMonth}
+      />
+      <View role="radiogroup" aria-label={formatMonthYear(startDate)}>
+        <Calendar
+          initialDate={startDate}
+          firstDay={firstDay}
+          hideExtraDays
+          theme={CALENDAR_THEME}
+          customHeader={WeekdayHeader}
+          dayComponent={DayCell}
+          markedDates={buildMarkings(tasks, selectedDate, today)}
+          onDayPress={selectDay}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: spacing.sm },
+  weekdays: { flexDirection: 'row', marginBottom: spacing.sm },
+  weekday: { flex: 1 },
+});
