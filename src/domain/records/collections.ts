@@ -15,3 +15,16 @@ export function groupBy<Item, Key>(items: readonly Item[], getKey: (item: Item) 
 export function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
   return new Map(items.map((item) => [item.id, item]));
 }
+
+export function getOrCompute<Key, Value>(
+  cache: Map<Key, Value>,
+  key: Key,
+  compute: (key: Key) => Value,
+): Value {
+  let value = cache.get(key);
+  if (value === undefined) {
+    value = compute(key);
+    cache.set(key, value);
+  }
+  return value;
+}

@@ -1,0 +1,88 @@
+import { screen } from '@testing-library/react-native';
+import {
+  buildBed,
+  buildFrostLog,
+  buildHarvest,
+  buildJournalEntry,
+  buildPlanting,
+  buildTask,
+} from '../../../../test/recordBuilders';
+import { fillField, pressButton, pressControl, renderPage } from '../../../../test/renderApp';
+
+const records = {
+  beds: [buildBed(), buildBed({ id: 'herbs', name: 'Herb pots' })],
+  plantings: [buildPlanting({ variety: 'Cœur de bœuf' })],
+  tasks: [
+    buildTask({ actualDate: '2027-05-06' }),
+    buildTask({ kind: 'harvestStart', actualDate: '2027-08-01' }),
+    buildTask({ kind: 'lastSow' }),
+  ],
+  harvests: [buildHarvest({ date: '2027-08-01' })],
+  frostLogs: [buildFrostLog({ date: '2027-04-26' })],
+  journalEntries: [
+    buildJournalEntry({ date: '2027-06-01', text: 'Aphids on the basil', bedId: 'herbs', cropId: 'basil' }),
+  ],
+};
+
+const renderJournal = (options = {}) =>
+  renderPage('Journal', undefined, { today: '2027-08-10', records, ...options });
+
+function listItemKinds() {
+  const items = screen.queryAllByRole('button', {
+    name: /^(Note|Harvested|Transplanted|First harvest|Last safe sow|Spring frost),/,
+  });
+  return items.map((item) => item.props.accessibilityLabel.split(',')[0]);
+}
+
+describe('JournalPage', () => {
+  it('invites the first note when nothing has happened', async () => {
+    await renderJournal({ records: {} });
+
+    expect(screen.getByRole('button', { name: 'Write your first note' })).toBeOnTheScreen();
+  });
+
+  it('lists what happened once each, latest first', async () => {
+    await renderJournal();
+
+    expect(listItemKinds()).toEqual(['Harvested', 'Note', 'Transplanted', 'Spring frost']);
+  });
+
+  it('filters by bed', async () => {
+    await renderJournal();
+
+    await pressButton('All beds');
+    await pressControl('radio', 'Herb pots');
+
+    expect(listItemKinds()).toEqual(['Note']);
+  });
+
+  it('filters by crop', async () => {
+    await renderJournal();
+
+    await pressButton('All crops');
+    await pressControl('radio', 'Tomato');
+
+    expect(listItemKinds()).toEqual(['Harvested', 'Transplanted']);
+  });
+
+  it.each([
+    [' APHIDS ', ['Note']],
+    ['coeur kitchen', ['Harvested', 'Transplanted']],
+    ['frost', ['Spring frost']],
+  ])('finds %p', async (text, expectedKinds) => {
+    await renderJournal();
+
+    await fillField('Search the journal', text);
+
+    expect(listItemKinds()).toEqual(expectedKinds);
+  });
+
+  it('offers a way back when nothing matches', async () => {
+    await renderJournal();
+    await fillField('Search the journal', 'zebra');
+
+    await pressButton('Show everything');
+
+    expect(listItemKinds()).toHaveLength(4);
+  });
+});
