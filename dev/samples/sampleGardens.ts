@@ -1,5 +1,6 @@
 import type { AppContext } from '../../src/store/appContext';
 import { storeSampleGarden, type SampleLocation } from './storeSampleGarden';
+import { storeSampleHistory } from './storeSampleHistory';
 
 const LOCATIONS = {
   leeds: { name: 'Leeds, England', lat: 53.79648, lon: -1.54785, tz: 'Europe/London' },
@@ -14,6 +15,10 @@ const LOCATIONS = {
 /** Each function fills an empty database. */
 export const SAMPLE_GARDENS = {
   freshInstall: async () => {},
+  async fourSeasons(context) {
+    await storeSampleGarden(context, LOCATIONS.leeds);
+    await storeSampleHistory(context);
+  },
   leeds: (context) => storeSampleGarden(context, LOCATIONS.leeds),
   minneapolis: (context) => storeSampleGarden(context, LOCATIONS.minneapolis),
   melbourne: (context) => storeSampleGarden(context, LOCATIONS.melbourne),
