@@ -2,7 +2,13 @@ import { countDaysBetween, getEarlierDate, getLaterDate, type IsoDate } from '..
 import type { Hemisphere } from '../dates/season';
 import { clampValue, convertFromCelsius } from '../units/measures';
 import type { OutlookDates } from './frostOutlook';
-import { countSeasonDays, getDateInFrostYear, getFrostYear, toDayOffset } from './frostYear';
+import {
+  countSeasonDays,
+  FROST_YEAR_DAY_COUNT,
+  getDateInFrostYear,
+  getFrostYear,
+  toDayOffset,
+} from './frostYear';
 import type { GardenClimate } from './gardenClimate';
 
 /** Above this winter minimum, a small error in temperature moves a frost date by weeks. */
@@ -14,13 +20,13 @@ const ZONE_COUNT = 13;
 
 /** Returns the days between the median dates, or null without them. */
 export function getSeasonDayCount({ hemisphere, frostDates }: GardenClimate): number | null {
-  return (
-    frostDates &&
-    countSeasonDays(
-      toDayOffset(hemisphere, frostDates.springMedian),
-      toDayOffset(hemisphere, frostDates.autumnMedian),
-    )
-  );
+  if (frostDates === null) {
+    return null;
+  }
+  const springOffset = toDayOffset(hemisphere, frostDates.springMedian);
+  const autumnOffset = toDayOffset(hemisphere, frostDates.autumnMedian);
+  // Where frost is rare, logs from different winters can put the last frost before the first.
+  return Math.min(countSeasonDays(springOffset, autumnOffset), FROST_YEAR_DAY_COUNT);
 }
 
 /** The estimate is less exact in mild winters, and in the south, where the model saw few stations. */

@@ -13,7 +13,7 @@ import {
   type MonthSpan,
 } from './frostYear';
 
-export const FROST_C = 0;
+const FROST_C = 0;
 /** Where any month can bring frost, hardy crops are dated from this temperature. */
 export const HARD_FROST_C = -4;
 /** Frost is rare when the season between the median dates is longer than this. */

@@ -32,8 +32,8 @@ export const climate = {
     hardFrostIsRare: 'for hardy crops',
     light: 'Light per bed',
     lightRange: '{{min}}–{{max}}',
-    lightCaption_one: 'effective sun in {{month}}, 1 bed',
-    lightCaption_other: 'effective sun in {{month}}, {{count}} beds',
+    lightCaption_one: 'effective sun in {{month}} in your one bed',
+    lightCaption_other: 'effective sun in {{month}} across {{count}} beds',
     noBeds: 'No beds',
     noBedsCaption: 'add one to see its light',
     frostDates: 'Frost dates',
@@ -44,7 +44,7 @@ export const climate = {
         'A hardiness zone measures one thing: the coldest night of winter. It hints at which perennials survive, and at little else.',
       heat: {
         title: 'How hot summer gets',
-        message: 'Seattle and Dallas share a zone. Only one of them ripens melons easily.',
+        message: 'Seattle and Austin share a zone. Only one of them ripens melons easily.',
       },
       season: {
         title: 'When to sow',
@@ -113,7 +113,7 @@ export const climate = {
   logs: {
     title: 'Logged frosts',
     add: 'Log a frost',
-    empty: 'None yet. Log the mornings when you find frost on the garden.',
+    empty: 'Nothing logged yet. Add a morning when you find frost.',
     counted: { spring: 'Counts as that spring’s last frost', autumn: 'Counts as that autumn’s first frost' },
     unconfirmed: {
       spring: 'Not counted until you confirm it was the last',

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { MonthDay } from '../../../domain/dates/isoDate';
 import { computeRangeProgress } from '../../../domain/frost/climateFigures';
 import type { OutlookDates } from '../../../domain/frost/frostOutlook';
 import type { GardenClimate } from '../../../domain/frost/gardenClimate';
 import type { FrostKind } from '../../../domain/records/garden';
-import { formatDay } from '../../../shared/format/dateText';
+import { formatDay, formatShortDay } from '../../../shared/format/dateText';
 import { useAppState } from '../../../shared/hooks/useAppContext';
 import { useIsLargeText } from '../../../shared/hooks/useIsLargeText';
 import { spacing } from '../../../shared/theme/metrics';
@@ -18,6 +18,8 @@ import { FrostRangeBar } from './FrostRangeBar';
 
 /** The safe date is counted down from this many days before it. */
 const COUNTDOWN_DAYS = 60;
+/** Two full month names need this much window width per unit of font scale. */
+const FULL_MONTH_MIN_WIDTH = 384;
 
 /** Each card reads left to right in calendar order. */
 const DATE_ORDER = { spring: ['median', 'safe'], autumn: ['safe', 'median'] } as const;
@@ -29,10 +31,12 @@ interface DateFigureProps {
 }
 
 function DateFigure({ day, caption, align }: DateFigureProps) {
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < FULL_MONTH_MIN_WIDTH;
   return (
     <Column style={styles.figure}>
       <AppText variant="figure" align={align}>
-        {formatDay(day)}
+        {isNarrow ? formatShortDay(day) : formatDay(day)}
       </AppText>
       <AppText variant="caption" tone="secondary" align={align}>
         {caption}

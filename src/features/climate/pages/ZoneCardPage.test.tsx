@@ -45,7 +45,7 @@ it("gives a southern garden a positive season and December's light", async () =>
     },
   });
 
-  expectTexts('203 days', 'effective sun in December, 1 bed');
+  expectTexts('203 days', 'effective sun in December in your one bed');
 });
 
 it('gives an all-year season where frost is rare', async () => {
