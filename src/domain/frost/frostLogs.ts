@@ -21,7 +21,7 @@ const MIDWINTER_OFFSET = 197;
  */
 export type FrostLogStatus = 'counted' | 'unconfirmed' | 'superseded' | 'recordOnly';
 
-export type FrostObservation = Pick<FrostLog, 'date' | 'kind' | 'loggedDate'>;
+type FrostObservation = Pick<FrostLog, 'date' | 'kind' | 'loggedDate'>;
 
 interface FrostPosition {
   frostYear: number;

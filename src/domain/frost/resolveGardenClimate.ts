@@ -7,7 +7,7 @@ import { computeFrostOutlook, type FrostOutlook } from './frostOutlook';
 import { toDayOffset, toMonthDay } from './frostYear';
 import type { FrostDates, GardenClimate } from './gardenClimate';
 
-export type ClimateRecords = Pick<Records, 'gardens' | 'climateSummaries' | 'frostLogs'>;
+type ClimateRecords = Pick<Records, 'gardens' | 'climateSummaries' | 'frostLogs'>;
 
 /** The garden's climate with the steps that led to it, which the Frost screen explains. */
 export interface ClimateReport {
