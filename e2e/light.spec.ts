@@ -97,3 +97,41 @@ for (const timezoneId of ['America/Los_Angeles', 'Pacific/Kiritimati']) {
     });
   });
 }
+
+test('the plan turns from the facing of the bed to north up', async ({ page }) => {
+  await openPreview(page, { sample: 'leeds' });
+  await openSunRibbon(page, 'Side passage');
+  const plan = page.getByRole('img', { name: /^Plan of Side passage/ });
+  const getLetterY = async (letter: string) =>
+    (await plan.getByText(letter, { exact: true }).boundingBox())!.y;
+  expect(await getLetterY('W')).toBeLessThan(await getLetterY('N'));
+
+  await pressButton(page, 'Turn the plan north up');
+
+  await expect.poll(async () => (await getLetterY('N')) < (await getLetterY('W'))).toBe(true);
+});
+
+test('playing the day runs to sunset, also with reduced motion', async ({ page }) => {
+  await openPreview(page, { sample: 'leeds' });
+  await openSunRibbon(page, 'Kitchen bed');
+
+  await pressButton(page, 'Play the day');
+
+  await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
+  await expectText(page, /^0°$/);
+});
+
+test('dragging on the compass turns the bed', async ({ page }) => {
+  await openPreview(page, { sample: 'leeds' });
+  await openBed(page, 'Kitchen bed');
+  await pressButton(page, 'Edit bed');
+  await selectTab(page, 'Facing');
+  const { x, y, width, height } = (await page.getByRole('radiogroup').boundingBox())!;
+
+  await page.mouse.move(x + width / 2, y + height / 2 + 60);
+  await page.mouse.down();
+  await page.mouse.move(x + width / 2 + 60, y + height / 2 - 35, { steps: 6 });
+  await page.mouse.up();
+
+  await expect(page.getByRole('textbox', { name: 'Facing' })).toHaveValue('60');
+});

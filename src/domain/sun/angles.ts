@@ -1,4 +1,4 @@
-export const FULL_CIRCLE_DEG = 360;
+const FULL_CIRCLE_DEG = 360;
 
 export function toRadians(angleDeg: number): number {
   'worklet';

@@ -15,6 +15,16 @@ describe('day light', () => {
     expect(toMinutesFromNoon(day, 1) - toMinutesFromNoon(day, 0)).toBeCloseTo(24 * 60, 1);
   });
 
+  it('reports sun through midnight as one period in polar day', () => {
+    const tree = buildObstacle({ type: 'tree', bearingDeg: 180, distanceM: 3, heightM: 10, widthM: 4 });
+    const day = computeSolarDay(TROMSO, toEpochDay('2027-06-21'));
+
+    const { periods } = computeDayLight(buildBedScene(buildBed(), [tree]), day);
+
+    expect(periods).toHaveLength(1);
+    expect(periods[0].startMinutes + 24 * 60).toBeCloseTo(-periods[0].endMinutes);
+  });
+
   it('has no sunlit period in polar night', () => {
     const day = computeSolarDay(TROMSO, toEpochDay('2027-12-21'));
 

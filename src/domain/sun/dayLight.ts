@@ -1,6 +1,6 @@
 import { computeSunlitShare, type BedScene } from './bedScene';
 import { HALF_DAY_MINUTES, type SolarDay } from './solarDay';
-import { computeSunVector } from './solarPosition';
+import { computeSunVector, MINUTES_PER_DAY } from './solarPosition';
 
 /** A bed is "in sun" while at least this share of it is lit. */
 export const IN_SUN_MIN_SHARE = 0.5;
@@ -18,7 +18,7 @@ export interface DayLight {
   periods: SunlitPeriod[];
 }
 
-export type DaylightKind = 'regular' | 'polarDay' | 'polarNight';
+type DaylightKind = 'regular' | 'polarDay' | 'polarNight';
 
 export function getDaylightKind({ halfDaylightMinutes }: SolarDay): DaylightKind {
   if (halfDaylightMinutes === 0) return 'polarNight';
@@ -32,6 +32,12 @@ export function toMinutesFromNoon({ halfDaylightMinutes }: SolarDay, dayFraction
   // At sunrise itself the elevation is zero and rounding error would decide whether the bed is lit.
   const horizonMarginMinutes = 0.01;
   return (2 * dayFraction - 1) * Math.max(0, halfSpanMinutes - horizonMarginMinutes);
+}
+
+/** Makes the last period, which ends at solar midnight, the start of the first. */
+function joinAcrossMidnight([first, ...others]: SunlitPeriod[]): SunlitPeriod[] {
+  const startMinutes = others[others.length - 1].startMinutes - MINUTES_PER_DAY;
+  return [{ startMinutes, endMinutes: first.endMinutes }, ...others.slice(0, -1)];
 }
 
 export function computeDayLight(scene: BedScene, day: SolarDay): DayLight {
@@ -51,5 +57,9 @@ export function computeDayLight(scene: BedScene, day: SolarDay): DayLight {
       periods.push({ startMinutes: getMinutes(stepIndex), endMinutes: getMinutes(stepIndex + 1) });
     }
   });
-  return { sunlitShares, periods };
+  const spansMidnight =
+    getDaylightKind(day) === 'polarDay' &&
+    periods.length > 1 &&
+    Math.min(sunlitShares[0], sunlitShares[stepCount - 1]) >= IN_SUN_MIN_SHARE;
+  return { sunlitShares, periods: spansMidnight ? joinAcrossMidnight(periods) : periods };
 }

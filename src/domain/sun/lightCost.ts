@@ -3,7 +3,7 @@ import { computeShadowMask, getShadedShare, type BedScene } from './bedScene';
 import { castShadow } from './shadow';
 import { computeStepWeight, sampleSun } from './sunSamples';
 
-export interface LightCosts {
+interface LightCosts {
   /** For each of `scene.panels`, the effective hours a day that removing it alone would regain. */
   regainedHours: number[];
   /** The effective hours a day lost where shadows overlap, which no single removal regains. */

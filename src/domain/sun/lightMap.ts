@@ -22,7 +22,7 @@ const BED_AREAS = [
   ['left', 'middle', 'right'],
   ['frontLeft', 'front', 'frontRight'],
 ] as const;
-export type BedArea = (typeof BED_AREAS)[number][number];
+type BedArea = (typeof BED_AREAS)[number][number];
 
 /** Points this close to the target count as equal to it, so that a uniform edge is not named by a corner. */
 const AREA_TOLERANCE_HOURS = 0.15;

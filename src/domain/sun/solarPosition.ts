@@ -17,7 +17,7 @@ export interface SunVector {
   up: number;
 }
 
-export interface SolarPosition {
+interface SolarPosition {
   /** Geometric, without refraction. */
   elevationDeg: number;
   /** Clockwise from true north. */

@@ -30,7 +30,7 @@ export const light = {
   },
   cost: {
     title: 'What costs this bed its light',
-    caption: 'Effective sun a day that the bed would get back without each one.',
+    caption: 'Effective sun a day regained without each one.',
     regained: '+{{hours}}',
     dimensions: '{{height}} high, {{distance}} away',
     overlap: 'Another {{hours}} is lost where shadows overlap, so removing just one would not bring it back.',

@@ -47,7 +47,7 @@ const darkPlanColors = {
   shadedTrack: '#3B6690',
 };
 
-export type PlanColors = typeof darkPlanColors;
+type PlanColors = typeof darkPlanColors;
 
 const PLAN_COLORS: Record<ColorScheme, PlanColors> = {
   dark: darkPlanColors,

@@ -16,14 +16,13 @@ import { PLAN_HEIGHT, PlanFrame } from './PlanFrame';
 /** The plan zooms out this far for an obstacle, even if that leaves a small bed as a dot. */
 const REACH_M = 15;
 
-/** Pulls `point` toward the centre until a handle on it is wholly inside a plan `width` dp wide. */
-function clampToPlan({ x, y }: PlanPoint, width: number): PlanPoint {
-  const overflowRatio = Math.max(
+/** Returns the factor, at least 1, by which `point` lies beyond the area where a whole handle fits. */
+function getOverflowRatio({ x, y }: PlanPoint, planWidth: number): number {
+  return Math.max(
     1,
-    (2 * Math.abs(x)) / (width - sizes.touchTarget),
+    (2 * Math.abs(x)) / (planWidth - sizes.touchTarget),
     (2 * Math.abs(y)) / (PLAN_HEIGHT - sizes.touchTarget),
   );
-  return { x: x / overflowRatio, y: y / overflowRatio };
 }
 
 export function DraggablePlan({ bedForm }: { bedForm: BedForm }) {
@@ -41,7 +40,8 @@ export function DraggablePlan({ bedForm }: { bedForm: BedForm }) {
         key={index}
         testID={`obstacle-handle-${index}`}
         type={obstacle.type}
-        point={clampToPlan(getPoint(obstacle), width)}
+        point={getPoint(obstacle)}
+        overflowRatio={getOverflowRatio(getPoint(obstacle), width)}
         isSelected={index === selectedIndex}
         onGrab={() => {
           bedForm.selectObstacle(index);

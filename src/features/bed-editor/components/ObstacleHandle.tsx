@@ -14,8 +14,10 @@ const DISC_SIZE = 26;
 interface ObstacleHandleProps {
   testID: string;
   type: ObstacleType;
-  /** In dp from the centre of the plan. */
+  /** The obstacle, in dp from the centre of the plan. */
   point: PlanPoint;
+  /** The handle is this many times nearer the centre than `point`, so that it stays on the plan. */
+  overflowRatio: number;
   isSelected: boolean;
   onGrab(): void;
   onDrag(point: PlanPoint): void;
@@ -27,6 +29,7 @@ export function ObstacleHandle({
   testID,
   type,
   point,
+  overflowRatio,
   isSelected,
   onGrab,
   onDrag,
@@ -34,25 +37,33 @@ export function ObstacleHandle({
 }: ObstacleHandleProps) {
   const { colors } = useTheme();
   const planColors = usePlanColors();
-  const startPoint = useRef(point);
+  const dragStart = useRef({ ...point, overflowRatio });
   const pan = usePanGesture({
     testID,
     runOnJS: true,
     // Activates before the surrounding scroll view can take a vertical drag.
     minDistance: 2,
     onBegin: () => {
-      startPoint.current = point;
+      dragStart.current = { ...point, overflowRatio };
       onGrab();
     },
-    onUpdate: ({ translationX, translationY }) =>
-      onDrag({ x: startPoint.current.x + translationX, y: startPoint.current.y + translationY }),
+    onUpdate: ({ translationX, translationY }) => {
+      const start = dragStart.current;
+      onDrag({
+        x: start.x + translationX * start.overflowRatio,
+        y: start.y + translationY * start.overflowRatio,
+      });
+    },
     onFinalize: () => onRelease(),
   });
 
   return (
     <View
       aria-hidden
-      style={[styles.position, { transform: [{ translateX: point.x }, { translateY: point.y }] }]}
+      style={[
+        styles.position,
+        { transform: [{ translateX: point.x / overflowRatio }, { translateY: point.y / overflowRatio }] },
+      ]}
     >
       <GestureDetector gesture={pan}>
         <View collapsable={false} testID={testID} style={styles.target}>

@@ -23,6 +23,12 @@ async function openShadeStep() {
   await pressButton('Next');
 }
 
+async function dragFirstObstacle(translationY) {
+  const events = [0, 0, translationY].map((distance) => ({ translationX: 0, translationY: distance }));
+  await act(async () => fireGestureHandler(getByGestureTestId('obstacle-handle-0'), events));
+  await flushPromises();
+}
+
 describe('BedEditorPage with a new bed', () => {
   it('saves the name, facing and obstacles, and opens the bed', async () => {
     const { store } = await renderPage('BedEditor');
@@ -134,17 +140,21 @@ describe('BedEditorPage with an existing bed', () => {
     await pressControl('tab', 'Shade');
     expect(screen.getByText('Full sun')).toBeOnTheScreen();
 
-    await act(async () =>
-      fireGestureHandler(getByGestureTestId('obstacle-handle-0'), [
-        { translationX: 0, translationY: 0 },
-        { translationX: 0, translationY: 0 },
-        { translationX: 0, translationY: 115 },
-      ]),
-    );
-    await flushPromises();
+    await dragFirstObstacle(115);
 
     expect(screen.getByLabelText('Bearing')).toHaveDisplayValue('180');
     expect(screen.queryByText('Full sun')).toBeNull();
+  });
+
+  it('keeps an obstacle beyond the plan distant when its handle is nudged', async () => {
+    await renderExistingBed({ obstacles: [buildObstacle({ bearingDeg: 0, distanceM: 60 })] });
+    await pressControl('tab', 'Shade');
+
+    await dragFirstObstacle(3);
+
+    const distanceM = Number(screen.getByLabelText('Distance').props.value);
+    expect(distanceM).toBeLessThan(60);
+    expect(distanceM).toBeGreaterThan(55);
   });
 
   it('stores a side as a compass bearing', async () => {

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { fontScaleLimits } from '../../../shared/theme/metrics';
+import { useIsLargeText } from '../../../shared/hooks/useIsLargeText';
 import { AppText, type Tone } from '../../../shared/ui/AppText';
 import { Column } from '../../../shared/ui/Stack';
 
@@ -10,13 +10,15 @@ interface RibbonReadoutProps {
 }
 
 export function RibbonReadout({ value, caption, tone }: RibbonReadoutProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Column accessible isFlexible>
       <AppText
-        variant="figure"
+        variant={isLargeText ? 'title' : 'figure'}
         tone={tone}
         align="center"
-        maxFontSizeMultiplier={fontScaleLimits.fixedWidth}
+        numberOfLines={1}
+        adjustsFontSizeToFit
         style={styles.value}
       >
         {value}

@@ -2,7 +2,7 @@ import Slider from '@react-native-community/slider';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { fontScaleLimits, radii, sizes, spacing } from '../../../shared/theme/metrics';
+import { radii, sizes, spacing, typography } from '../../../shared/theme/metrics';
 import { usePlanColors } from '../../../shared/theme/planColors';
 import { useTheme } from '../../../shared/theme/theme';
 import { AppText } from '../../../shared/ui/AppText';
@@ -43,18 +43,6 @@ export function RibbonSlider(props: RibbonSliderProps) {
       />
       <Column isFlexible>
         <View style={[styles.track, { backgroundColor: planColors.shadedTrack }]}>{props.children}</View>
-        <Row isSpread style={styles.captions}>
-          {captions.map((caption, index) => (
-            <AppText
-              key={index}
-              variant="micro"
-              tone="secondary"
-              maxFontSizeMultiplier={fontScaleLimits.fixedWidth}
-            >
-              {caption}
-            </AppText>
-          ))}
-        </Row>
         <Slider
           // React Native translates `aria-*` only on its own components, so the phone needs these two.
           accessibilityLabel={label}
@@ -73,13 +61,20 @@ export function RibbonSlider(props: RibbonSliderProps) {
           thumbSize={THUMB_SIZE}
           style={styles.slider}
         />
+        <Row isSpread gap="xxs" style={styles.captions}>
+          {captions.map((caption, index) => (
+            <AppText key={index} variant="micro" tone="secondary">
+              {caption}
+            </AppText>
+          ))}
+        </Row>
       </Column>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start', paddingBottom: spacing.xs },
+  row: { alignItems: 'flex-start' },
   slider: { height: sizes.touchTarget },
   track: {
     position: 'absolute',
@@ -90,10 +85,11 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     overflow: 'hidden',
   },
+  // The captions tuck under the thumb, inside the slider's touch target, and keep their height when empty.
   captions: {
-    position: 'absolute',
-    top: (sizes.touchTarget + THUMB_SIZE) / 2,
-    left: spacing.sm,
-    right: spacing.sm,
+    minHeight: typography.micro.lineHeight,
+    marginTop: (THUMB_SIZE - sizes.touchTarget) / 2,
+    marginHorizontal: spacing.sm,
+    pointerEvents: 'none',
   },
 });

@@ -50,7 +50,7 @@ function sampleArc(path: SunPath): SunVector[] {
   return suns;
 }
 
-export interface DayArcPaths {
+interface DayArcPaths {
   wholeArc: string;
   /** The stretches of the arc during which the bed is in sun. */
   sunlitArc: string;

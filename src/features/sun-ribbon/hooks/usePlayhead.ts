@@ -15,7 +15,7 @@ export const TIME_STEP_COUNT = 240;
 
 const PLAYBACK_DURATIONS_MS = { day: 10_000, year: 16_000 };
 
-export type PlaybackKind = keyof typeof PLAYBACK_DURATIONS_MS;
+type PlaybackKind = keyof typeof PLAYBACK_DURATIONS_MS;
 
 /** Moves the model's shared values, and mirrors them in React state for the text and the sliders. */
 export function usePlayhead({ dayIndex, dayFraction, lastDayIndex }: RibbonModel) {

@@ -9,7 +9,7 @@ export const CANOPY_LAYERS = ['canopy', 'canopyMiddle', 'canopyTop'] as const;
 export const STRUCTURE_LAYERS = ['roofFar', 'roofNear', 'brick', 'fence', 'fencePost', 'trunk'] as const;
 export const LINE_LAYERS = ['roofLine', 'mortar', 'canopyOutline'] as const;
 
-export type PlanLayer = (typeof CANOPY_LAYERS | typeof STRUCTURE_LAYERS | typeof LINE_LAYERS)[number];
+type PlanLayer = (typeof CANOPY_LAYERS | typeof STRUCTURE_LAYERS | typeof LINE_LAYERS)[number];
 export type ObstaclePaths = Partial<Record<PlanLayer, string>>;
 
 const FENCE = { thickness: 2.6, postSize: 4.6, postSpacing: 16 };
