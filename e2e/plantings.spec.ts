@@ -1,6 +1,16 @@
 import { expect, type Page } from '@playwright/test';
 import { chooseOption, GARDEN_WITH_OWN_DATES, openBedView, openNewPlanting } from './support/plantings';
-import { expectText, fillField, openPreview, pickDate, pressButton, selectTab, setPreviewOptions, test, type PreviewSetup } from './support/preview';
+import {
+  expectText,
+  fillField,
+  openPreview,
+  pickDate,
+  pressButton,
+  selectTab,
+  setPreviewOptions,
+  test,
+  type PreviewSetup,
+} from './support/preview';
 
 async function openPlantings(page: Page, setup: PreviewSetup) {
   await openPreview(page, { sample: 'leeds', records: { gardens: [GARDEN_WITH_OWN_DATES] }, ...setup });
@@ -51,7 +61,9 @@ test('a tomato goes from a February plan past the first frost and into the next 
   await pressButton(page, /^Repeat Tomato/);
   await pressButton(page, 'Save');
   await selectTab(page, 'Plantings');
-  await expect(page.getByRole('button', { name: 'Tomato, Sungold · 2028, Start indoors, 16 Mar' })).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: 'Tomato, Sungold · 2028, Start indoors, 16 Mar' }),
+  ).toBeVisible();
 });
 
 test('tomatoes bought on 10 June are transplanted today', async ({ page }) => {

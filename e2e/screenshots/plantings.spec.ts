@@ -13,7 +13,12 @@ function buildSetup(today: string, variety = 'Sungold', season = 2027): PreviewS
     gardens: [GARDEN_WITH_OWN_DATES],
     plantings: [buildPlanting({ bedId: 'kitchen-bed', variety, season })],
     tasks: [
-      buildTask({ kind: 'startIndoors', plannedDate: `${season}-03-16`, actualDate: getDone('03-19'), notes: 'On the heat mat' }),
+      buildTask({
+        kind: 'startIndoors',
+        plannedDate: `${season}-03-16`,
+        actualDate: getDone('03-19'),
+        notes: 'On the heat mat',
+      }),
       buildTask({ plannedDate: `${season}-05-07`, actualDate: getDone('05-12') }),
       buildTask({ kind: 'lastSow', plannedDate: `${season}-06-23` }),
       buildTask({ kind: 'harvestStart', plannedDate: `${season}-07-31`, actualDate: getDone('07-26') }),
@@ -49,11 +54,17 @@ defineScreenshot('planting-harvest-error', buildSetup('2027-08-10'), async (page
 
 defineScreenshot('planting-editor-filled', buildSetup('2027-03-01'), openEditor);
 defineScreenshot('planting-editor-late', buildSetup('2027-05-15'), openEditor);
-defineScreenshot('planting-editor-overwintered', buildSetup('2027-10-28'), (page) => openEditor(page, 'Garlic'));
-defineScreenshot('planting-editor-paid', { ...buildSetup('2027-03-01', 'Sungold', 2026), subscription: 'subscribed' }, async (page) => {
-  await openEditor(page);
-  await fillField(page, 'Variety', 'Sungold');
-});
+defineScreenshot('planting-editor-overwintered', buildSetup('2027-10-28'), (page) =>
+  openEditor(page, 'Garlic'),
+);
+defineScreenshot(
+  'planting-editor-paid',
+  { ...buildSetup('2027-03-01', 'Sungold', 2026), subscription: 'subscribed' },
+  async (page) => {
+    await openEditor(page);
+    await fillField(page, 'Variety', 'Sungold');
+  },
+);
 defineScreenshot('planting-editor-already-sown', buildSetup('2027-03-01'), async (page) => {
   await openEditor(page);
   await chooseOption(page, 'Already sown');

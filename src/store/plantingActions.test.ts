@@ -6,7 +6,7 @@ import type { Services } from '../services/services';
 import { readRecords } from '../storage/recordRepository';
 import { createAppContext } from './appContext';
 import { commitChanges } from './commitChanges';
-import { saveHarvest } from './harvestActions';
+import { deleteHarvest, saveHarvest } from './harvestActions';
 import { loadStoredState } from './loadActions';
 import {
   createPlantings,
@@ -108,6 +108,18 @@ describe('saveHarvest', () => {
     }
 
     expect(getTask('harvestStart')).toMatchObject({ plannedDate: '2027-07-23', actualDate: '2027-07-28' });
+  });
+
+  it("moves the harvest task when the first harvest's date is corrected, and reopens it when that is deleted", async () => {
+    const { context, plantingId, getTask, getRecords, setToday } = await createPlantingContext();
+    setToday('2027-08-10');
+    await saveHarvest(context, { ...HARVEST, plantingId, date: '2027-07-01' });
+
+    await saveHarvest(context, { ...getRecords().harvests[0], date: '2027-08-01' });
+    expect(getTask('harvestStart').actualDate).toBe('2027-08-01');
+
+    await deleteHarvest(context, getRecords().harvests[0]);
+    expect(getTask('harvestStart').actualDate).toBeNull();
   });
 
   it('rejects a date in the future', async () => {

@@ -50,8 +50,8 @@ export const plantings = {
   },
   preview: {
     title: 'Your dates',
+    nextTask: '{{kind}} · {{date}}',
     noCrop: 'Choose a crop to see its dates for your garden.',
-    invalid: 'Correct the timings below to see your dates.',
     lastIndoorStart: 'The last safe sow is the last day to go outside, so start indoors by {{date}}.',
     warmNights: 'Nights are usually cold for it until {{date}}, so keep some fleece handy.',
     temperatureBasis: 'These dates follow your temperatures, because frost alone is a poor guide here.',
@@ -63,6 +63,7 @@ export const plantings = {
       'It should still give about 1 day of harvest out of {{total}} before the first frost. You can save it anyway.',
     partial_other:
       'It should still give about {{count}} days of harvest out of {{total}} before the first frost. You can save it anyway.',
+    partialSummary: 'Late for a full harvest',
     closed: 'It is too late in the season to start this and get a harvest.',
     reasons: {
       seasonTooShort: 'Your season is too short for it to mature. A quicker variety may fit.',

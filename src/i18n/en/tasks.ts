@@ -11,6 +11,8 @@ export const tasks = {
   status: {
     today: 'Today',
     tomorrow: 'Tomorrow',
+    ahead_one: 'Tomorrow',
+    ahead_other: 'In {{count}} days',
     late_one: '1 day late',
     late_other: '{{count}} days late',
     doneToday: 'Done today',

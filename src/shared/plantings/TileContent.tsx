@@ -10,6 +10,7 @@ export interface TileContentProps {
   leading: ReactNode;
   title: string;
   subtitle: string;
+  notes?: string;
   /** The upper line of the status, such as the kind of task. */
   overline?: string;
   overlineTone?: Tone;
@@ -24,6 +25,7 @@ export function TileContent(props: TileContentProps) {
     leading,
     title,
     subtitle,
+    notes,
     overline,
     overlineTone,
     statusText,
@@ -61,6 +63,11 @@ export function TileContent(props: TileContentProps) {
           <Row isWrapping style={styles.stackedStatus}>
             {status}
           </Row>
+        )}
+        {Boolean(notes) && (
+          <AppText variant="caption" numberOfLines={2}>
+            {notes}
+          </AppText>
         )}
       </Column>
       {!isStacked && <Column style={styles.statusColumn}>{status}</Column>}

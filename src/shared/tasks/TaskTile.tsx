@@ -13,7 +13,6 @@ import { useAppState } from '../hooks/useAppContext';
 import { TileContent } from '../plantings/TileContent';
 import { TASK_ACCENTS } from '../theme/accents';
 import { sizes, spacing } from '../theme/metrics';
-import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Icon, type IconName } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
@@ -21,7 +20,7 @@ import { IconDisc } from '../ui/IconDisc';
 import { Touchable } from '../ui/Touchable';
 import { TASK_ICONS } from './taskIcons';
 import { TaskSheet } from './TaskSheet';
-import { formatPlannedDate, formatTaskStatus, formatVariance } from './taskText';
+import { formatDaysAhead, formatPlannedDate, formatTaskStatus, formatVariance } from './taskText';
 import { useTaskActions } from './useTaskActions';
 
 const STATUS_ICONS: Record<TaskStatus, IconName> = {
@@ -88,18 +87,14 @@ function LoadedTaskTile({ task, isOnPlantingPage, details }: TaskTileProps & { d
       >
         <TileContent
           {...heading}
+          statusText={isOnPlantingPage && status === 'upcoming' ? formatDaysAhead(task, today) : statusText}
+          notes={task.notes}
           overlineTone={isInactive ? 'secondary' : TASK_ACCENTS[task.kind]}
-          statusText={statusText}
           statusTone={status === 'overdue' ? 'red' : 'secondary'}
           trailing={
             <Icon name={STATUS_ICONS[status]} size={sizes.iconLarge} tone={isDone ? 'green' : 'secondary'} />
           }
         />
-        {task.notes !== '' && (
-          <AppText variant="caption" tone="secondary" numberOfLines={2} style={styles.notes}>
-            {task.notes}
-          </AppText>
-        )}
       </Touchable>
       <IconButton
         icon="dots-vertical"
@@ -127,6 +122,5 @@ export const TaskTile = memo(function TaskTile(props: TaskTileProps) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0 },
-  checkbox: { flex: 1, gap: spacing.xs, paddingVertical: spacing.md, paddingLeft: spacing.md },
-  notes: { marginLeft: sizes.iconDisc + spacing.sm },
+  checkbox: { flex: 1, paddingVertical: spacing.md, paddingLeft: spacing.md },
 });

@@ -43,3 +43,8 @@ export function formatVariance(plannedDate: IsoDate, actualDate: IsoDate): strin
   }
   return i18n.t(dayCount < 0 ? 'tasks:variance.early' : 'tasks:status.late', { count: Math.abs(dayCount) });
 }
+
+/** "Tomorrow" or "In 45 days", for an upcoming task. */
+export function formatDaysAhead(task: Task, today: IsoDate): string {
+  return i18n.t('tasks:status.ahead', { count: countDaysBetween(today, task.plannedDate) });
+}

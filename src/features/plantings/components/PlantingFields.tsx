@@ -1,11 +1,11 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { PlantingPlan } from '../../../domain/plantings/plantingPlan';
 import { FormTextField } from '../../../shared/forms/FormTextField';
 import { useAppState } from '../../../shared/hooks/useAppContext';
 import type { PlantingEditorParams } from '../../../shared/navigation/routes';
 import { Notice } from '../../../shared/ui/Notice';
 import { selectCropsById } from '../../../store/cropSelectors';
-import { usePlanPreview } from '../hooks/usePlanPreview';
 import type { PlantingForm } from '../hooks/usePlantingForm';
 import { BedField } from './BedField';
 import { CropField } from './CropField';
@@ -15,11 +15,16 @@ import { StartFields } from './StartFields';
 import { TimingFields } from './TimingFields';
 import { WindowNotice } from './WindowNotice';
 
-export function PlantingFields({ form, params }: { form: PlantingForm; params: PlantingEditorParams }) {
+interface PlantingFieldsProps {
+  form: PlantingForm;
+  params: PlantingEditorParams;
+  plan: PlantingPlan | null;
+}
+
+export function PlantingFields({ form, params, plan }: PlantingFieldsProps) {
   const { t } = useTranslation('plantings');
   const { control } = form;
   const crop = useAppState(selectCropsById).get(useWatch({ control, name: 'cropId' }));
-  const plan = usePlanPreview(form, params.plantingId);
   return (
     <>
       <CropField form={form} params={params} />
@@ -32,11 +37,11 @@ export function PlantingFields({ form, params }: { form: PlantingForm; params: P
         autoCorrect={false}
       />
       <BedField form={form} crop={crop} plan={plan} />
-      {crop ? (
+      {crop && plan ? (
         <>
           <StartFields form={form} plan={plan} isNew={params.plantingId === undefined} />
-          {plan ? <WindowNotice form={form} plan={plan} /> : <Notice message={t('preview.invalid')} />}
-          {plan?.canSave && <PlanPreviewCard plan={plan} />}
+          <WindowNotice form={form} plan={plan} />
+          {plan.canSave && <PlanPreviewCard plan={plan} />}
           <TimingFields form={form} crop={crop} />
           <SeedLotField form={form} cropId={crop.id} />
           <FormTextField

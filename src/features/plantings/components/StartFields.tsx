@@ -12,7 +12,7 @@ import type { PlantingForm } from '../hooks/usePlantingForm';
 
 interface StartFieldsProps {
   form: PlantingForm;
-  plan: PlantingPlan | null;
+  plan: PlantingPlan;
   isNew: boolean;
 }
 
@@ -21,7 +21,7 @@ function PastStartFields({ form: { control }, plan }: Omit<StartFieldsProps, 'is
   const today = useAppState((state) => state.today);
   const { field: stage } = useController({ control, name: 'sownStage' });
   const { field: date } = useController({ control, name: 'sownDate' });
-  const canBeIndoors = plan?.traits.weeksIndoors !== 0;
+  const canBeIndoors = plan.traits.weeksIndoors !== 0;
   return (
     <>
       {canBeIndoors && (
@@ -50,7 +50,7 @@ function SeasonField({ form: { control, formState }, plan }: Omit<StartFieldsPro
   const currentSeason = useAppState(selectCurrentSeason);
   const hemisphere = useAppState(selectHemisphere);
   const { field } = useController({ control, name: 'season' });
-  const season = field.value ?? plan?.planting.season ?? currentSeason;
+  const season = field.value ?? plan.planting.season;
   const seasons = new Set([
     currentSeason,
     currentSeason + 1,
@@ -70,7 +70,7 @@ function SeasonField({ form: { control, formState }, plan }: Omit<StartFieldsPro
 export function StartFields({ form, plan, isNew }: StartFieldsProps) {
   const { t } = useTranslation('plantings');
   const { field } = useController({ control: form.control, name: 'start' });
-  const isSeasonFixed = plan !== null && hasStarted(plan.tasks);
+  const isSeasonFixed = hasStarted(plan.tasks);
   return (
     <>
       <SegmentedField

@@ -44,6 +44,7 @@ describe('a new planting', () => {
     await pressButton('Save');
 
     expect(screen.getByText('Enter a number from 1 to 365.')).toBeOnTheScreen();
+    expect(screen.getByText('Start indoors · 16 Mar')).toBeOnTheScreen();
     expect(getRecords().plantings).toEqual([]);
   });
 
@@ -93,7 +94,7 @@ describe('a new planting', () => {
     await pressControl('radio', '2027');
     await pressButton('Save');
 
-    expect(screen.getByText('No window this year')).toBeOnTheScreen();
+    expect(screen.getByText(/too late in the season/)).toBeOnTheScreen();
     expect(getRecords().plantings).toEqual([]);
   });
 

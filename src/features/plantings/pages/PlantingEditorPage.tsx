@@ -8,14 +8,18 @@ import { selectGardenClimate } from '../../../store/climateSelectors';
 import { selectPlantingsById } from '../../../store/plantingSelectors';
 import { MissingPlantingCard } from '../components/MissingPlantingCard';
 import { PlantingFields } from '../components/PlantingFields';
+import { formatPlanSummary } from '../forms/planSummary';
+import { usePlanPreview } from '../hooks/usePlanPreview';
 import { usePlantingForm } from '../hooks/usePlantingForm';
 
 function PlantingFormPage({ title, params }: { title: string; params: PlantingEditorParams }) {
   const { t } = useTranslation();
   const { form, submitForm, isSaving } = usePlantingForm(params);
+  const plan = usePlanPreview(form, params.plantingId);
+  const today = useAppState((state) => state.today);
   return (
-    <ModalPage title={title} actions={[{ label: t('save'), onPress: submitForm, isBusy: isSaving }]}>
-      <PlantingFields form={form} params={params} />
+    <ModalPage title={title} subtitle={plan ? formatPlanSummary(plan, today) : undefined} actions={[{ label: t('save'), onPress: submitForm, isBusy: isSaving }]}>
+      <PlantingFields form={form} params={params} plan={plan} />
     </ModalPage>
   );
 }
