@@ -1,6 +1,7 @@
-import { addDays, type IsoDate } from '../dates/isoDate';
+import type { IsoDate } from '../dates/isoDate';
 import type { CropLifecycle } from '../records/crop';
 import type { Planting, Task } from '../records/planting';
+import { toEpochDay } from '../sowing/dayRange';
 import { getTaskDate } from './taskStatus';
 
 /** How long a crop with no harvest window, such as leek, is assumed to stand in its bed once mature. */
@@ -25,5 +26,5 @@ export function isCurrentPlanting(input: CurrentPlantingInput): boolean {
   }
   const harvestTask = tasks.find((task) => task.kind === 'harvestStart');
   const harvestDayCount = planting.harvestWindowDays || STANDING_DAYS;
-  return harvestTask !== undefined && addDays(getTaskDate(harvestTask), harvestDayCount) >= today;
+  return harvestTask !== undefined && toEpochDay(getTaskDate(harvestTask)) + harvestDayCount >= toEpochDay(today);
 }

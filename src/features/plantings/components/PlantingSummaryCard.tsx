@@ -28,7 +28,9 @@ export function PlantingSummaryCard({ planting, crop, tasks }: PlantingDetails &
           <CropIllustration cropId={crop.id} size={ILLUSTRATION_SIZE} />
         </IconDisc>
         <Column isFlexible gap="xxs">
-          <AppText variant="title" numberOfLines={3}>{planting.variety ?? crop.name}</AppText>
+          <AppText variant="title" numberOfLines={3}>
+            {planting.variety ?? crop.name}
+          </AppText>
           <AppText tone="secondary">
             {isPerennial
               ? t('page.perennialSummary', { season })

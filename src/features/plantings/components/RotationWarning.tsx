@@ -57,11 +57,13 @@ export function RotationWarning({ crop, planting, bed, brightBeds, onChooseBed }
       <AppText variant="label">
         {t(clearBeds.length > 0 ? 'rotation.suggestion' : 'rotation.noSuggestion')}
       </AppText>
-      {clearBeds.length > 0 && <Row isWrapping>
-        {clearBeds.map(({ id, name }) => (
-          <Chip key={id} icon="arrow-right" label={name} onPress={() => onChooseBed(id)} />
-        ))}
-      </Row>}
+      {clearBeds.length > 0 && (
+        <Row isWrapping>
+          {clearBeds.map(({ id, name }) => (
+            <Chip key={id} icon="arrow-right" label={name} onPress={() => onChooseBed(id)} />
+          ))}
+        </Row>
+      )}
     </Notice>
   );
 }

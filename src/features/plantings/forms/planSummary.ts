@@ -7,14 +7,19 @@ import { formatTaskDate } from '../../../shared/tasks/taskText';
 /** The line under the editor's title, which stays in view when the full preview does not. */
 export function formatPlanSummary({ tasks, windowFit }: PlantingPlan, today: IsoDate): string | undefined {
   if (windowFit.type !== 'open' && !hasStarted(tasks)) {
-    return i18n.t(windowFit.type === 'partial' ? 'plantings:window.partialSummary' : 'plantings:window.title');
+    return i18n.t(
+      windowFit.type === 'partial' ? 'plantings:window.partialSummary' : 'plantings:window.title',
+    );
   }
   const nextTask = tasks.find((task) => isPendingTask(task) && !isDeadlineTask(task));
   return (
     nextTask &&
     i18n.t('plantings:preview.nextTask', {
       kind: i18n.t(`tasks:kinds.${nextTask.kind}`),
-      date: nextTask.plannedDate === today ? i18n.t('tasks:status.today') : formatTaskDate(nextTask.plannedDate, today),
+      date:
+        nextTask.plannedDate === today
+          ? i18n.t('tasks:status.today')
+          : formatTaskDate(nextTask.plannedDate, today),
     })
   );
 }

@@ -13,7 +13,10 @@ const BEDS = [
 ];
 
 async function renderEditor(params: PlantingEditorParams, options: TestOptions = {}) {
-  const context = await renderPage('PlantingEditor', params, { ...options, records: { beds: BEDS, ...options.records } });
+  const context = await renderPage('PlantingEditor', params, {
+    ...options,
+    records: { beds: BEDS, ...options.records },
+  });
   return { context, getRecords: () => context.store.getState().records };
 }
 

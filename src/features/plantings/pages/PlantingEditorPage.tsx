@@ -18,7 +18,11 @@ function PlantingFormPage({ title, params }: { title: string; params: PlantingEd
   const plan = usePlanPreview(form, params.plantingId);
   const today = useAppState((state) => state.today);
   return (
-    <ModalPage title={title} subtitle={plan ? formatPlanSummary(plan, today) : undefined} actions={[{ label: t('save'), onPress: submitForm, isBusy: isSaving }]}>
+    <ModalPage
+      title={title}
+      subtitle={plan ? formatPlanSummary(plan, today) : undefined}
+      actions={[{ label: t('save'), onPress: submitForm, isBusy: isSaving }]}
+    >
       <PlantingFields form={form} params={params} plan={plan} />
     </ModalPage>
   );
