@@ -41,7 +41,9 @@ async function openEditor(page: Page, cropName = 'Tomato') {
 defineScreenshot('planting-planned', buildSetup('2027-05-09'), openTomato);
 defineScreenshot('planting-task-tile', buildSetup('2027-05-09'), async (page) => {
   await pressButton(page, /^Kitchen bed/);
-  await page.getByRole('checkbox', { name: /^Transplant/ }).evaluate((tile) => tile.scrollIntoView({ block: 'center' }));
+  await page
+    .getByRole('checkbox', { name: /^Transplant/ })
+    .evaluate((tile) => tile.scrollIntoView({ block: 'center' }));
 });
 defineScreenshot('planting-harvested', buildSetup('2027-08-10'), openTomato);
 defineScreenshot('planting-long-text', buildSetup('2027-05-09', LONG_VARIETY), openTomato);

@@ -26,5 +26,7 @@ export function isCurrentPlanting(input: CurrentPlantingInput): boolean {
   }
   const harvestTask = tasks.find((task) => task.kind === 'harvestStart');
   const harvestDayCount = planting.harvestWindowDays || STANDING_DAYS;
-  return harvestTask !== undefined && toEpochDay(getTaskDate(harvestTask)) + harvestDayCount >= toEpochDay(today);
+  return (
+    harvestTask !== undefined && toEpochDay(getTaskDate(harvestTask)) + harvestDayCount >= toEpochDay(today)
+  );
 }
