@@ -10,10 +10,7 @@ import {
 } from './taskDates';
 import { getTaskStage, isDeadlineTask, isDoneOutdoorTask, TASK_STAGES, type TaskStage } from './taskStatus';
 
-export function getTaskKind(
-  planting: Pick<Planting, 'startMethod' | 'weeksIndoors'>,
-  stage: TaskStage,
-): TaskKind {
+function getTaskKind(planting: Pick<Planting, 'startMethod' | 'weeksIndoors'>, stage: TaskStage): TaskKind {
   const isTransplanted = planting.startMethod === 'boughtPlants' || planting.weeksIndoors > 0;
   const kinds: Record<TaskStage, TaskKind> = {
     indoor: 'startIndoors',
