@@ -13,7 +13,7 @@ export const calendar = {
   taskCount_other: '{{count}} tasks',
   plantingCount_one: '1 planting',
   plantingCount_other: '{{count}} plantings',
-  nothingToday: 'Nothing to do today.',
+  nothingToday: 'Nothing new for today.',
   nothingThatDay: 'Nothing on this day.',
   seasonTitle: '{{season}} season',
   emptySeason: {

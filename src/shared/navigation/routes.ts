@@ -45,7 +45,7 @@ export type PageParams = {
   SeedLots: undefined;
 
   Settings: undefined;
-  Records: undefined;
+  Records: { initialAction: 'exportCsv' | 'deleteAll' } | undefined;
   Privacy: undefined;
   Credits: undefined;
 

@@ -41,7 +41,7 @@ export const darkColors = {
     blue: { fill: '#4DABF7', text: '#A9DAFF', tint: 'rgba(77, 171, 247, 0.15)' },
     purple: { fill: '#E599F7', text: '#F1C6FC', tint: 'rgba(229, 153, 247, 0.13)' },
     orange: { fill: '#FF922B', text: '#FFC98C', tint: 'rgba(255, 146, 43, 0.14)' },
-    red: { fill: '#FF6B6B', text: '#FFBDBD', tint: 'rgba(255, 107, 107, 0.18)' },
+    red: { fill: '#FF6B6B', text: '#FFBDBD', tint: 'rgba(176, 24, 52, 0.45)' },
     slate: { fill: '#74A9D8', text: '#BAD7F2', tint: 'rgba(116, 169, 216, 0.15)' },
   } satisfies Record<AccentName, Accent>,
 };

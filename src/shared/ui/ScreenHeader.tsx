@@ -15,11 +15,19 @@ export interface ScreenHeaderProps {
   subtitle?: string;
   /** The round button. The first page of a tab has Settings there by default. */
   headerAction?: IconButtonProps;
+  /** A second round button, left of the first. */
+  secondaryHeaderAction?: IconButtonProps;
   /** Drawn below the title, such as a `SegmentedControl`. */
   headerContent?: ReactNode;
 }
 
-export function ScreenHeader({ title, subtitle, headerAction, headerContent }: ScreenHeaderProps) {
+export function ScreenHeader({
+  title,
+  subtitle,
+  headerAction,
+  secondaryHeaderAction,
+  headerContent,
+}: ScreenHeaderProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
@@ -64,6 +72,7 @@ export function ScreenHeader({ title, subtitle, headerAction, headerContent }: S
             </AppText>
           )}
         </Column>
+        {secondaryHeaderAction && <IconButton {...secondaryHeaderAction} />}
         {action && <IconButton {...action} />}
       </Row>
       {headerContent}

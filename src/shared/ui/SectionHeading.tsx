@@ -22,7 +22,7 @@ export function SectionHeading({ title, tone, icon, countText, detail, action }:
     <Row isSpread isWrapping gap="xs" style={styles.heading}>
       <Row style={styles.title}>
         {icon && <Icon name={icon} tone={tone} />}
-        <AppText variant="heading" role="heading" tone={tone}>
+        <AppText variant="heading" role="heading" tone={tone} numberOfLines={2}>
           {title}
         </AppText>
         {countText !== undefined && <Caption>{countText}</Caption>}

@@ -4,6 +4,7 @@ import type { IsoDate } from '../../../domain/dates/isoDate';
 import { useAppState } from '../../../shared/hooks/useAppContext';
 import type { PageProps } from '../../../shared/navigation/routes';
 import { ReminderPermissionBanner } from '../../../shared/tasks/ReminderPermissionBanner';
+import type { IconButtonProps } from '../../../shared/ui/IconButton';
 import { Screen } from '../../../shared/ui/Screen';
 import { SegmentedControl } from '../../../shared/ui/SegmentedControl';
 import { Column } from '../../../shared/ui/Stack';
@@ -30,6 +31,14 @@ export function CalendarPage({ navigation, route: { params } }: PageProps<'Calen
     }
   }, [params]);
 
+  // In the header, because a floating button would cover the check circles of the task tiles.
+  const addAction: IconButtonProps = {
+    icon: 'plus',
+    variant: 'primary',
+    label: t('addPlanting'),
+    onPress: () => navigation.navigate('PlantingEditor'),
+  };
+
   const listHeader = (
     <Column gap="md">
       <ReminderPermissionBanner />
@@ -41,11 +50,7 @@ export function CalendarPage({ navigation, route: { params } }: PageProps<'Calen
   return (
     <Screen
       title={t('title')}
-      addAction={
-        hasBeds
-          ? { label: t('addPlanting'), onPress: () => navigation.navigate('PlantingEditor') }
-          : undefined
-      }
+      secondaryHeaderAction={hasBeds ? addAction : undefined}
       headerContent={
         <SegmentedControl
           kind="tabs"

@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppContext } from '../../../shared/hooks/useAppContext';
+import type { PageParams } from '../../../shared/navigation/routes';
 import { useConfirm } from '../../../shared/overlays/confirmation';
 import { useSnackbar } from '../../../shared/overlays/snackbar';
 import { shareBackup } from '../../../store/backupActions';
@@ -10,7 +11,7 @@ import { deleteAllData, restoreBackup } from '../../../store/restoreActions';
 import { deleteTemporaryPath } from '../../../store/transferFiles';
 import { useTransfer } from './useTransfer';
 
-export function useRecordsPage() {
+export function useRecordsPage(params: PageParams['Records']) {
   const { t } = useTranslation('backup');
   const appContext = useAppContext();
   const confirm = useConfirm();
@@ -52,10 +53,21 @@ export function useRecordsPage() {
     }
   }
 
+  const startExport = () => runTransfer('csv', exportCsv);
+
+  const startInitialAction = useEffectEvent(() => {
+    if (params?.initialAction === 'exportCsv') {
+      startExport();
+    } else if (params?.initialAction === 'deleteAll') {
+      requestDeletion();
+    }
+  });
+  useEffect(() => startInitialAction(), []);
+
   return {
     status,
     stagedBackup,
-    startExport: () => runTransfer('csv', exportCsv),
+    startExport,
     startBackup: () => runTransfer('backup', shareBackup),
     chooseBackup,
     cancelRestore,

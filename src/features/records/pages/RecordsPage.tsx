@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAppState } from '../../../shared/hooks/useAppContext';
+import type { PageProps } from '../../../shared/navigation/routes';
 import { AppText } from '../../../shared/ui/AppText';
 import { Card } from '../../../shared/ui/Card';
 import { Screen, ScreenScrollView } from '../../../shared/ui/Screen';
@@ -10,11 +11,11 @@ import { TransferCard } from '../components/TransferCard';
 import { useRecordsPage } from '../hooks/useRecordsPage';
 
 /** Before onboarding there is nothing to save or delete, so the page only restores. */
-export function RecordsPage() {
+export function RecordsPage({ route }: PageProps<'Records'>) {
   const { t } = useTranslation('backup');
   const records = useAppState((state) => state.records);
   const hasGarden = useAppState(selectHasGarden);
-  const { status, stagedBackup, ...actions } = useRecordsPage();
+  const { status, stagedBackup, ...actions } = useRecordsPage(route.params);
 
   return (
     <Screen title={t(hasGarden ? 'title' : 'restoreTitle')}>

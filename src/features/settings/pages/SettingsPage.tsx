@@ -12,9 +12,9 @@ import { PreferencesCard } from '../components/PreferencesCard';
 import { SubscriptionRow } from '../components/SubscriptionRow';
 
 const RECORD_ROWS = [
-  { key: 'export', icon: 'file-delimited-outline', accent: 'green' },
-  { key: 'backup', icon: 'backup-restore', accent: 'blue' },
-  { key: 'delete', icon: 'trash-can-outline', accent: 'red' },
+  { key: 'export', icon: 'file-delimited-outline', accent: 'green', params: { initialAction: 'exportCsv' } },
+  { key: 'backup', icon: 'backup-restore', accent: 'blue', params: undefined },
+  { key: 'delete', icon: 'trash-can-outline', accent: 'red', params: { initialAction: 'deleteAll' } },
 ] as const;
 
 export function SettingsPage({ navigation }: PageProps<'Settings'>) {
@@ -40,12 +40,12 @@ export function SettingsPage({ navigation }: PageProps<'Settings'>) {
 
         <SectionHeading title={t('records.heading')} />
         <Card>
-          {RECORD_ROWS.map(({ key, ...rowProps }) => (
+          {RECORD_ROWS.map(({ key, params, ...rowProps }) => (
             <ListRow
               key={key}
               title={t(`records.${key}.title`)}
               subtitle={t(`records.${key}.subtitle`)}
-              onPress={() => navigation.navigate('Records')}
+              onPress={() => navigation.navigate('Records', params)}
               {...rowProps}
             />
           ))}

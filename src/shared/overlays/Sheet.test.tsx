@@ -1,0 +1,41 @@
+import { act, screen } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
+import { pressButton, renderComponent } from '../../../test/renderApp';
+import { Button } from '../ui/Button';
+import { Sheet } from './Sheet';
+
+afterEach(() => jest.restoreAllMocks());
+
+describe('Sheet', () => {
+  it('hides the page behind it from a screen reader', async () => {
+    await renderComponent(
+      <>
+        <Button label="Behind" onPress={() => {}} />
+        <Sheet title="Form" onClose={() => {}} />
+      </>,
+    );
+
+    expect(screen.queryByRole('button', { name: 'Behind' })).toBeNull();
+  });
+
+  it('stays open when the gardener keeps editing', async () => {
+    const onClose = jest.fn();
+    await renderComponent(<Sheet title="Form" hasEdits onClose={onClose} />);
+
+    await pressButton('Close');
+    await pressButton('Keep editing');
+
+    expect(onClose).not.toHaveBeenCalled();
+  });
+
+  it('closes on Android’s back button', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    const onClose = jest.fn();
+    await renderComponent(<Sheet title="Form" onClose={onClose} />);
+
+    await act(async () => addEventListener.mock.calls.forEach(([, handleBackPress]) => handleBackPress()));
+
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+});
