@@ -10,7 +10,7 @@ import {
   listFallbackMonthFlags,
   MIN_GROWING_TEMPERATURE_C,
 } from './monthlyTemperatures';
-import { getSowingBasis, listHotMonthFlags } from './sowingBasis';
+import { countHotMonths, getSowingBasis, listHotMonthFlags } from './sowingBasis';
 
 /** A monthly mean from this value up rounds to `MIN_GROWING_TEMPERATURE_C`. */
 const WARM_NIGHT_MIN_C = MIN_GROWING_TEMPERATURE_C - 0.5;
@@ -77,8 +77,7 @@ function buildSeasonCalendar(climate: GardenClimate, season: number): SeasonCale
   const yearlyFrostDays = YEAR_OFFSETS.flatMap(
     (yearOffset) => getFrostDays(climate, season + yearOffset) ?? [],
   );
-  const hotFlags = listHotMonthFlags(climate);
-  const nonHotFlags = hotFlags.map((isHot) => !isHot);
+  const nonHotFlags = listHotMonthFlags(climate).map((isHot) => !isHot);
   const coldestDays = YEAR_OFFSETS.map((yearOffset) => findColdestDay(climate, season + yearOffset));
   const mildMeanFlags = climate.monthlyMeanC.map((meanC) => meanC >= MIN_GROWING_TEMPERATURE_C);
   return {
@@ -88,7 +87,7 @@ function buildSeasonCalendar(climate: GardenClimate, season: number): SeasonCale
     frostFreeRanges:
       climate.frostDates &&
       yearlyFrostDays.map((days) => ({ startDay: days.springSafe, endDay: days.autumnMedian })),
-    hotMonthCount: hotFlags.filter(Boolean).length,
+    hotMonthCount: countHotMonths(climate),
     nonHotRanges: listMonthRanges(season, nonHotFlags),
     warmNightRanges: listWarmNightRanges(climate, season),
     warmNightsDay: findWarmingPeriod(climate, season, MIN_GROWING_TEMPERATURE_C)?.startDay ?? null,

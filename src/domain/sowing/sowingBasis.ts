@@ -9,13 +9,16 @@ export function listHotMonthFlags(climate: GardenClimate): boolean[] {
   return climate.monthlyHeatDays.map((heatDays) => heatDays >= HOT_MONTH_MIN_HEAT_DAYS);
 }
 
+export function countHotMonths(climate: GardenClimate): number {
+  return listHotMonthFlags(climate).filter(Boolean).length;
+}
+
 /** Frost alone gives wrong advice where it is rare or summers are hot, such as lettuce in a Phoenix July. */
 export function getSowingBasis(climate: GardenClimate): SowingSchedule['basis'] {
   if (climate.frostPattern !== 'regular') {
     return climate.frostPattern === 'rare' ? 'temperature' : 'frost';
   }
-  const hotMonthCount = listHotMonthFlags(climate).filter(Boolean).length;
   const isHotClimate =
-    climate.winterMinC > HOT_CLIMATE_WINTER_MIN_C && hotMonthCount >= HOT_CLIMATE_MIN_HOT_MONTHS;
+    climate.winterMinC > HOT_CLIMATE_WINTER_MIN_C && countHotMonths(climate) >= HOT_CLIMATE_MIN_HOT_MONTHS;
   return isHotClimate ? 'temperature' : 'frost';
 }

@@ -9,7 +9,7 @@ export const garden = {
     overdue: '{{count}} overdue',
     onTime: 'Nothing overdue',
     next: 'Next on {{date}}',
-    nothingPlanned: 'Nothing planned yet',
+    nothingPlanned: 'Nothing planned',
   },
   zone: {
     title: 'Zone card',

@@ -8,6 +8,7 @@ export const sowing = {
     tooShady: 'Too shady: gets {{hours}} {{months}}; needs {{minHours}}',
     marginalClimate: 'Enough light, but no month here has the right temperature',
     coolSummer: 'Enough light, but your summers are cool for it: best under cover',
+    hotSummer: 'Enough light, but it struggles through summers as hot as yours',
     coldWinter: 'Enough light, but it may not survive your winters unprotected',
     partialHarvest: 'Enough light, but frost will cut the harvest short',
     seasonTooShort: 'No window this year: the season is too short',

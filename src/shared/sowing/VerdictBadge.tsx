@@ -7,7 +7,7 @@ import type { IconName } from '../ui/Icon';
 export const VERDICT_APPEARANCES: Record<SuitabilityVerdict, { accent: AccentName; icon: IconName }> = {
   suited: { accent: 'green', icon: 'check-circle-outline' },
   marginal: { accent: 'orange', icon: 'alert-outline' },
-  unsuited: { accent: 'red', icon: 'close-circle-outline' },
+  unsuited: { accent: 'slate', icon: 'close-circle-outline' },
 };
 
 export function VerdictBadge({ verdict }: { verdict: SuitabilityVerdict }) {

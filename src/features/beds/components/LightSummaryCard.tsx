@@ -4,6 +4,7 @@ import { classifyLight, getMidsummerMonthIndex } from '../../../domain/sun/light
 import { formatMonth } from '../../../shared/format/dateText';
 import { formatHours } from '../../../shared/format/measureText';
 import { useAppState } from '../../../shared/hooks/useAppContext';
+import { HoursFigure } from '../../../shared/light/HoursFigure';
 import { LightBadge } from '../../../shared/light/LightBadge';
 import { MonthlyLightChart } from '../../../shared/light/MonthlyLightChart';
 import { AppText } from '../../../shared/ui/AppText';
@@ -18,10 +19,10 @@ export function LightSummaryCard({ effectiveHours, plainHours }: MonthlyLight) {
     <Card>
       <Row isSpread>
         <Column isFlexible>
-          <AppText variant="caption" tone="secondary">
-            <AppText variant="figure">{formatHours(effectiveHours[monthIndex])}</AppText>{' '}
-            {t('light.effectiveInMonth', { month: formatMonth(monthIndex) })}
-          </AppText>
+          <HoursFigure
+            hours={effectiveHours[monthIndex]}
+            caption={t('light.effectiveInMonth', { month: formatMonth(monthIndex) })}
+          />
           <AppText variant="caption" tone="secondary">
             {t('light.plainHours', { hours: formatHours(plainHours[monthIndex]) })}
           </AppText>

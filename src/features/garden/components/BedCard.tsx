@@ -11,6 +11,7 @@ import { formatHours } from '../../../shared/format/measureText';
 import { useAppState } from '../../../shared/hooks/useAppContext';
 import { useIsLargeText } from '../../../shared/hooks/useIsLargeText';
 import { BedPlanThumbnail } from '../../../shared/light/BedPlanThumbnail';
+import { HoursFigure } from '../../../shared/light/HoursFigure';
 import { LightBadge } from '../../../shared/light/LightBadge';
 import { MonthlyLightSparkline } from '../../../shared/light/MonthlyLightSparkline';
 import { sizes, spacing } from '../../../shared/theme/metrics';
@@ -68,9 +69,7 @@ export const BedCard = memo(function BedCard({ bed }: { bed: Bed }) {
           </Row>
           <Row gap="xs">
             <Column isFlexible>
-              <AppText variant="caption" tone="secondary">
-                <AppText variant="figure">{text.hours}</AppText> {t('beds.inMonth', text)}
-              </AppText>
+              <HoursFigure hours={bed.monthlyEffHours[monthIndex]} caption={t('beds.inMonth', text)} />
               <AppText variant="caption" tone="secondary">
                 {text.annual}
               </AppText>
