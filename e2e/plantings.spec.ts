@@ -56,8 +56,16 @@ test('a tomato goes from a February plan past the first frost and into the next 
   await pressButton(page, 'Back');
   await expectText(page, 'Nothing planted yet');
 
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Zone card/);
+  await pressButton(page, /^Frost dates/);
+  await pressButton(page, 'Log a frost');
+  await pressButton(page, 'Save');
+  await expectText(page, '1 of 3 autumns');
+
   await setPreviewOptions(page, { today: '2028-02-01' });
-  await selectTab(page, 'History');
+  await selectTab(page, 'Garden');
+  await openBedView(page, 'History');
   await pressButton(page, /^Repeat Tomato/);
   await pressButton(page, 'Save');
   await selectTab(page, 'Plantings');
