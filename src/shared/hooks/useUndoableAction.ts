@@ -1,7 +1,7 @@
 import type { AppContext } from '../../store/appContext';
 import type { Commit } from '../../store/commitChanges';
-import { useActionRunner } from '../hooks/useActionRunner';
-import { useUndoMessage } from '../hooks/useUndoMessage';
+import { useActionRunner } from './useActionRunner';
+import { useUndoMessage } from './useUndoMessage';
 
 /** Returns a function that runs an action, shows `message` with Undo, and resolves with whether it was saved. */
 export function useUndoableAction() {

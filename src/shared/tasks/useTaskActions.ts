@@ -3,7 +3,7 @@ import type { IsoDate } from '../../domain/dates/isoDate';
 import type { Task } from '../../domain/records/planting';
 import { completeTask, reopenTask, rescheduleTask, skipTask } from '../../store/taskActions';
 import { formatFullDate } from '../format/dateText';
-import { useUndoableAction } from '../plantings/useUndoableAction';
+import { useUndoableAction } from '../hooks/useUndoableAction';
 
 /** Each action shows its result with Undo, or its failure. `title` names the task in the message. */
 export function useTaskActions(task: Task, title: string) {

@@ -10,7 +10,7 @@ import { SegmentedField } from '../../../shared/forms/SegmentedField';
 import { useAppState } from '../../../shared/hooks/useAppContext';
 import { Sheet } from '../../../shared/overlays/Sheet';
 import { formatHarvestAmount } from '../../../shared/plantings/harvestText';
-import { useUndoableAction } from '../../../shared/plantings/useUndoableAction';
+import { useUndoableAction } from '../../../shared/hooks/useUndoableAction';
 import type { ButtonProps } from '../../../shared/ui/Button';
 import { deleteHarvest, saveHarvest } from '../../../store/harvestActions';
 import { createHarvestFormSchema } from '../forms/harvestForm';

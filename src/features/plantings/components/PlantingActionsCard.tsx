@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../../../shared/overlays/confirmation';
-import { useUndoableAction } from '../../../shared/plantings/useUndoableAction';
+import { useUndoableAction } from '../../../shared/hooks/useUndoableAction';
 import { Card } from '../../../shared/ui/Card';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { deletePlanting, finishPlanting, reopenPlanting } from '../../../store/plantingActions';
