@@ -1,9 +1,9 @@
-import { addDays as addDaysToDate } from 'date-fns/addDays';
 import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { formatISO } from 'date-fns/formatISO';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 import { parseISO } from 'date-fns/parseISO';
+import { getOrCompute } from '../records/collections';
 
 /** A calendar date as `YYYY-MM-DD`, never an instant. String order is date order. */
 export type IsoDate = string;
@@ -21,8 +21,22 @@ export function parseIsoDate(date: IsoDate): Date {
   return parseISO(date);
 }
 
+/** Days since 1970-01-01. Day arithmetic in integers is exact in every time zone, and fast on Hermes. */
+export type EpochDay = number;
+
+export function toEpochDay(date: IsoDate): EpochDay {
+  return Date.parse(date) / millisecondsInDay;
+}
+
+/** A garden's dates share a few hundred days a year, and formatting one costs more than computing it. */
+const datesByDay = new Map<EpochDay, IsoDate>();
+
+export function formatEpochDay(day: EpochDay): IsoDate {
+  return getOrCompute(datesByDay, day, () => new Date(day * millisecondsInDay).toISOString().slice(0, 10));
+}
+
 export function addDays(date: IsoDate, dayCount: number): IsoDate {
-  return toIsoDate(addDaysToDate(parseIsoDate(date), dayCount));
+  return formatEpochDay(toEpochDay(date) + dayCount);
 }
 
 export function subtractDays(date: IsoDate, dayCount: number): IsoDate {
@@ -39,7 +53,7 @@ export function getMonthBounds(date: IsoDate): { startDate: IsoDate; endDate: Is
 
 /** The result is negative when `endDate` is before `startDate`. */
 export function countDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
-  return differenceInCalendarDays(parseIsoDate(endDate), parseIsoDate(startDate));
+  return toEpochDay(endDate) - toEpochDay(startDate);
 }
 
 export function getLaterDate(first: IsoDate, second: IsoDate): IsoDate {
