@@ -49,13 +49,9 @@ export function PreviewShell() {
 
   return (
     <div className="shell">
-      <iframe
-        ref={frameRef}
-        className="phone"
-        title="Sowlight"
-        src={initialUrl}
-        onLoad={removeSampleParameter}
-      />
+      <div className="phone">
+        <iframe ref={frameRef} title="Sowlight" src={initialUrl} onLoad={removeSampleParameter} />
+      </div>
       <aside className="panel">
         <h1>Developer panel</h1>
         <h2>Replace the stored data</h2>

@@ -15,8 +15,16 @@
   height: min(844px, calc(100vh - 48px));
   border: 10px solid #101514;
   border-radius: 52px;
+  overflow: hidden;
   background: #05261f;
   box-shadow: 0 24px 60px rgb(5 38 31 / 35%);
+}
+
+.phone iframe {
+  display: block;
+  width: 100%;
+  height: 100%;
+  border: 0;
 }
 
 .panel {

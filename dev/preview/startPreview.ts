@@ -1,6 +1,7 @@
 import { clear } from 'idb-keyval';
 import type { Records } from '../../src/domain/records/records';
 import type { Settings } from '../../src/domain/settings/settings';
+import { readSettings } from '../../src/storage/settingsRepository';
 import { createAppContext } from '../../src/store/appContext';
 import { commitChanges } from '../../src/store/commitChanges';
 import { loadStoredState } from '../../src/store/loadActions';
@@ -77,6 +78,11 @@ export async function startPreview(): Promise<PreviewServices> {
     }
   }
 
+  // The fake store has no memory, so a purchase made in the preview is read back from the settings.
+  const { isPro, trialEndsAt } = await readSettings(services.settingsStorage);
+  if (isPro && !url.searchParams.has('subscription')) {
+    requestedOptions.subscription = trialEndsAt ? 'inTrial' : 'subscribed';
+  }
   setOptions(requestedOptions);
   window.preview = { services, setOptions };
   return services;
