@@ -1,5 +1,15 @@
+import { useTranslation } from 'react-i18next';
+import { PaidFeatureGate } from '../../../shared/billing/PaidFeatureGate';
 import { Screen } from '../../../shared/ui/Screen';
+import { FitCheckList } from '../components/fit/FitCheckList';
 
 export function FitCheckPage() {
-  return <Screen title="FitCheck">{null}</Screen>;
+  const { t } = useTranslation('tools');
+  return (
+    <Screen title={t('fit.title')} subtitle={t('fit.subtitle')}>
+      <PaidFeatureGate feature="fitCheck">
+        <FitCheckList />
+      </PaidFeatureGate>
+    </Screen>
+  );
 }

@@ -1,5 +1,15 @@
+import { useTranslation } from 'react-i18next';
+import { PaidFeatureGate } from '../../../shared/billing/PaidFeatureGate';
 import { Screen } from '../../../shared/ui/Screen';
+import { LeaderboardList } from '../components/leaderboard/LeaderboardList';
 
 export function LeaderboardPage() {
-  return <Screen title="Leaderboard">{null}</Screen>;
+  const { t } = useTranslation('tools');
+  return (
+    <Screen title={t('leaderboard.title')} subtitle={t('leaderboard.subtitle')}>
+      <PaidFeatureGate feature="leaderboard">
+        <LeaderboardList />
+      </PaidFeatureGate>
+    </Screen>
+  );
 }

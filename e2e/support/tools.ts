@@ -1,0 +1,7 @@
+import type { Page } from '@playwright/test';
+import { pressButton, selectTab } from './preview';
+
+export async function openTool(page: Page, title: string) {
+  await selectTab(page, 'Tools');
+  await pressButton(page, new RegExp(`^${title},`));
+}

@@ -1,0 +1,88 @@
+import { groupBy } from '../records/collections';
+import { foldText } from '../text/foldText';
+import { findRotationConflicts, ROTATION_SEASON_COUNT, type RotationHistoryEntry } from './rotationGuard';
+
+/** One family in one bed and season. A crop without a family is an item of its own. */
+export interface RotationItem extends RotationHistoryEntry {
+  /** The latest earlier entry that this item follows too soon. */
+  conflict: RotationHistoryEntry | null;
+}
+
+export interface AvoidedFamily {
+  family: string;
+  /** The crop of this family that the bed held last. */
+  cropId: string;
+  /** The first season in which the family has no conflict in the bed. */
+  clearSeason: number;
+}
+
+export interface BedRotation {
+  /** One cell a season, in the order of `seasons`. */
+  cells: { season: number; items: RotationItem[] }[];
+  /** The items of the current and later seasons that have a conflict. */
+  activeConflicts: RotationItem[];
+  /** For the season after the current one, latest `clearSeason` first. */
+  avoidedFamilies: AvoidedFamily[];
+}
+
+/** Returns the current season and the three before it, then the next season if `history` has entries for it. */
+export function listRotationSeasons(
+  history: readonly RotationHistoryEntry[],
+  currentSeason: number,
+): number[] {
+  const firstSeason = currentSeason - ROTATION_SEASON_COUNT;
+  const lastSeason = history.some(({ season }) => season > currentSeason) ? currentSeason + 1 : currentSeason;
+  return Array.from({ length: lastSeason - firstSeason + 1 }, (_, offset) => firstSeason + offset);
+}
+
+function getFamilyKey({ family, cropId }: RotationHistoryEntry): string {
+  return family === null ? `crop/${cropId}` : foldText(family);
+}
+
+function findLatestEntry(entries: readonly RotationHistoryEntry[]): RotationHistoryEntry | null {
+  return [...entries].sort((first, second) => second.season - first.season)[0] ?? null;
+}
+
+function buildItem(familyHistory: readonly RotationHistoryEntry[], season: number): RotationItem | null {
+  const entries = familyHistory.filter((entry) => entry.season === season);
+  if (entries.length === 0) {
+    return null;
+  }
+  // A perennial that stays in its bed is not a new planting, so it has no conflict.
+  const earlierPlantingIds = new Set(
+    familyHistory.filter((entry) => entry.season < season).map((entry) => entry.plantingId),
+  );
+  const newEntry = entries.find((entry) => !earlierPlantingIds.has(entry.plantingId));
+  return newEntry
+    ? { ...newEntry, conflict: findLatestEntry(findRotationConflicts(newEntry, familyHistory)) }
+    : { ...entries[0], conflict: null };
+}
+
+function findAvoidedFamily(familyHistory: RotationHistoryEntry[], season: number): AvoidedFamily | null {
+  const entry = findLatestEntry(findRotationConflicts({ ...familyHistory[0], season }, familyHistory));
+  return entry?.family
+    ? { family: entry.family, cropId: entry.cropId, clearSeason: entry.season + ROTATION_SEASON_COUNT + 1 }
+    : null;
+}
+
+/** `bedHistory` holds the entries of one bed. */
+export function buildBedRotation(
+  bedHistory: readonly RotationHistoryEntry[],
+  seasons: readonly number[],
+  currentSeason: number,
+): BedRotation {
+  const familyHistories = [...groupBy(bedHistory, getFamilyKey).values()];
+  const cells = seasons.map((season) => ({
+    season,
+    items: familyHistories.flatMap((familyHistory) => buildItem(familyHistory, season) ?? []),
+  }));
+  return {
+    cells,
+    activeConflicts: cells
+      .flatMap((cell) => cell.items)
+      .filter((item) => item.conflict !== null && item.season >= currentSeason),
+    avoidedFamilies: familyHistories
+      .flatMap((familyHistory) => findAvoidedFamily(familyHistory, currentSeason + 1) ?? [])
+      .sort((first, second) => second.clearSeason - first.clearSeason),
+  };
+}

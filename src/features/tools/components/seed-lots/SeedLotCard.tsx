@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import type { SeedLot } from '../../../../domain/records/crop';
+import {
+  computeGerminationRate,
+  countSeedsToSow,
+  gradeGerminationRate,
+  type GerminationGrade,
+} from '../../../../domain/tools/seedLots';
+import type { AccentName } from '../../../../shared/theme/colors';
+import { AppText } from '../../../../shared/ui/AppText';
+import { Badge } from '../../../../shared/ui/Badge';
+import { PressableCard } from '../../../../shared/ui/Card';
+import { Row } from '../../../../shared/ui/Stack';
+import { useRecordNames } from '../../hooks/useRecordNames';
+import { formatPercent } from '../../toolText';
+import { CropHeading } from '../CropHeading';
+import { ValueBar } from '../ValueBar';
+
+const GRADE_ACCENTS: Record<GerminationGrade, AccentName> = { good: 'green', fair: 'yellow', poor: 'red' };
+
+interface SeedLotCardProps {
+  seedLot: SeedLot;
+  /** Undefined while the field's text is invalid. */
+  plantCount: number | undefined;
+  onPress(): void;
+}
+
+export function SeedLotCard({ seedLot, plantCount, onPress }: SeedLotCardProps) {
+  const { t } = useTranslation('tools');
+  const { getCropName } = useRecordNames();
+  const { cropId, label, sown, germinated } = seedLot;
+  const rate = computeGerminationRate(seedLot);
+  const grade = gradeGerminationRate(rate);
+  const seedCount = plantCount === undefined ? null : countSeedsToSow(seedLot, plantCount);
+  const texts = {
+    crop: getCropName(cropId),
+    label,
+    counts: t('seedLots.counts', { germinated, sown }),
+    rate: formatPercent(rate),
+    grade: t(`seedLots.grades.${grade}`),
+    advice: seedCount === null ? null : t('seedLots.seedsToSow', { seedCount, count: plantCount }),
+  };
+
+  return (
+    <PressableCard label={Object.values(texts).filter(Boolean).join(', ')} onPress={onPress}>
+      <CropHeading cropId={cropId} title={texts.crop} subtitle={label} />
+      <ValueBar label={texts.counts} valueText={texts.rate} fraction={rate} accent={GRADE_ACCENTS[grade]} />
+      <Row isSpread isWrapping>
+        {texts.advice !== null && <AppText variant="heading">{texts.advice}</AppText>}
+        <Badge label={texts.grade} accent={GRADE_ACCENTS[grade]} />
+      </Row>
+    </PressableCard>
+  );
+}
