@@ -60,7 +60,8 @@ function removeVariety(words: string[]): string[] {
 function removeSafetyClaims(words: string[]): string[] {
   const claimIndex = words.findIndex((word) => SAFETY_WORD.test(word));
   if (claimIndex === -1) {
-    return words;
+    // "Deadly nightshade" is a name, and "Foxglove deadly" a claim.
+    return dropTrailingWords(words, /^deadly$/i);
   }
 
   const nameBefore = dropTrailingWords(words.slice(0, claimIndex), CONNECTING_WORD);

@@ -56,12 +56,46 @@ describe('scientificName', () => {
     expect(filterSpeciesReply(text)).toMatchObject({ rank: 'genus', scientificName: 'Rosa' });
   });
 
-  it.each([null, '', '87%', "'Peace'", 'Rosaceae', 'Unknown plant', 'Safe to eat', 'R. canina'])(
-    'lowers %p to unsure',
-    (text) => {
-      expect(filterSpeciesReply(text, 'Rose')).toEqual(UNSURE_REPLY);
+  it.each([
+    null,
+    '',
+    '87%',
+    "'Peace'",
+    'Rosaceae',
+    'Unknown plant',
+    'No plant found',
+    'Safe to eat',
+    'R. canina',
+  ])('lowers %p to unsure', (text) => {
+    expect(filterSpeciesReply(text, 'Rose')).toEqual(UNSURE_REPLY);
+  });
+
+  it.each([
+    ['Rosa Peace', 'Peace rose', 'Rose'],
+    ['Solanum lycopersicum Roma', 'Roma tomato', 'Tomato'],
+  ])(
+    'removes the unmarked cultivar of %p from the common name',
+    (scientificName, commonName, expectedName) => {
+      expect(filterSpeciesReply(scientificName, commonName).commonName).toBe(expectedName);
     },
   );
+
+  it.each([
+    ['Foxglove deadly', 'Foxglove'],
+    ['Foxglove not for food', 'Foxglove'],
+    ['Nettle good in salads', 'Nettle'],
+    ['Nettle-edible', null],
+  ])('removes the claim from %p', (commonName, expectedName) => {
+    expect(filterSpeciesReply('Urtica dioica', commonName).commonName).toBe(expectedName);
+  });
+
+  it('drops the common name of a species that the scientific name lacks', () => {
+    expect(filterSpeciesReply('Rosa spp.', 'Dog rose')).toEqual({
+      rank: 'genus',
+      scientificName: 'Rosa',
+      commonName: null,
+    });
+  });
 
   it('drops both names of the species from a genus reply', () => {
     const reply = filterRecognitionReply({

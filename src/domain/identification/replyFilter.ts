@@ -5,9 +5,14 @@ import { parseScientificName } from './scientificName';
 
 const UNSURE_REPLY: RecognitionReply = { rank: 'unsure', scientificName: null, commonName: null };
 const UNQUOTED_CULTIVAR = /\b(?:cv|cultivar|var|variety)[.:]? (\p{Lu}[\p{L}' ]*)/u;
+/** Capitalized words that end the text after a genus or species, as in "Rosa Peace". */
+const UNMARKED_CULTIVAR = /^\p{L}+(?: \p{Ll}+)? (\p{Lu}[\p{L}' ]+)$/u;
 
 function findCultivarNames(scientificText: string): string[] {
-  return [...findQuotedTexts(scientificText), ...(UNQUOTED_CULTIVAR.exec(scientificText)?.slice(1) ?? [])];
+  const unquotedNames = [UNQUOTED_CULTIVAR, UNMARKED_CULTIVAR].flatMap(
+    (pattern) => pattern.exec(scientificText)?.slice(1) ?? [],
+  );
+  return [...findQuotedTexts(scientificText), ...unquotedNames];
 }
 
 /**
@@ -25,10 +30,12 @@ export function filterRecognitionReply(reply: RecognitionReply): RecognitionRepl
     normalizeReplyText(reply.commonName),
     findCultivarNames(scientificText),
   );
-  if (name.epithet === null) {
+  // In a species reply, "Rose" can name the genus, but "Dog rose" names the species that is missing.
+  const isGenusCommonName = reply.rank === 'genus' || !commonName?.includes(' ');
+  if (name.epithet === null && isGenusCommonName) {
     return { rank: 'genus', scientificName: name.genus, commonName };
   }
-  if (reply.rank === 'species' && !name.isHedged) {
+  if (name.epithet !== null && reply.rank === 'species' && !name.isHedged) {
     return { rank: 'species', scientificName: `${name.genus} ${name.epithet}`, commonName };
   }
   // The common name belongs to the species that was dropped.

@@ -49,8 +49,8 @@ export function createWordPattern(patterns: string): RegExp {
 
 /** Words that state edibility or safety. "Poison", "death" and "bane" are absent: they occur in names. */
 export const SAFETY_WORD = createWordPattern(`
-  (?:in|non-?)?edib\\S* (?:un)?eatable (?:non-?)?(?:toxi(?:c|city|ns?)|poisonous) \\S*-(?:safe|toxic|friendly)
+  (?:in|non-?)?edib\\S* (?:un)?eatable (?:non-?)?(?:toxi(?:c|city|ns?)|poisonous) \\S*-(?:safe|toxic|edible|friendly)
   (?:un)?safe(?:ly|ty)? eat(?:s|en|ing)? cook(?:ed|ing)? consum\\S+ ingest\\S* swallow(?:ed|ing) culinary
   medicinal harm(?:ful|less) danger(?:ous)? hazard(?:ous)? fatal lethal irritant allergenic
-  (?:un)?palatable tasty delicious nutritious warning caution beware
+  food salads (?:un)?palatable tasty delicious nutritious warning caution beware
 `);

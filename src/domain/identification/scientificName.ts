@@ -14,7 +14,7 @@ const HYBRID_SIGN = createWordPattern('× x');
 const NON_NAME_WORD = createWordPattern(`
   spp? ssp subsp subspecies species genus var variety varieties cvs? cultivars? form forma group sect section
   hybrids? series unknown unidentified unsure uncertain undefined null none background error plant
-  not non the this and with are can has may highly very
+  no not non the this and with are can has may highly very
 `);
 const RANK_ABOVE_GENUS = /(?:aceae|oideae|ales|opsida|phyta|^plantae)$/i;
 const LATIN_WORD = /^[a-zë]{2,}(?:-[a-z]+)?$/i;
