@@ -4,6 +4,7 @@ import { buildBed, buildFrostLog, buildGarden, buildPlanting, buildTask } from '
 import { replanTasks } from '../domain/plantings/replanTasks';
 import { EMPTY_RECORDS, type Records } from '../domain/records/records';
 import { SERVICE_TIMEOUT_MS } from '../services/serviceResult';
+import { selectGardenClimate } from './climateSelectors';
 import { loadStoredState } from './loadActions';
 import { changeLocation, createGarden, createGardenWithoutClimate } from './locationActions';
 
@@ -98,6 +99,33 @@ describe('createGardenWithoutClimate', () => {
 });
 
 describe('changeLocation', () => {
+  it('plans an unstarted planting for the next spring of the other hemisphere', async () => {
+    const tasks = LONDON_RECORDS.tasks.map((task) => ({ ...task, actualDate: null }));
+    const { context, readStoredState } = await createContext({
+      ...LONDON_RECORDS,
+      tasks,
+      plantings: [buildPlanting({ season: 2026 })],
+    });
+
+    await changeLocation(context, MELBOURNE, KEEP_AND_MOVE);
+
+    const { records } = await readStoredState();
+    expect(records.tasks.find(({ kind }) => kind === 'transplant').plannedDate).toMatch(/^2027-(09|10|11)/);
+  });
+
+  it('stops counting the confirmed frosts of the other hemisphere', async () => {
+    const { context } = await createContext({
+      frostLogs: [buildFrostLog({ date: '2026-04-05', isConfirmed: true })],
+    });
+
+    await changeLocation(context, MELBOURNE, KEEP_AND_MOVE);
+
+    const state = context.store.getState();
+    expect(selectGardenClimate(state).frostDates.springMedian).toBe(
+      state.records.climateSummaries[0].lastSpringMedian,
+    );
+  });
+
   it('recomputes the light of every bed', async () => {
     const { context, readStoredState } = await createContext(LONDON_RECORDS);
 

@@ -1,7 +1,12 @@
+import { CROP_CATALOG } from '../crops/cropCatalog';
+import type { IsoDate } from '../dates/isoDate';
+import { getHemisphere } from '../dates/season';
+import { resolveGardenClimate } from '../frost/resolveGardenClimate';
+import { createEditDraft } from '../plantings/plantingDraft';
+import { hasStarted, planPlanting, type PlantingPlan } from '../plantings/plantingPlan';
 import { replanTasks } from '../plantings/replanTasks';
 import { isMovableTask } from '../plantings/taskDates';
-import type { IsoDate } from '../dates/isoDate';
-import { groupBy } from '../records/collections';
+import { groupBy, indexById } from '../records/collections';
 import type { ClimateSummary, Garden } from '../records/garden';
 import type { Task } from '../records/planting';
 import type { RecordChanges, Records } from '../records/records';
@@ -26,6 +31,30 @@ export function listMovableTasks({ tasks, plantings }: Pick<Records, 'tasks' | '
   return tasks.filter((task) => isMovableTask(task) && !finishedIds.has(task.plantingId));
 }
 
+/** A season of the other hemisphere covers other months, so a planting not yet started takes its next window. */
+function replanUnstartedPlantings(records: Records, today: IsoDate): PlantingPlan[] {
+  const climate = resolveGardenClimate(records);
+  const cropsById = indexById([...CROP_CATALOG, ...records.customCrops]);
+  const tasksByPlantingId = groupBy(records.tasks, (task) => task.plantingId);
+  return records.plantings.flatMap((planting) => {
+    const crop = cropsById.get(planting.cropId);
+    const tasks = tasksByPlantingId.get(planting.id) ?? [];
+    if (!climate || !crop || planting.finishedDate !== null || hasStarted(tasks)) {
+      return [];
+    }
+    const draft = { ...createEditDraft(planting), season: null };
+    return planPlanting({ climate, crop, draft, today, existing: { planting, tasks } });
+  });
+}
+
+function buildTaskMoves(records: Records, isHemisphereChanged: boolean, today: IsoDate): Partial<Records> {
+  const plans = isHemisphereChanged ? replanUnstartedPlantings(records, today) : [];
+  const plantings = plans.map((plan) => plan.planting);
+  const replannedIds = new Set(plantings.map(({ id }) => id));
+  const otherTasks = replanTasks(records, today).filter((task) => !replannedIds.has(task.plantingId));
+  return { plantings, tasks: [...plans.flatMap((plan) => plan.tasks), ...otherTasks] };
+}
+
 export function buildRelocationChanges(
   records: Records,
   relocation: Relocation,
@@ -44,14 +73,18 @@ export function buildRelocationChanges(
     })),
   };
 
-  const frostLogs = shouldKeepFrostLogs ? records.frostLogs : [];
+  const isHemisphereChanged = getHemisphere(garden.lat) !== getHemisphere(records.gardens[0].lat);
+  // A confirmed April frost would otherwise count as the end of a southern spring.
+  const frostLogs = (shouldKeepFrostLogs ? records.frostLogs : []).map((log) =>
+    isHemisphereChanged ? { ...log, isConfirmed: false } : log,
+  );
   // Without `isRescheduled`, the next change of frost dates would move the tasks after all.
-  const tasks = shouldMoveTasks
-    ? replanTasks({ ...records, ...relocated, frostLogs }, today)
-    : listMovableTasks(records).map((task) => ({ ...task, isRescheduled: true }));
+  const taskChanges = shouldMoveTasks
+    ? buildTaskMoves({ ...records, ...relocated, frostLogs }, isHemisphereChanged, today)
+    : { tasks: listMovableTasks(records).map((task) => ({ ...task, isRescheduled: true })) };
 
   return {
-    saved: { ...relocated, tasks },
+    saved: { ...relocated, frostLogs, ...taskChanges },
     deleted: { frostLogs: shouldKeepFrostLogs ? [] : records.frostLogs },
   };
 }
