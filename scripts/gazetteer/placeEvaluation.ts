@@ -16,8 +16,16 @@ type LabelledQuery = z.infer<typeof labelledQuerySchema>;
 export function readLabelledQueries(csvPath: string): LabelledQuery[] {
   const rows = parse(readFileSync(csvPath), { bom: true, skip_empty_lines: true });
   return rows
-    .filter(([, lat], index) => index > 0 || lat?.trim() !== 'lat')
-    .map(([query, lat, lon]) => labelledQuerySchema.parse({ query, lat, lon }));
+    .filter(([, lat], index) => index > 0 || !/^\s*lat/i.test(lat))
+    .map(([query, lat, lon]) => {
+      const result = labelledQuerySchema.safeParse({ query, lat, lon });
+      if (!result.success) {
+        throw new Error(
+          `${csvPath}: query "${query}" needs a numeric lat and lon, received ${lat} and ${lon}`,
+        );
+      }
+      return result.data;
+    });
 }
 
 export async function findMisses(gazetteer: Gazetteer, labelledQueries: LabelledQuery[]) {

@@ -2,6 +2,7 @@ import type { JournalEntry } from '../domain/records/journalEntry';
 import type { PhotoPickResult, PhotoSource } from '../services/photoPicker';
 import type { AppContext } from './appContext';
 import { commitChanges } from './commitChanges';
+import { selectBedsById } from './gardenSelectors';
 import { deletePhotos, listPhotoFileNames, storePhoto } from './photoFiles';
 
 type AddPhotoResult = { status: 'stored'; fileName: string } | Exclude<PhotoPickResult, { status: 'picked' }>;
@@ -19,15 +20,17 @@ export function deleteUnusedPhotos(context: AppContext, fileNames: readonly stri
   return context.enqueueWrite(async () => {
     const usedNames = new Set(listPhotoFileNames(context.store.getState().records));
     const unusedNames = fileNames.filter((fileName) => !usedNames.has(fileName));
-    if (unusedNames.length > 0) {
-      await deletePhotos(context, unusedNames);
-    }
+    await deletePhotos(context, unusedNames);
   });
 }
 
 export async function saveJournalEntry(context: AppContext, entry: JournalEntry): Promise<void> {
   const storedEntry = context.store.getState().records.journalEntries.find(({ id }) => id === entry.id);
-  await commitChanges(context, () => ({ saved: { journalEntries: [entry] } }));
+  await commitChanges(context, (state) => {
+    // The bed may have been deleted in another tab while the form was open.
+    const bedId = selectBedsById(state).has(entry.bedId ?? '') ? entry.bedId : null;
+    return { saved: { journalEntries: [{ ...entry, bedId }] } };
+  });
   await deleteUnusedPhotos(context, storedEntry?.photoFileNames ?? []);
 }
 

@@ -25,6 +25,9 @@ export async function storePhoto(context: AppContext, pickedPath: string): Promi
 
 /** Never rejects: `sweepPhotos` deletes a remaining file at the next launch. */
 export async function deletePhotos(context: AppContext, fileNames: readonly string[]): Promise<void> {
+  if (!selectHasGarden(context.store.getState())) {
+    return;
+  }
   const directoryPath = getPhotoDirectoryPath(context);
   await Promise.allSettled(
     fileNames.map((fileName) => context.services.fileStorage.deletePath(`${directoryPath}/${fileName}`)),
