@@ -8,7 +8,7 @@ import type { Services } from '../services';
 import { asyncSettingsStorage } from './asyncSettingsStorage';
 import { createNotifeeReminderScheduler } from './notifeeReminderScheduler';
 import { createPhoneArchiver } from './phoneArchiver';
-import { PhoneDatePicker } from './PhoneDatePicker';
+import { createPhoneDatePicker, type SheetComponent } from './PhoneDatePicker';
 import { createPhoneDocumentPicker } from './phoneDocumentPicker';
 import { phoneFileSharer } from './phoneFileSharer';
 import { phoneFileStorage, readFileBytes } from './phoneFileStorage';
@@ -17,12 +17,17 @@ import NativeStoreBilling from './specs/NativeStoreBilling';
 import { createSqliteDatabase } from './sqliteDatabase';
 import { createStoreBilling } from './storeBilling';
 
-interface TableLoaders {
+interface NativeServicesOptions {
+  Sheet: SheetComponent;
   loadGazetteerTable(): Promise<string>;
   loadClimateTable(): Promise<string>;
 }
 
-export function createNativeServices({ loadGazetteerTable, loadClimateTable }: TableLoaders): Services {
+export function createNativeServices({
+  Sheet,
+  loadGazetteerTable,
+  loadClimateTable,
+}: NativeServicesOptions): Services {
   const gazetteer = createGazetteer(loadGazetteerTable);
   return {
     archiver: createPhoneArchiver(phoneFileStorage),
@@ -34,7 +39,7 @@ export function createNativeServices({ loadGazetteerTable, loadClimateTable }: T
     climateSource: createBundledClimateSource(loadClimateTable, gazetteer),
     clock: systemClock,
     database: createSqliteDatabase(),
-    DatePicker: PhoneDatePicker,
+    DatePicker: createPhoneDatePicker(Sheet),
     documentPicker: createPhoneDocumentPicker(phoneFileStorage),
     fileSharer: phoneFileSharer,
     fileStorage: phoneFileStorage,
