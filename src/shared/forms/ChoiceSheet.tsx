@@ -55,14 +55,17 @@ export function ChoiceSheet<Value>({ title, choices, value, onChange, onClose }:
         keyExtractor={(choice) => String(choice.value)}
         renderItem={renderChoice}
         initialNumToRender={24}
-        contentContainerStyle={styles.list}
+        style={styles.list}
+        contentContainerStyle={styles.listContent}
       />
     </Sheet>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  list: { paddingBottom: spacing.lg },
+  // Yoga stretches a content-sized parent to the available height for a child with a list's default `flexGrow`.
+  list: { flexGrow: 0 },
+  listContent: { paddingBottom: spacing.lg },
   choice: {
     justifyContent: 'center',
     paddingHorizontal: spacing.md,

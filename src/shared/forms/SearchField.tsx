@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { MAX_NAME_LENGTH } from '../../domain/records/limits';
@@ -14,10 +15,25 @@ interface SearchFieldProps extends Omit<TextInputProps, 'style'> {
   onChangeText(text: string): void;
 }
 
-export function SearchField({ label, ...inputProps }: SearchFieldProps) {
+export function SearchField({ label, value, onChangeText, ...inputProps }: SearchFieldProps) {
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
   const styles = useInputStyles();
+
+  // Inside a `Sheet`, `value` arrives one commit late. TextInput would write the stale text to the native
+  // view after each key, which moves the caret and interrupts the keyboard's composition.
+  const [text, setText] = useState(value);
+  const [previousValue, setPreviousValue] = useState(value);
+  if (value !== previousValue) {
+    setPreviousValue(value);
+    setText(value);
+  }
+
+  function changeText(nextText: string) {
+    setText(nextText);
+    onChangeText(nextText);
+  }
+
   return (
     <View style={styles.box}>
       <Icon name="magnify" tone="secondary" />
@@ -32,15 +48,12 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps) {
         autoCorrect={false}
         returnKeyType="search"
         style={styles.input}
+        value={text}
+        onChangeText={changeText}
         {...inputProps}
       />
-      {inputProps.value !== '' && (
-        <IconButton
-          icon="close"
-          variant="plain"
-          label={t('clearSearch')}
-          onPress={() => inputProps.onChangeText('')}
-        />
+      {text !== '' && (
+        <IconButton icon="close" variant="plain" label={t('clearSearch')} onPress={() => changeText('')} />
       )}
     </View>
   );

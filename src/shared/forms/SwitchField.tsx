@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { useTheme } from '../theme/theme';
 import { AppText } from '../ui/AppText';
@@ -22,7 +23,17 @@ export function SwitchField({ label, hint, value, onChange }: SwitchFieldProps) 
           </AppText>
         )}
       </Column>
-      <Switch aria-label={label} value={value} onValueChange={onChange} color={colors.accents.green.fill} />
+      <Switch
+        // React Native's Switch does not translate `aria-label`.
+        accessibilityLabel={label}
+        value={value}
+        onValueChange={onChange}
+        color={colors.accents.green.fill}
+        style={styles.control}
+      />
     </Row>
   );
 }
+
+// On iOS, a Switch defaults to `alignSelf: 'flex-start'`.
+const styles = StyleSheet.create({ control: { alignSelf: 'center' } });

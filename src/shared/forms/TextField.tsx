@@ -25,6 +25,8 @@ export function TextField({ label, hint, error, style, suffix, onBlur, ...inputP
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={fontScaleLimits.body}
           placeholderTextColor={colors.textPlaceholder}
+          // iOS then scrolls the form, and not the field, to follow the caret of a multiline field.
+          scrollEnabled={false}
           onFocus={() => setIsFocused(true)}
           onBlur={() => {
             setIsFocused(false);

@@ -1,6 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { fontScaleLimits, radii, sizes, spacing } from '../theme/metrics';
 import { createStyles } from '../theme/theme';
@@ -8,6 +8,7 @@ import { AppText } from '../ui/AppText';
 import { Button, type ButtonProps } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Column, Row } from '../ui/Stack';
+import { FormScrollView } from './FormScrollView';
 
 export interface ModalFrameProps {
   title: string;
@@ -69,14 +70,9 @@ export function ModalFrame({
       </Row>
       {pinnedContent && <View style={styles.pinnedContent}>{pinnedContent}</View>}
       {isScrollable ? (
-        <ScrollView
-          ref={scrollViewRef}
-          style={bodyStyle}
-          contentContainerStyle={styles.scrollContent}
-          keyboardShouldPersistTaps="handled"
-        >
+        <FormScrollView ref={scrollViewRef} style={bodyStyle} contentContainerStyle={styles.scrollContent}>
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={[bodyStyle, styles.staticContent]}>{children}</View>
       )}

@@ -39,6 +39,8 @@ export function Sheet({ hasEdits, onClose, ...frameProps }: SheetProps) {
       <NavigationContext value={navigation}>
         <KeyboardAvoidingView
           behavior="padding"
+          // A flattened view receives no escape gesture, and its children are reparented when it is hidden.
+          collapsable={false}
           role="dialog"
           aria-label={frameProps.title}
           aria-hidden={!isTopSheet}

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useId } from 'react';
+import { useEffectEvent, useId, useLayoutEffect } from 'react';
 import { BackHandler, Platform } from 'react-native';
 import { useStore } from 'zustand';
 import { useOverlayStore } from './overlayStore';
@@ -9,12 +9,13 @@ export function useSheetRegistration(onBackPress: () => void): boolean {
   const store = useOverlayStore();
   const handleBackPress = useEffectEvent(onBackPress);
 
-  useEffect(() => {
+  // A page that is frozen in the background removes its portals and layout effects, but keeps passive effects.
+  useLayoutEffect(() => {
     store.setState(({ sheetIds }) => ({ sheetIds: [...sheetIds, sheetId] }));
     return () => store.setState(({ sheetIds }) => ({ sheetIds: sheetIds.filter((id) => id !== sheetId) }));
   }, [sheetId, store]);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (Platform.OS !== 'android') {
       return;
     }
