@@ -1,6 +1,10 @@
 import { groupBy } from '../records/collections';
-import { foldText } from '../text/foldText';
-import { findRotationConflicts, ROTATION_SEASON_COUNT, type RotationHistoryEntry } from './rotationGuard';
+import {
+  findRotationConflicts,
+  ROTATION_SEASON_COUNT,
+  type RotationEntry,
+  type RotationHistoryEntry,
+} from './rotationGuard';
 
 /** One family in one bed and season. A crop without a family is an item of its own. */
 export interface RotationItem extends RotationHistoryEntry {
@@ -36,11 +40,17 @@ export function listRotationSeasons(
 }
 
 function getFamilyKey({ family, cropId }: RotationHistoryEntry): string {
-  return family === null ? `crop/${cropId}` : foldText(family);
+  return family === null ? `crop/${cropId}` : family.trim().toLowerCase();
 }
 
-function findLatestEntry(entries: readonly RotationHistoryEntry[]): RotationHistoryEntry | null {
-  return [...entries].sort((first, second) => second.season - first.season)[0] ?? null;
+/** Returns the latest entry of `history` that `candidate` follows too soon. */
+export function findLatestConflict(
+  candidate: RotationEntry,
+  history: readonly RotationHistoryEntry[],
+): RotationHistoryEntry | null {
+  return (
+    findRotationConflicts(candidate, history).sort((first, second) => second.season - first.season)[0] ?? null
+  );
 }
 
 function buildItem(familyHistory: readonly RotationHistoryEntry[], season: number): RotationItem | null {
@@ -54,12 +64,12 @@ function buildItem(familyHistory: readonly RotationHistoryEntry[], season: numbe
   );
   const newEntry = entries.find((entry) => !earlierPlantingIds.has(entry.plantingId));
   return newEntry
-    ? { ...newEntry, conflict: findLatestEntry(findRotationConflicts(newEntry, familyHistory)) }
+    ? { ...newEntry, conflict: findLatestConflict(newEntry, familyHistory) }
     : { ...entries[0], conflict: null };
 }
 
 function findAvoidedFamily(familyHistory: RotationHistoryEntry[], season: number): AvoidedFamily | null {
-  const entry = findLatestEntry(findRotationConflicts({ ...familyHistory[0], season }, familyHistory));
+  const entry = findLatestConflict({ ...familyHistory[0], season }, familyHistory);
   return entry?.family
     ? { family: entry.family, cropId: entry.cropId, clearSeason: entry.season + ROTATION_SEASON_COUNT + 1 }
     : null;

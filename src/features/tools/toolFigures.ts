@@ -23,6 +23,7 @@ export interface ToolFigure {
   value: string;
   caption: string;
   cropId?: string;
+  isWarning?: boolean;
 }
 
 const t = i18n.getFixedT(null, 'tools');
@@ -56,7 +57,11 @@ export const selectRotationFigure = createSelector(
   [selectRotationConflictCount, (state: AppState) => state.records.plantings.length > 0],
   (count, hasPlantings): ToolFigure | null =>
     hasPlantings
-      ? { value: t('rotation.repeatCount', { count }), caption: t('rotation.repeatCaption', { count }) }
+      ? {
+          value: t('rotation.repeatCount', { count }),
+          caption: t('rotation.repeatCaption', { count }),
+          isWarning: count > 0,
+        }
       : null,
 );
 

@@ -10,7 +10,7 @@ export const tools = {
   overview: {
     subtitle: 'Learning from your own beds',
     unlock: 'See Sowlight Pro',
-    locked: 'Part of Pro',
+    locked: 'Locked',
     lockedBadge: 'Pro',
   },
   rotation: {
@@ -60,6 +60,7 @@ export const tools = {
     harvestColumn: 'Pick',
     rowSummary: 'Sowing {{number}}. {{phases}}',
     truncated: 'A ladder holds up to {{count}} sowings. Leave more days between them to reach {{date}}.',
+    rotationTitle: 'This family is back too soon in this bed',
     nextSeason: 'The last safe sow has passed for this season, so this ladder is for {{season}}.',
     save_one: 'Add 1 sowing',
     save_other: 'Add {{count}} sowings',
@@ -155,8 +156,9 @@ export const tools = {
     },
     monthSummary: '{{month}} {{hours}}',
     lowSun: {
-      title: 'It’s the season, not your beds',
-      message: 'Even a bed with no shade at all gets only {{hours}} {{months}}. Try a date in spring.',
+      title: 'The sun is low in these months',
+      message:
+        'Even a bed with no shade at all gets only {{hours}} {{months}}, so your beds are not to blame.',
     },
     outsideWindow: 'That is outside its planting window here. The next one opens on {{date}}.',
     hint: 'Add a bed to check a plant tag against it.',

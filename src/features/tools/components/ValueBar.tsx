@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useIsLargeText } from '../../../shared/hooks/useIsLargeText';
 import type { AccentName } from '../../../shared/theme/colors';
 import { radii } from '../../../shared/theme/metrics';
 import { createStyles, useTheme } from '../../../shared/theme/theme';
@@ -19,9 +20,10 @@ interface ValueBarProps {
 export function ValueBar({ label, valueText, fraction, accent }: ValueBarProps) {
   const { colors } = useTheme();
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
-    <Column gap="xs" accessible role="img" aria-label={`${label}: ${valueText}`}>
-      <Row isSpread>
+    <Column gap="xs" accessible role="group" aria-label={`${label}: ${valueText}`}>
+      <Row isSpread isWrapping={isLargeText}>
         <AppText variant="label">{label}</AppText>
         <AppText variant="heading" tone={accent} style={styles.value}>
           {valueText}

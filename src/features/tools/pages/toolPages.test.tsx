@@ -42,7 +42,7 @@ describe('the Tools tab', () => {
   it('locks every tool and shows no figure when isPro is false', async () => {
     await renderPage('Tools', undefined, { records });
 
-    expect(screen.getAllByRole('button', { name: /Part of Pro/ })).toHaveLength(6);
+    expect(screen.getAllByRole('button', { name: /Locked$/ })).toHaveLength(6);
     expect(screen.queryByText('Sungold')).toBeNull();
   });
 });
@@ -102,6 +102,13 @@ describe('the succession ladder', () => {
         earliestOutdoorDate,
       })),
     );
+  });
+
+  it('warns when the family was in the chosen bed in the last three seasons', async () => {
+    const plantings = [buildPlanting({ bedId: 'shady-bed', cropId: 'kale', season: 2025 })];
+    await renderPage('SuccessionLadder', params, { ...options, records: { ...options.records, plantings } });
+
+    expect(screen.getByText('Radish in 2027 follows Kale in 2025.')).toBeOnTheScreen();
   });
 
   it('names the range and offers no save for an interval of 0', async () => {

@@ -14,7 +14,7 @@ import { AppText } from '../../../../shared/ui/AppText';
 import { Card } from '../../../../shared/ui/Card';
 import { CardTitle } from '../../../../shared/ui/CardTitle';
 import { Column, Row } from '../../../../shared/ui/Stack';
-import { useRecordNames } from '../../hooks/useRecordNames';
+import { useRecordText } from '../../hooks/useRecordText';
 
 /** Holds "28 May" at the largest text size of a chart. */
 const DATE_COLUMN_WIDTH = 46;
@@ -42,7 +42,7 @@ function DateLabel({ text, isHarvest }: { text: string; isHarvest?: boolean }) {
 
 export function LadderChart({ climate, season, sowings }: LadderChartProps) {
   const { t } = useTranslation('tools');
-  const { getSeasonName } = useRecordNames();
+  const { getSeasonName } = useRecordText();
   const allSpans = sowings.flat();
   const axis = {
     startDate: getMonthBounds(allSpans[0].startDate).startDate,

@@ -10,13 +10,14 @@ import { ToolEmptyState } from '../ToolEmptyState';
 import { CropSuggestions } from './CropSuggestions';
 import { LadderFields } from './LadderFields';
 import { LadderPreview } from './LadderPreview';
+import { LadderRotationNotice } from './LadderRotationNotice';
 
 export function LadderPlanner(params: LadderParams) {
   const { t } = useTranslation('tools');
   const climate = useAppState(selectGardenClimate);
   const hasBeds = useAppState((state) => state.records.beds.length > 0);
   const planner = useLadderPlanner(params);
-  const { crop, ladder } = planner;
+  const { crop, bedFit, ladder } = planner;
 
   if (!hasBeds) {
     return (
@@ -45,6 +46,7 @@ export function LadderPlanner(params: LadderParams) {
       )}
       {crop && ladder && (
         <>
+          {bedFit && <LadderRotationNotice bedId={bedFit.bed.id} crop={crop} season={ladder.season} />}
           <LadderPreview climate={climate} crop={crop} ladder={ladder} />
           <Button
             icon="calendar-plus"

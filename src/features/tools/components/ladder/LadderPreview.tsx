@@ -11,7 +11,7 @@ import { buildPhaseSpans } from '../../../../shared/plantings/phaseSpans';
 import { Notice } from '../../../../shared/ui/Notice';
 import { StatTile, TileGrid } from '../../../../shared/ui/StatTile';
 import { selectCurrentSeason } from '../../../../store/gardenSelectors';
-import { useRecordNames } from '../../hooks/useRecordNames';
+import { useRecordText } from '../../hooks/useRecordText';
 import { LadderChart } from './LadderChart';
 
 interface LadderPreviewProps {
@@ -22,7 +22,7 @@ interface LadderPreviewProps {
 
 export const LadderPreview = memo(function LadderPreview({ climate, crop, ladder }: LadderPreviewProps) {
   const { t } = useTranslation('tools');
-  const { getSeasonName } = useRecordNames();
+  const { getSeasonName } = useRecordText();
   const today = useAppState((state) => state.today);
   const currentSeason = useAppState(selectCurrentSeason);
 

@@ -9,7 +9,7 @@ import { Card } from '../../../../shared/ui/Card';
 import { Icon } from '../../../../shared/ui/Icon';
 import { IconDisc } from '../../../../shared/ui/IconDisc';
 import { Column, Row } from '../../../../shared/ui/Stack';
-import { useRecordNames } from '../../hooks/useRecordNames';
+import { useRecordText } from '../../hooks/useRecordText';
 import { formatYield } from '../../toolText';
 import { CropHeading } from '../CropHeading';
 import { ValueBar } from '../ValueBar';
@@ -63,7 +63,7 @@ function ResultRow({ leaderboard: { unit, results }, index }: { leaderboard: Lea
 
 export const LeaderboardCard = memo(function LeaderboardCard({ leaderboard }: { leaderboard: Leaderboard }) {
   const { t } = useTranslation('tools');
-  const { getCropName } = useRecordNames();
+  const { getCropName } = useRecordText();
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   const { cropId, unit, results } = leaderboard;
   return (

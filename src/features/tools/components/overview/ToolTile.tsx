@@ -42,7 +42,15 @@ export function ToolTile({ toolName, isLocked }: { toolName: ToolName; isLocked:
 
   return (
     <PressableCard
-      label={[title, isLocked ? t('overview.locked') : figure?.value, caption].filter(Boolean).join(', ')}
+      label={[
+        isLocked && t('overview.lockedBadge'),
+        title,
+        figure?.value,
+        caption,
+        isLocked && t('overview.locked'),
+      ]
+        .filter(Boolean)
+        .join(', ')}
       accent={accent}
       onPress={() => navigation.navigate(pageName)}
       style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * fontScale }]}
@@ -58,7 +66,7 @@ export function ToolTile({ toolName, isLocked }: { toolName: ToolName; isLocked:
       <Column gap="xxs">
         <AppText variant={figure ? 'bodyStrong' : 'heading'}>{title}</AppText>
         {figure && (
-          <AppText variant="figure" tone={accent} numberOfLines={2}>
+          <AppText variant="figure" tone={figure.isWarning ? 'orange' : accent} numberOfLines={2}>
             {figure.value}
           </AppText>
         )}

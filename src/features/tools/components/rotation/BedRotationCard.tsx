@@ -13,12 +13,12 @@ import { Notice } from '../../../../shared/ui/Notice';
 import { Column, Row } from '../../../../shared/ui/Stack';
 import { selectCurrentSeason } from '../../../../store/gardenSelectors';
 import type { RotationRow } from '../../../../store/toolSelectors';
-import { useRecordNames } from '../../hooks/useRecordNames';
+import { useRecordText } from '../../hooks/useRecordText';
 import { SeasonCells } from './SeasonCells';
 
 function AvoidedFamilyRow({ family, cropId, clearSeason }: AvoidedFamily) {
   const { t } = useTranslation('tools');
-  const { getSeasonName } = useRecordNames();
+  const { getSeasonName } = useRecordText();
   return (
     <Row>
       <CropIllustration cropId={cropId} size={sizes.iconLarge} />
@@ -34,19 +34,12 @@ function AvoidedFamilyRow({ family, cropId, clearSeason }: AvoidedFamily) {
 
 export const BedRotationCard = memo(function BedRotationCard({ row }: { row: RotationRow }) {
   const { t } = useTranslation('tools');
-  const { getCropName, getSeasonName } = useRecordNames();
+  const { getSeasonName, formatConflict } = useRecordText();
   const currentSeason = useAppState(selectCurrentSeason);
   const { bed, cells, activeConflicts, avoidedFamilies } = row;
   const season = getSeasonName(currentSeason + 1);
-  const conflictTexts = activeConflicts.flatMap(({ conflict, ...item }) =>
-    conflict
-      ? t('rotation.conflict', {
-          crop: getCropName(item.cropId),
-          season: getSeasonName(item.season),
-          earlierCrop: getCropName(conflict.cropId),
-          earlierSeason: getSeasonName(conflict.season),
-        })
-      : [],
+  const conflictTexts = activeConflicts.flatMap((item) =>
+    item.conflict ? formatConflict(item, item.conflict) : [],
   );
   const hasConflicts = conflictTexts.length > 0;
 

@@ -6,7 +6,7 @@ import { fontScaleLimits, radii, sizes, spacing } from '../../../../shared/theme
 import { createStyles } from '../../../../shared/theme/theme';
 import { AppText } from '../../../../shared/ui/AppText';
 import { Icon } from '../../../../shared/ui/Icon';
-import { useRecordNames } from '../../hooks/useRecordNames';
+import { useRecordText } from '../../hooks/useRecordText';
 
 const ILLUSTRATION_SIZE = 26;
 const RING_WIDTH = 2;
@@ -33,7 +33,7 @@ export function SeasonCells({
 }: Pick<BedRotation, 'cells'> & { currentSeason: number }) {
   const { t } = useTranslation('tools');
   const styles = useStyles();
-  const { getCropName, getSeasonName } = useRecordNames();
+  const { getCropName, getSeasonName } = useRecordText();
   const formatItem = ({ cropId, conflict }: RotationItem) =>
     conflict ? t('rotation.cellRepeat', { crop: getCropName(cropId) }) : getCropName(cropId);
   const summaries = cells.map(({ season, items }) =>

@@ -11,7 +11,7 @@ import { AppText } from '../../../../shared/ui/AppText';
 import { Badge } from '../../../../shared/ui/Badge';
 import { PressableCard } from '../../../../shared/ui/Card';
 import { Row } from '../../../../shared/ui/Stack';
-import { useRecordNames } from '../../hooks/useRecordNames';
+import { useRecordText } from '../../hooks/useRecordText';
 import { formatPercent } from '../../toolText';
 import { CropHeading } from '../CropHeading';
 import { ValueBar } from '../ValueBar';
@@ -27,7 +27,7 @@ interface SeedLotCardProps {
 
 export function SeedLotCard({ seedLot, plantCount, onPress }: SeedLotCardProps) {
   const { t } = useTranslation('tools');
-  const { getCropName } = useRecordNames();
+  const { getCropName } = useRecordText();
   const { cropId, label, sown, germinated } = seedLot;
   const rate = computeGerminationRate(seedLot);
   const grade = gradeGerminationRate(rate);
@@ -37,8 +37,8 @@ export function SeedLotCard({ seedLot, plantCount, onPress }: SeedLotCardProps) 
     label,
     counts: t('seedLots.counts', { germinated, sown }),
     rate: formatPercent(rate),
-    grade: t(`seedLots.grades.${grade}`),
     advice: seedCount === null ? null : t('seedLots.seedsToSow', { seedCount, count: plantCount }),
+    grade: t(`seedLots.grades.${grade}`),
   };
 
   return (
