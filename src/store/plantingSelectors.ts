@@ -2,7 +2,12 @@ import { createSelector } from 'reselect';
 import type { PlantingDraft } from '../domain/plantings/plantingDraft';
 import { planPlanting, type PlantingPlan } from '../domain/plantings/plantingPlan';
 import { isCurrentPlanting } from '../domain/plantings/plantingStatus';
-import { buildTaskIndex, updateTaskIndex, type TaskIndex } from '../domain/plantings/taskIndex';
+import {
+  buildTaskIndex,
+  updateTaskIndex,
+  type TaskIndex,
+  type TaskLookup,
+} from '../domain/plantings/taskIndex';
 import type { Bed } from '../domain/records/bed';
 import { groupBy, indexById } from '../domain/records/collections';
 import type { Crop } from '../domain/records/crop';
@@ -37,7 +42,7 @@ export function selectTaskIndex(state: AppState): TaskIndex {
 }
 
 /** A planting's array keeps its identity while other plantings' tasks are updated. */
-export function selectTasksByPlantingId(state: AppState): ReadonlyMap<string, readonly Task[]> {
+export function selectTasksByPlantingId(state: AppState): TaskLookup {
   return selectTaskIndex(state).tasksByPlantingId;
 }
 

@@ -1,10 +1,14 @@
+import { createSelector } from 'reselect';
 import type { IsoDate } from '../domain/dates/isoDate';
+import { getOrCompute } from '../domain/records/collections';
 import type { Task } from '../domain/records/planting';
 import { findLastFiredDate } from '../domain/reminders/reminderPlan';
 import type { Settings } from '../domain/settings/settings';
 import { i18n } from '../i18n/i18n';
 import type { AppContext, AppState } from './appContext';
-import { selectPlantingDetails } from './plantingSelectors';
+import { selectCropsById } from './cropSelectors';
+import { selectBedsById } from './gardenSelectors';
+import { selectPlantingDetails, selectPlantingsById } from './plantingSelectors';
 import { formatTaskTitle } from './plantingText';
 import { updateSettings } from './settingsActions';
 import { selectOpenTasks } from './taskSelectors';
@@ -14,11 +18,22 @@ export const REFILL_DELAY_MS = 300;
 
 const lastRefills = new WeakMap<AppContext['store'], Promise<void>>();
 
-function describeTask(state: AppState, task: Task): string {
+/** A line depends only on these tables, so an edit of a task builds no line again. */
+const selectTaskLineCache = createSelector(
+  [selectPlantingsById, selectCropsById, selectBedsById],
+  () => new Map<string, string>(),
+);
+
+function buildTaskLine(state: AppState, task: Task): string {
   const details = selectPlantingDetails(state, task.plantingId);
   return details
     ? i18n.t('reminders:taskLine', { title: formatTaskTitle(task, details), bed: details.bed.name })
     : i18n.t(`tasks:kinds.${task.kind}`);
+}
+
+export function describeTask(state: AppState, task: Task): string {
+  const key = `${task.plantingId}/${task.kind}`;
+  return getOrCompute(selectTaskLineCache(state), key, () => buildTaskLine(state, task));
 }
 
 function resolveLastReminderDate({ nextReminderAt, lastReminderDate }: Settings, now: Date): IsoDate | null {

@@ -1,6 +1,6 @@
 import { createSelector } from 'reselect';
 import type { IsoDate } from '../domain/dates/isoDate';
-import { listTasksBetween } from '../domain/plantings/taskIndex';
+import { listTasksBetween, type TaskLookup } from '../domain/plantings/taskIndex';
 import {
   compareTasks,
   getTaskStatus,
@@ -23,7 +23,7 @@ const selectToday = (state: AppState) => state.today;
 
 function createStatusResolver(
   plantingsById: ReadonlyMap<string, Planting>,
-  tasksByPlantingId: ReadonlyMap<string, readonly Task[]>,
+  tasksByPlantingId: TaskLookup,
   today: IsoDate,
 ): (task: Task) => TaskStatus {
   return (task) => {
@@ -44,11 +44,9 @@ export function selectTaskStatus(state: AppState, task: Task): TaskStatus {
 
 /** The overdue, due and upcoming tasks, in date order. */
 export const selectOpenTasks = createSelector(
-  [selectTaskIndex, selectStatusResolver, selectToday],
-  (index, getStatus, today): readonly Task[] =>
-    [...index.outstandingTasks, ...listTasksBetween(index, today).filter(isDeadlineTask)]
-      .filter((task) => isOpenStatus(getStatus(task)))
-      .sort(compareTasks),
+  [selectTaskIndex, selectStatusResolver],
+  (index, getStatus): readonly Task[] =>
+    index.outstandingTasks.filter((task) => isOpenStatus(getStatus(task))),
 );
 
 export interface TaskCounts {
@@ -59,14 +57,15 @@ export interface TaskCounts {
 
 export const selectTaskCounts = createSelector(
   [selectOpenTasks, selectToday],
-  (openTasks, today): TaskCounts => ({
-    dueCount: openTasks.filter((task) => task.plannedDate === today).length,
-    overdueCount: openTasks.filter((task) => task.plannedDate < today).length,
-  }),
+  (openTasks, today): TaskCounts => {
+    const currentTasks = openTasks.filter((task) => task.plannedDate <= today);
+    const dueCount = currentTasks.filter((task) => task.plannedDate === today).length;
+    return { dueCount, overdueCount: currentTasks.length - dueCount };
+  },
 );
 
-/** The done, skipped and open tasks whose `getTaskDate` is in the inclusive range, in date order. */
-export const selectTasksInRange = createSelector(
+/** The done, skipped and open tasks whose `getTaskDate` is in the inclusive range, in no particular order. */
+export const selectUnsortedTasksInRange = createSelector(
   [
     selectTaskIndex,
     selectStatusResolver,
@@ -74,9 +73,12 @@ export const selectTasksInRange = createSelector(
     (_state: AppState, _startDate: IsoDate, endDate: IsoDate) => endDate,
   ],
   (index, getStatus, startDate, endDate): readonly Task[] =>
-    listTasksBetween(index, startDate, endDate)
-      .filter((task) => getStatus(task) !== 'obsolete')
-      .sort(compareTasks),
+    listTasksBetween(index, startDate, endDate).filter((task) => getStatus(task) !== 'obsolete'),
+);
+
+/** The same tasks in date order. */
+export const selectTasksInRange = createSelector([selectUnsortedTasksInRange], (tasks): readonly Task[] =>
+  [...tasks].sort(compareTasks),
 );
 
 /** The planting's earliest open task other than its deadline, or null when it has none. */

@@ -1,90 +1,119 @@
 import type { IsoDate } from '../dates/isoDate';
-import { groupBy } from '../records/collections';
+import { getOrCompute, groupBy, insertSorted } from '../records/collections';
 import type { Task } from '../records/planting';
-import { getTaskDate, isDeadlineTask, isPendingTask } from './taskStatus';
+import { findUpdatedIndexes } from '../records/rowUpdates';
+import { compareTasks, getTaskDate, isDeadlineTask, isDoneOutdoorTask, isPendingTask } from './taskStatus';
 
-/** Each patch copies its groups, so a rebuild is faster for a bulk change such as a restore. */
+/** Each patch copies its groups, so a rebuild is faster for a bulk change such as new frost dates. */
 const MAX_PATCHED_TASK_COUNT = 32;
 
 type TaskGroups = ReadonlyMap<string, readonly Task[]>;
+export type TaskLookup = Pick<TaskGroups, 'get'>;
+
+/** A patch copies only `patchedGroups`, because `builtGroups` has an entry for every planting ever made. */
+interface LayeredTaskGroups extends TaskLookup {
+  builtGroups: TaskGroups;
+  patchedGroups: TaskGroups;
+}
 
 /** Lets a selector read the tasks that it needs without a pass over past seasons' tasks. */
 export interface TaskIndex {
   tasks: readonly Task[];
-  tasksByPlantingId: TaskGroups;
+  tasksByPlantingId: LayeredTaskGroups;
   /** Keyed by the `YYYY-MM` of `getTaskDate`. */
   tasksByMonth: TaskGroups;
-  /** The pending tasks other than deadlines, which stay pending for ever once they have passed. */
+  /** The pending tasks, except the deadlines that were met, in `compareTasks` order. */
   outstandingTasks: readonly Task[];
 }
 
 const getMonthKey = (date: IsoDate) => date.slice(0, 'YYYY-MM'.length);
 const getTaskMonthKey = (task: Task) => getMonthKey(getTaskDate(task));
 const getPlantingId = (task: Task) => task.plantingId;
-const isOutstandingTask = (task: Task) => isPendingTask(task) && !isDeadlineTask(task);
+
+function layerGroups(builtGroups: TaskGroups, patchedGroups: TaskGroups): LayeredTaskGroups {
+  return { builtGroups, patchedGroups, get: (key) => patchedGroups.get(key) ?? builtGroups.get(key) };
+}
+
+function isOutstandingTask(task: Task, tasksByPlantingId: TaskLookup): boolean {
+  return (
+    isPendingTask(task) &&
+    !(isDeadlineTask(task) && tasksByPlantingId.get(task.plantingId)?.some(isDoneOutdoorTask))
+  );
+}
 
 export function buildTaskIndex(tasks: readonly Task[]): TaskIndex {
+  const tasksByPlantingId = groupBy(tasks, getPlantingId);
   return {
     tasks,
-    tasksByPlantingId: groupBy(tasks, getPlantingId),
+    tasksByPlantingId: layerGroups(tasksByPlantingId, new Map()),
     tasksByMonth: groupBy(tasks, getTaskMonthKey),
-    outstandingTasks: tasks.filter(isOutstandingTask),
+    outstandingTasks: tasks.filter((task) => isOutstandingTask(task, tasksByPlantingId)).sort(compareTasks),
   };
 }
 
+/** Returns only the groups that `replacements`, pairs of an old and a new task, change. */
 function regroupTasks(
-  previous: TaskGroups,
+  previous: TaskLookup,
   getKey: (task: Task) => string,
-  replacements: Map<Task, Task>,
+  replacements: [Task, Task][],
 ): TaskGroups {
-  const groups = new Map(previous);
+  const groups = new Map<string, Task[]>();
+  const getGroupCopy = (key: string) => getOrCompute(groups, key, () => previous.get(key)?.concat() ?? []);
   for (const [oldTask, newTask] of replacements) {
-    const [oldKey, newKey] = [getKey(oldTask), getKey(newTask)];
-    const oldGroup = [...(groups.get(oldKey) ?? [])];
-    oldGroup.splice(oldGroup.indexOf(oldTask), 1, ...(oldKey === newKey ? [newTask] : []));
-    groups.set(oldKey, oldGroup);
-    if (oldKey !== newKey) {
-      groups.set(newKey, [...(groups.get(newKey) ?? []), newTask]);
+    const oldGroup = getGroupCopy(getKey(oldTask));
+    const newGroup = getGroupCopy(getKey(newTask));
+    if (oldGroup === newGroup) {
+      oldGroup[oldGroup.indexOf(oldTask)] = newTask;
+    } else {
+      oldGroup.splice(oldGroup.indexOf(oldTask), 1);
+      newGroup.push(newTask);
     }
   }
   return groups;
 }
 
-/**
- * Returns the index of `tasks`. An update keeps a row's position in its table, so only the groups of
- * updated rows are replaced and the others keep their identity. An insert or a delete rebuilds the index.
- */
-export function updateTaskIndex(previous: TaskIndex, tasks: readonly Task[]): TaskIndex {
-  const previousTasks = previous.tasks;
-  if (tasks === previousTasks) {
-    return previous;
-  }
-  if (tasks.length !== previousTasks.length) {
-    return buildTaskIndex(tasks);
-  }
-  const replacements = new Map<Task, Task>();
-  for (let index = 0; index < tasks.length; index++) {
-    if (tasks[index] !== previousTasks[index]) {
-      if (tasks[index].id !== previousTasks[index].id || replacements.size === MAX_PATCHED_TASK_COUNT) {
-        return buildTaskIndex(tasks);
-      }
-      replacements.set(previousTasks[index], tasks[index]);
+function patchOutstandingTasks(previous: readonly Task[], changedPlantingGroups: TaskGroups): Task[] {
+  const outstandingTasks = previous.filter((task) => !changedPlantingGroups.has(task.plantingId));
+  for (const task of [...changedPlantingGroups.values()].flat()) {
+    if (isOutstandingTask(task, changedPlantingGroups)) {
+      insertSorted(outstandingTasks, task, compareTasks);
     }
   }
+  return outstandingTasks;
+}
+
+/**
+ * Returns the index of `tasks`. After an update only the groups of updated rows are replaced, and the others
+ * keep their identity. An insert or a delete rebuilds the index.
+ */
+export function updateTaskIndex(previous: TaskIndex, tasks: readonly Task[]): TaskIndex {
+  if (tasks === previous.tasks) {
+    return previous;
+  }
+  const updatedIndexes = findUpdatedIndexes(previous.tasks, tasks);
+  if (!updatedIndexes || updatedIndexes.length > MAX_PATCHED_TASK_COUNT) {
+    return buildTaskIndex(tasks);
+  }
+  const replacements = updatedIndexes.map((index): [Task, Task] => [previous.tasks[index], tasks[index]]);
+  const plantingGroups = regroupTasks(previous.tasksByPlantingId, getPlantingId, replacements);
+  const monthGroups = regroupTasks(previous.tasksByMonth, getTaskMonthKey, replacements);
+  const { builtGroups, patchedGroups } = previous.tasksByPlantingId;
   return {
     tasks,
-    tasksByPlantingId: regroupTasks(previous.tasksByPlantingId, getPlantingId, replacements),
-    tasksByMonth: regroupTasks(previous.tasksByMonth, getTaskMonthKey, replacements),
-    outstandingTasks: previous.outstandingTasks
-      .filter((task) => !replacements.has(task))
-      .concat([...replacements.values()].filter(isOutstandingTask)),
+    tasksByPlantingId: layerGroups(builtGroups, new Map([...patchedGroups, ...plantingGroups])),
+    tasksByMonth: new Map([...previous.tasksByMonth, ...monthGroups]),
+    outstandingTasks: patchOutstandingTasks(previous.outstandingTasks, plantingGroups),
   };
 }
 
 /** Returns, in no particular order, the tasks whose `getTaskDate` is in the inclusive range. */
-export function listTasksBetween({ tasksByMonth }: TaskIndex, startDate: IsoDate, endDate?: IsoDate): Task[] {
-  const isInRange = (value: string, start: string, end?: string) => value >= start && (!end || value <= end);
-  return [...tasksByMonth]
-    .filter(([month]) => isInRange(month, getMonthKey(startDate), endDate && getMonthKey(endDate)))
-    .flatMap(([, tasks]) => tasks.filter((task) => isInRange(getTaskDate(task), startDate, endDate)));
+export function listTasksBetween({ tasksByMonth }: TaskIndex, startDate: IsoDate, endDate: IsoDate): Task[] {
+  const [startMonth, endMonth] = [getMonthKey(startDate), getMonthKey(endDate)];
+  return [...tasksByMonth.keys()]
+    .filter((month) => month >= startMonth && month <= endMonth)
+    .flatMap((month) => tasksByMonth.get(month) ?? [])
+    .filter((task) => {
+      const date = getTaskDate(task);
+      return date >= startDate && date <= endDate;
+    });
 }

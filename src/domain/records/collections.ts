@@ -13,7 +13,9 @@ export function groupBy<Item, Key>(items: readonly Item[], getKey: (item: Item) 
 }
 
 export function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
-  return new Map(items.map((item) => [item.id, item]));
+  const itemsById = new Map<string, Item>();
+  items.forEach((item) => itemsById.set(item.id, item));
+  return itemsById;
 }
 
 export function getOrCompute<Key, Value>(
@@ -27,4 +29,23 @@ export function getOrCompute<Key, Value>(
     cache.set(key, value);
   }
   return value;
+}
+
+/** Inserts `item` into `sortedItems` in place, after the items that compare equal to it. */
+export function insertSorted<Item>(
+  sortedItems: Item[],
+  item: Item,
+  compare: (first: Item, second: Item) => number,
+): void {
+  let startIndex = 0;
+  let endIndex = sortedItems.length;
+  while (startIndex < endIndex) {
+    const middleIndex = Math.floor((startIndex + endIndex) / 2);
+    if (compare(sortedItems[middleIndex], item) <= 0) {
+      startIndex = middleIndex + 1;
+    } else {
+      endIndex = middleIndex;
+    }
+  }
+  sortedItems.splice(startIndex, 0, item);
 }

@@ -1,5 +1,6 @@
 import { indexById } from './collections';
 import { TABLE_NAMES, type RecordChanges, type Records, type TableName } from './records';
+import { updateRows } from './rowUpdates';
 
 export interface StoredRecord {
   id: string;
@@ -17,33 +18,16 @@ export interface TableDiff {
 }
 
 function diffTable(tableName: TableName, records: Records, changes: RecordChanges): TableDiff {
-  const unmatchedSaves = indexById<StoredRecord>(changes.saved?.[tableName] ?? []);
+  const table: readonly StoredRecord[] = records[tableName];
+  const saves = indexById<StoredRecord>(changes.saved?.[tableName] ?? []);
   const deletions = indexById<StoredRecord>(changes.deleted?.[tableName] ?? []);
-  const diff: TableDiff = {
-    tableName,
-    inserted: [],
-    updated: [],
-    deleted: [],
-    replaced: [],
-    nextRecords: [],
-  };
+  const isDeleted = ({ id }: StoredRecord) => deletions.has(id) && !saves.has(id);
 
-  for (const record of records[tableName]) {
-    const savedRecord = unmatchedSaves.get(record.id);
-    if (savedRecord) {
-      unmatchedSaves.delete(record.id);
-      diff.updated.push(savedRecord);
-      diff.replaced.push(record);
-      diff.nextRecords.push(savedRecord);
-    } else if (deletions.has(record.id)) {
-      diff.deleted.push(record);
-    } else {
-      diff.nextRecords.push(record);
-    }
-  }
-  diff.inserted = [...unmatchedSaves.values()];
-  diff.nextRecords = diff.nextRecords.concat(diff.inserted);
-  return diff;
+  const { updatedTable, inserted, updated, replaced } = updateRows(table, [...saves.values()]);
+  const deleted = deletions.size > 0 ? table.filter(isDeleted) : [];
+  const keptRecords = deleted.length > 0 ? updatedTable.filter((record) => !isDeleted(record)) : updatedTable;
+  const nextRecords = inserted.length > 0 ? keptRecords.concat(inserted) : keptRecords;
+  return { tableName, inserted, updated, deleted, replaced, nextRecords };
 }
 
 /** Returns a diff for each table that `changes` touches, referenced tables first. A save outranks a delete. */
