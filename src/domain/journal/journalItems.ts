@@ -34,11 +34,14 @@ function listTaskItems({ tasks, harvests }: JournalRecords): JournalItem[] {
   const items: JournalItem[] = [];
   for (const record of tasks) {
     const date = record.actualDate;
+    if (date === null) {
+      continue;
+    }
     const isRepeated =
       record.kind === 'harvestStart' &&
       record.notes === '' &&
       harvestsByPlantingId.get(record.plantingId)?.some((harvest) => harvest.date === date);
-    if (date !== null && !isRepeated) {
+    if (!isRepeated) {
       items.push({ type: 'task', date, record });
     }
   }
@@ -57,8 +60,15 @@ export function listJournalItems(records: JournalRecords): JournalItem[] {
   ];
 }
 
+export function hasJournalItems({ journalEntries, frostLogs, harvests, tasks }: JournalRecords): boolean {
+  return (
+    journalEntries.length + frostLogs.length + harvests.length > 0 ||
+    tasks.some((task) => task.actualDate !== null)
+  );
+}
+
 /** A frost concerns the whole garden, so it has neither a bed nor a crop. */
-export function getItemSubject(
+function getItemSubject(
   item: JournalItem,
   plantingsById: ReadonlyMap<string, Planting>,
 ): Pick<JournalEntry, 'bedId' | 'cropId'> | undefined {
@@ -74,21 +84,21 @@ export function filterJournalItems(
   { bedId, cropId, searchText }: JournalFilter,
   plantingsById: ReadonlyMap<string, Planting>,
   getSearchText: (item: JournalItem) => string,
-): JournalItem[] {
+): readonly JournalItem[] {
   const words = foldText(searchText).split(' ').filter(Boolean);
-  return items.filter(
-    (item) =>
-      (bedId === null || getItemSubject(item, plantingsById)?.bedId === bedId) &&
-      (cropId === null || getItemSubject(item, plantingsById)?.cropId === cropId) &&
-      words.every((word) => getSearchText(item).includes(word)),
-  );
+  const predicates = words.map((word) => (item: JournalItem) => getSearchText(item).includes(word));
+  if (cropId !== null) {
+    predicates.unshift((item) => getItemSubject(item, plantingsById)?.cropId === cropId);
+  }
+  if (bedId !== null) {
+    predicates.unshift((item) => getItemSubject(item, plantingsById)?.bedId === bedId);
+  }
+  return predicates.reduce((matches, predicate) => matches.filter(predicate), items);
 }
 
 /** The latest day first. Sorting the distinct dates is much cheaper than sorting the items. */
 export function groupItemsByDay(items: readonly JournalItem[]): JournalDay[] {
-  const days = [...groupBy(items, (item) => item.date)].map(([date, dayItems]) => ({
-    date,
-    items: dayItems,
-  }));
-  return days.sort((first, second) => (first.date < second.date ? 1 : -1));
+  const itemsByDate = groupBy(items, (item) => item.date);
+  const dates = [...itemsByDate.keys()].sort().reverse();
+  return dates.map((date) => ({ date, items: itemsByDate.get(date) ?? [] }));
 }

@@ -1,5 +1,5 @@
-import { useEffect, type ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
 import { durationsMs } from '../theme/metrics';
 import { EASE_OUT } from '../theme/motion';
@@ -16,13 +16,26 @@ interface EntryAnimationProps {
   children: ReactNode;
 }
 
-export function EntryAnimation({ index = 0, style, children }: EntryAnimationProps) {
-  const progress = useSharedValue(index < ANIMATED_ITEM_COUNT ? 0 : 1);
+export function EntryAnimation({ index = 0, ...viewProps }: EntryAnimationProps) {
+  // A row that moves in its list neither animates again nor changes its element type, which would remount it.
+  const [initialIndex] = useState(index);
+  return initialIndex < ANIMATED_ITEM_COUNT ? (
+    <AnimatedEntry delayMs={initialIndex * durationsMs.entryStagger} {...viewProps} />
+  ) : (
+    <View {...viewProps} />
+  );
+}
+
+function AnimatedEntry({
+  delayMs,
+  style,
+  children,
+}: Omit<EntryAnimationProps, 'index'> & { delayMs: number }) {
+  const progress = useSharedValue(0);
 
   useEffect(() => {
-    const animation = withTiming(1, { duration: durationsMs.entry, easing: EASE_OUT });
-    progress.set(withDelay(Math.min(index, ANIMATED_ITEM_COUNT) * durationsMs.entryStagger, animation));
-  }, [index, progress]);
+    progress.set(withDelay(delayMs, withTiming(1, { duration: durationsMs.entry, easing: EASE_OUT })));
+  }, [delayMs, progress]);
 
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: progress.value,

@@ -1,5 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { createContext, useContext, type ReactNode, type Ref } from 'react';
+import {
+  createContext,
+  startTransition,
+  useContext,
+  useEffect,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import {
   FlatList,
   KeyboardAvoidingView,
@@ -26,8 +34,17 @@ interface ScreenProps extends ScreenHeaderProps {
   children: ReactNode;
 }
 
+/** False on the first render, then true in a transition, which React renders in slices between frames. */
+function useIsBodyMounted(): boolean {
+  const [isBodyMounted, setIsBodyMounted] = useState(false);
+  useEffect(() => startTransition(() => setIsBodyMounted(true)), []);
+  return isBodyMounted;
+}
+
+/** The header is drawn before the body, so that the touch that opens a page is answered at once. */
 export function Screen({ addAction, children, ...headerProps }: ScreenProps) {
   const styles = useStyles();
+  const isBodyMounted = useIsBodyMounted();
   const insets = useSafeAreaInsets();
   const bottomBarHeight = useContext(BottomTabBarHeightContext) ?? insets.bottom;
   const coveredHeight = bottomBarHeight + (addAction ? sizes.addButton + spacing.sm : 0);
@@ -37,7 +54,7 @@ export function Screen({ addAction, children, ...headerProps }: ScreenProps) {
       <ScreenBackground />
       <ScreenHeader {...headerProps} />
       <View style={styles.body}>
-        <CoveredHeightContext value={coveredHeight}>{children}</CoveredHeightContext>
+        <CoveredHeightContext value={coveredHeight}>{isBodyMounted && children}</CoveredHeightContext>
       </View>
       {addAction && (
         <Touchable
@@ -65,9 +82,18 @@ export function ScreenScrollView(props: ScrollViewProps) {
   return <ScrollView {...useScrollProps()} {...props} />;
 }
 
+/** Small, frequent batches keep each render short. `strictMode` stops a batch from rendering earlier rows again. */
+const LIST_RENDERING = {
+  initialNumToRender: 8,
+  maxToRenderPerBatch: 3,
+  updateCellsBatchingPeriod: 16,
+  windowSize: 5,
+  strictMode: true,
+};
+
 /** A virtualised list. Put the content above the rows in `ListHeaderComponent`. */
 export function ScreenList<Item>(props: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> }) {
-  return <FlatList initialNumToRender={8} windowSize={7} {...useScrollProps()} {...props} />;
+  return <FlatList {...LIST_RENDERING} {...useScrollProps()} {...props} />;
 }
 
 const useStyles = createStyles(({ colors }) => ({

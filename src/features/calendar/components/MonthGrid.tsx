@@ -1,17 +1,17 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 import { addMonths, getMonthBounds, type IsoDate } from '../../../domain/dates/isoDate';
 import { getTaskDate } from '../../../domain/plantings/taskStatus';
 import { groupBy } from '../../../domain/records/collections';
-import type { Task } from '../../../domain/records/planting';
+import { TASK_KINDS, type Task } from '../../../domain/records/planting';
 import { formatMonthYear, formatWeekdayInitial } from '../../../shared/format/dateText';
 import { useAppState } from '../../../shared/hooks/useAppContext';
 import { fontScaleLimits, spacing } from '../../../shared/theme/metrics';
 import { AppText } from '../../../shared/ui/AppText';
 import { Card } from '../../../shared/ui/Card';
-import { selectTasksInRange } from '../../../store/taskSelectors';
+import { selectUnsortedTasksInRange } from '../../../store/taskSelectors';
 import { DayCell, type DayMarking } from './DayCell';
 import { PeriodStepper } from './PeriodStepper';
 
@@ -44,7 +44,7 @@ function buildMarkings(tasks: readonly Task[], selectedDate: IsoDate, today: Iso
   const markings: Record<IsoDate, DayMarking> = {};
   for (const [date, dayTasks] of groupBy(tasks, getTaskDate)) {
     const kinds = dayTasks.filter((task) => !task.isSkipped).map((task) => task.kind);
-    markings[date] = { taskCount: kinds.length, kinds: [...new Set(kinds)] };
+    markings[date] = { taskCount: kinds.length, kinds: TASK_KINDS.filter((kind) => kinds.includes(kind)) };
   }
   markings[today] = { ...markings[today], today: true };
   markings[selectedDate] = { ...markings[selectedDate], selected: true };
@@ -61,28 +61,34 @@ export function MonthGrid({ selectedDate, onSelect }: MonthGridProps) {
   const today = useAppState((state) => state.today);
   // The countries that use feet start the week on Sunday.
   const firstDay = useAppState((state) => (state.settings.units === 'imperial' ? SUNDAY : MONDAY));
-  const { startDate, endDate } = useMemo(() => getMonthBounds(selectedDate), [selectedDate]);
-  const tasks = useAppState((state) => selectTasksInRange(state, startDate, endDate));
+  const selectedMonthStart = getMonthBounds(selectedDate).startDate;
+  // The title changes at once, and another month's cells follow in a transition.
+  const startDate = useDeferredValue(selectedMonthStart);
+  const { endDate } = useMemo(() => getMonthBounds(startDate), [startDate]);
+  const tasks = useAppState((state) => selectUnsortedTasksInRange(state, startDate, endDate));
 
   // A stable callback lets the library skip the cells whose marking has not changed.
   const selectDay = useCallback(({ dateString }: DateData) => onSelect(dateString), [onSelect]);
 
   function stepMonth(offset: number) {
-    const month = getMonthBounds(addMonths(startDate, offset));
+    const month = getMonthBounds(addMonths(selectedMonthStart, offset));
     onSelect(month.startDate <= today && today <= month.endDate ? today : month.startDate);
+    AccessibilityInfo.announceForAccessibility(formatMonthYear(month.startDate));
   }
 
   return (
     <Card style={styles.card}>
       <PeriodStepper
-        title={formatMonthYear(startDate)}
+        title={formatMonthYear(selectedMonthStart)}
         previousLabel={t('previousMonth')}
         nextLabel={t('nextMonth')}
         onStep={stepMonth}
       />
       <View role="radiogroup" aria-label={formatMonthYear(startDate)}>
+        {/* With `initialDate` in place of `key` and `current`, the library renders every cell twice. */}
         <Calendar
-          initialDate={startDate}
+          key={startDate}
+          current={startDate}
           firstDay={firstDay}
           hideExtraDays
           theme={CALENDAR_THEME}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TaskGroup } from '../../../domain/calendar/taskGroups';
 import { formatRelativeDay, formatWeekdayDate } from '../../../shared/format/dateText';
@@ -6,10 +7,15 @@ import { Notice } from '../../../shared/ui/Notice';
 import { SectionHeading } from '../../../shared/ui/SectionHeading';
 import { Column } from '../../../shared/ui/Stack';
 
-export function TaskGroupHeading({ group: { date, tasks } }: { group: TaskGroup }) {
+interface TaskGroupHeadingProps {
+  date: TaskGroup['date'];
+  taskCount: number;
+}
+
+export const TaskGroupHeading = memo(function TaskGroupHeading({ date, taskCount }: TaskGroupHeadingProps) {
   const { t } = useTranslation('calendar');
   const today = useAppState((state) => state.today);
-  const countText = tasks.length > 0 ? t('taskCount', { count: tasks.length }) : undefined;
+  const countText = taskCount > 0 ? t('taskCount', { count: taskCount }) : undefined;
 
   if (date === null) {
     return (
@@ -23,7 +29,7 @@ export function TaskGroupHeading({ group: { date, tasks } }: { group: TaskGroup 
         countText={countText}
         detail={formatWeekdayDate(date, today)}
       />
-      {tasks.length === 0 && (
+      {taskCount === 0 && (
         <Notice
           kind="success"
           icon="tea-outline"
@@ -32,4 +38,4 @@ export function TaskGroupHeading({ group: { date, tasks } }: { group: TaskGroup 
       )}
     </Column>
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { groupTasksFromDate, type TaskGroup } from '../../../domain/calendar/taskGroups';
 import type { IsoDate } from '../../../domain/dates/isoDate';
 import type { Task } from '../../../domain/records/planting';
@@ -18,7 +18,11 @@ function getRowKey(row: TaskListRow): string {
 function renderRow({ item, index }: { item: TaskListRow; index: number }) {
   return (
     <EntryAnimation index={index}>
-      {'tasks' in item ? <TaskGroupHeading group={item} /> : <TaskTile task={item} />}
+      {'tasks' in item ? (
+        <TaskGroupHeading date={item.date} taskCount={item.tasks.length} />
+      ) : (
+        <TaskTile task={item} />
+      )}
     </EntryAnimation>
   );
 }
@@ -29,7 +33,9 @@ interface TaskListProps {
   header: ReactElement;
 }
 
-export function TaskList({ date, header }: TaskListProps) {
+export function TaskList({ date: selectedDate, header }: TaskListProps) {
+  // The month grid shows the selection first, and the rows follow in a transition.
+  const date = useDeferredValue(selectedDate);
   const today = useAppState((state) => state.today);
   const hasPlantings = useAppState((state) => state.records.plantings.length > 0);
   const openTasks = useAppState(selectOpenTasks);

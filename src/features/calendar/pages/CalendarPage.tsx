@@ -1,28 +1,20 @@
-import { useEffect, useState } from 'react';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IsoDate } from '../../../domain/dates/isoDate';
 import { useAppState } from '../../../shared/hooks/useAppContext';
 import type { PageProps } from '../../../shared/navigation/routes';
-import { ReminderPermissionBanner } from '../../../shared/tasks/ReminderPermissionBanner';
 import type { IconButtonProps } from '../../../shared/ui/IconButton';
 import { Screen } from '../../../shared/ui/Screen';
 import { SegmentedControl } from '../../../shared/ui/SegmentedControl';
-import { Column } from '../../../shared/ui/Stack';
-import { FirstPlantingPrompt } from '../components/FirstPlantingPrompt';
-import { MonthGrid } from '../components/MonthGrid';
-import { SeasonView } from '../components/SeasonView';
-import { TaskList } from '../components/TaskList';
-
-const VIEWS = ['month', 'agenda', 'season'] as const;
+import { CalendarView, VIEW_NAMES, type ViewName } from '../components/CalendarView';
 
 export function CalendarPage({ navigation, route: { params } }: PageProps<'Calendar'>) {
   const { t } = useTranslation('calendar');
-  const today = useAppState((state) => state.today);
   const hasBeds = useAppState((state) => state.records.beds.length > 0);
-  const [view, setView] = useState<(typeof VIEWS)[number]>('month');
-  // Null follows today across midnight.
+  const [view, setView] = useState<ViewName>('month');
+  // The segment moves at once, and its view follows in a transition.
+  const shownView = useDeferredValue(view);
   const [chosenDate, setChosenDate] = useState<IsoDate | null>(params?.date ?? null);
-  const selectedDate = chosenDate ?? today;
 
   useEffect(() => {
     if (params) {
@@ -39,14 +31,6 @@ export function CalendarPage({ navigation, route: { params } }: PageProps<'Calen
     onPress: () => navigation.navigate('PlantingEditor'),
   };
 
-  const listHeader = (
-    <Column gap="md">
-      <ReminderPermissionBanner />
-      {view === 'month' && <MonthGrid selectedDate={selectedDate} onSelect={setChosenDate} />}
-      <FirstPlantingPrompt />
-    </Column>
-  );
-
   return (
     <Screen
       title={t('title')}
@@ -55,17 +39,13 @@ export function CalendarPage({ navigation, route: { params } }: PageProps<'Calen
         <SegmentedControl
           kind="tabs"
           label={t('views.label')}
-          choices={VIEWS.map((value) => ({ value, label: t(`views.${value}`) }))}
+          choices={VIEW_NAMES.map((value) => ({ value, label: t(`views.${value}`) }))}
           value={view}
           onChange={setView}
         />
       }
     >
-      {view === 'season' ? (
-        <SeasonView />
-      ) : (
-        <TaskList key={view} date={view === 'month' ? selectedDate : today} header={listHeader} />
-      )}
+      <CalendarView view={shownView} chosenDate={chosenDate} onChooseDate={setChosenDate} />
     </Screen>
   );
 }

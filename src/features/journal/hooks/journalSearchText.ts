@@ -1,7 +1,8 @@
-import { getItemSubject, type JournalItem } from '../../../domain/journal/journalItems';
+import type { JournalItem } from '../../../domain/journal/journalItems';
 import type { Bed } from '../../../domain/records/bed';
 import { getOrCompute } from '../../../domain/records/collections';
 import type { Crop } from '../../../domain/records/crop';
+import type { JournalEntry } from '../../../domain/records/journalEntry';
 import { TASK_KINDS, type Planting } from '../../../domain/records/planting';
 import { foldText } from '../../../domain/text/foldText';
 import { i18n } from '../../../i18n/i18n';
@@ -14,30 +15,36 @@ interface Lookups {
 
 /** Returns a function that gives the folded words of an item's tile. Each distinct text is folded once. */
 export function createSearchTextGetter({ bedsById, cropsById, plantingsById }: Lookups) {
-  const kindLabels = new Map(TASK_KINDS.map((kind) => [kind, i18n.t(`journal:doneKinds.${kind}`)]));
-  const harvestLabel = i18n.t('journal:harvested');
+  const kindLabels = new Map(TASK_KINDS.map((kind) => [kind, foldText(i18n.t(`journal:doneKinds.${kind}`))]));
+  const harvestLabel = foldText(i18n.t('journal:harvested'));
   const foldedTexts = new Map<string, string>();
+  const plantingTexts = new Map<string, string>();
   const itemTexts = new Map<JournalItem, string>();
 
-  function listOwnTexts({ type, record }: JournalItem) {
-    switch (type) {
-      case 'note':
-        return [record.text];
-      case 'frost':
-        return [i18n.t(`journal:frost.${record.kind}`)];
-      case 'harvest':
-        return [harvestLabel, plantingsById.get(record.plantingId)?.variety];
-      case 'task':
-        return [kindLabels.get(record.kind), record.notes, plantingsById.get(record.plantingId)?.variety];
-    }
+  const foldOnce = (text?: string | null) => (text ? getOrCompute(foldedTexts, text, foldText) : '');
+
+  function buildSubjectText({ bedId, cropId }: Pick<JournalEntry, 'bedId' | 'cropId'>): string {
+    return `${foldOnce(bedsById.get(bedId ?? '')?.name)} ${foldOnce(cropsById.get(cropId ?? '')?.name)}`;
   }
 
-  function buildSearchText(item: JournalItem): string {
-    const subject = getItemSubject(item, plantingsById);
-    const names = [bedsById.get(subject?.bedId ?? '')?.name, cropsById.get(subject?.cropId ?? '')?.name];
-    return [...listOwnTexts(item), ...names]
-      .map((text) => getOrCompute(foldedTexts, text ?? '', foldText))
-      .join(' ');
+  function buildPlantingText(plantingId: string): string {
+    const planting = plantingsById.get(plantingId);
+    return planting ? `${foldOnce(planting.variety)} ${buildSubjectText(planting)}` : '';
+  }
+
+  const getPlantingText = (plantingId: string) => getOrCompute(plantingTexts, plantingId, buildPlantingText);
+
+  function buildSearchText({ type, record }: JournalItem): string {
+    switch (type) {
+      case 'note':
+        return `${foldOnce(record.text)} ${buildSubjectText(record)}`;
+      case 'frost':
+        return foldOnce(i18n.t(`journal:frost.${record.kind}`));
+      case 'harvest':
+        return `${harvestLabel} ${getPlantingText(record.plantingId)}`;
+      case 'task':
+        return `${kindLabels.get(record.kind)} ${foldOnce(record.notes)} ${getPlantingText(record.plantingId)}`;
+    }
   }
 
   return (item: JournalItem) => getOrCompute(itemTexts, item, buildSearchText);

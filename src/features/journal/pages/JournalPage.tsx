@@ -1,27 +1,19 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasJournalItems, type JournalFilter } from '../../../domain/journal/journalItems';
+import { useAppState } from '../../../shared/hooks/useAppContext';
 import type { PageProps } from '../../../shared/navigation/routes';
-import { EntryAnimation } from '../../../shared/ui/EntryAnimation';
-import { Screen, ScreenList } from '../../../shared/ui/Screen';
+import { Screen } from '../../../shared/ui/Screen';
 import { StateCard } from '../../../shared/ui/StateCard';
 import { JournalFilters } from '../components/JournalFilters';
-import { JournalListRow } from '../components/JournalListRow';
-import { useJournal, type JournalRow } from '../hooks/useJournal';
+import { JournalList } from '../components/JournalList';
 
-function getRowKey(row: JournalRow): string {
-  return 'items' in row ? row.date : row.record.id;
-}
-
-function renderRow({ item, index }: { item: JournalRow; index: number }) {
-  return (
-    <EntryAnimation index={index}>
-      <JournalListRow row={item} />
-    </EntryAnimation>
-  );
-}
+const NO_FILTER: JournalFilter = { bedId: null, cropId: null, searchText: '' };
 
 export function JournalPage({ navigation }: PageProps<'Journal'>) {
   const { t } = useTranslation('journal');
-  const { rows, isEmpty, filter, setFilter, clearFilter } = useJournal();
+  const isEmpty = useAppState((state) => !hasJournalItems(state.records));
+  const [filter, setFilter] = useState(NO_FILTER);
 
   function openEditor() {
     navigation.navigate('JournalEntryEditor', {
@@ -42,18 +34,16 @@ export function JournalPage({ navigation }: PageProps<'Journal'>) {
       icon="magnify"
       title={t('noMatches.title')}
       message={t('noMatches.message')}
-      action={{ label: t('noMatches.action'), variant: 'secondary', onPress: clearFilter }}
+      action={{ label: t('noMatches.action'), variant: 'secondary', onPress: () => setFilter(NO_FILTER) }}
     />
   );
 
   return (
     <Screen title={t('title')} addAction={isEmpty ? undefined : { label: t('addNote'), onPress: openEditor }}>
-      <ScreenList
-        data={rows}
-        keyExtractor={getRowKey}
-        renderItem={renderRow}
-        ListHeaderComponent={isEmpty ? null : <JournalFilters filter={filter} onChange={setFilter} />}
-        ListEmptyComponent={emptyState}
+      <JournalList
+        filter={filter}
+        header={isEmpty ? null : <JournalFilters filter={filter} onChange={setFilter} />}
+        emptyState={emptyState}
       />
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import {
   filterJournalItems,
@@ -16,11 +16,9 @@ import { createSearchTextGetter } from './journalSearchText';
 
 export type JournalRow = JournalDay | JournalItem;
 
-const NO_FILTER: JournalFilter = { bedId: null, cropId: null, searchText: '' };
-
-/** The list is built while rendering, not in a selector, so that a hidden Journal costs nothing on a save. */
-export function useJournal() {
-  const records = useAppState(
+/** The rows are built in a deferred render, not in a selector, so that neither a save nor a key waits for them. */
+export function useJournalRows(filter: JournalFilter): JournalRow[] {
+  const latestRecords = useAppState(
     useShallow(({ records: { journalEntries, frostLogs, harvests, tasks } }) => ({
       journalEntries,
       frostLogs,
@@ -35,17 +33,15 @@ export function useJournal() {
       plantingsById: selectPlantingsById(state),
     })),
   );
-  const [filter, setFilter] = useState(NO_FILTER);
+  const records = useDeferredValue(latestRecords);
   const deferredFilter = useDeferredValue(filter);
 
   const { items, getSearchText } = useMemo(
     () => ({ items: listJournalItems(records), getSearchText: createSearchTextGetter(lookups) }),
     [lookups, records],
   );
-  const rows = useMemo(() => {
+  return useMemo(() => {
     const matchingItems = filterJournalItems(items, deferredFilter, lookups.plantingsById, getSearchText);
     return groupItemsByDay(matchingItems).flatMap((day): JournalRow[] => [day, ...day.items]);
   }, [deferredFilter, getSearchText, items, lookups]);
-
-  return { rows, isEmpty: items.length === 0, filter, setFilter, clearFilter: () => setFilter(NO_FILTER) };
 }
