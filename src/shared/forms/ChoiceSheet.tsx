@@ -55,17 +55,14 @@ export function ChoiceSheet<Value>({ title, choices, value, onChange, onClose }:
         keyExtractor={(choice) => String(choice.value)}
         renderItem={renderChoice}
         initialNumToRender={24}
-        style={styles.list}
-        contentContainerStyle={styles.listContent}
+        contentContainerStyle={styles.list}
       />
     </Sheet>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  // Yoga stretches a content-sized parent to the available height for a child with a list's default `flexGrow`.
-  list: { flexGrow: 0 },
-  listContent: { paddingBottom: spacing.lg },
+  list: { paddingBottom: spacing.lg },
   choice: {
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
