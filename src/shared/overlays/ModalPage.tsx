@@ -12,7 +12,12 @@ export function ModalPage(frameProps: Omit<ModalFrameProps, 'onClose' | 'isFullH
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.page, { paddingTop: insets.top + spacing.xs }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset, which the frame already leaves free.
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.page, { paddingTop: insets.top + spacing.xs }]}
+    >
       <ScreenBackground />
       <ModalFrame isFullHeight onClose={navigation.goBack} {...frameProps} />
     </KeyboardAvoidingView>

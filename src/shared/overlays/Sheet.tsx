@@ -39,6 +39,7 @@ export function Sheet({ hasEdits, onClose, ...frameProps }: SheetProps) {
       <NavigationContext value={navigation}>
         <KeyboardAvoidingView
           behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
           // A flattened view receives no escape gesture, and its children are reparented when it is hidden.
           collapsable={false}
           role="dialog"
