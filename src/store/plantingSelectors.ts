@@ -2,6 +2,7 @@ import { createSelector } from 'reselect';
 import type { PlantingDraft } from '../domain/plantings/plantingDraft';
 import { planPlanting, type PlantingPlan } from '../domain/plantings/plantingPlan';
 import { isCurrentPlanting } from '../domain/plantings/plantingStatus';
+import { isTooLateForSeed } from '../domain/plantings/startMethod';
 import {
   buildTaskIndex,
   updateTaskIndex,
@@ -106,6 +107,12 @@ export function selectPlantingPlan(
   const planting = selectPlantingsById(state).get(plantingId ?? '');
   const existing = planting && { planting, tasks: selectPlantingTasks(state, planting.id) };
   return climate && crop ? planPlanting({ climate, crop, draft, today: state.today, existing }) : null;
+}
+
+/** Agrees with the method that Sow now offers for the crop. */
+export function selectDefaultStartMethod(state: AppState, crop: Crop): Planting['startMethod'] {
+  const climate = selectGardenClimate(state);
+  return climate && isTooLateForSeed(climate, crop, state.today) ? 'boughtPlants' : 'seed';
 }
 
 export const selectRotationHistory = createSelector(

@@ -1,4 +1,5 @@
-import type { Task } from '../domain/records/planting';
+import type { Planting, Task } from '../domain/records/planting';
+import { isGrownFromSeed } from '../domain/sowing/sowingOpportunity';
 import { i18n } from '../i18n/i18n';
 import type { PlantingDetails } from './plantingSelectors';
 
@@ -11,10 +12,18 @@ export function formatPlantingName({ planting, crop }: NamedPlanting): string {
     : i18n.t('tasks:plantingName', { crop: crop.name, variety: planting.variety });
 }
 
+/** Cloves, tubers and plants are not sown, so their `directSow` and `lastSow` tasks speak of planting. */
+export function formatTaskKind({ kind }: Pick<Task, 'kind'>, planting: Planting): string {
+  const isPlanted = !isGrownFromSeed(planting) || planting.startMethod === 'boughtPlants';
+  return isPlanted && (kind === 'directSow' || kind === 'lastSow')
+    ? i18n.t(`tasks:plantedKinds.${kind}`)
+    : i18n.t(`tasks:kinds.${kind}`);
+}
+
 /** Returns "Transplant: Tomato ‘Sungold’". */
 export function formatTaskTitle(task: Pick<Task, 'kind'>, details: NamedPlanting): string {
   return i18n.t('tasks:title', {
-    kind: i18n.t(`tasks:kinds.${task.kind}`),
+    kind: formatTaskKind(task, details.planting),
     planting: formatPlantingName(details),
   });
 }

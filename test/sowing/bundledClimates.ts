@@ -21,6 +21,7 @@ export const TOWNS = {
   Miami: { lat: 25.76, lon: -80.19 },
   Minneapolis: { lat: 44.98, lon: -93.27 },
   Phoenix: { lat: 33.45, lon: -112.07 },
+  Plymouth: { lat: 50.37, lon: -4.14 },
   'San Francisco': { lat: 37.77, lon: -122.42 },
   Seattle: { lat: 47.61, lon: -122.33 },
   Singapore: { lat: 1.29, lon: 103.85 },

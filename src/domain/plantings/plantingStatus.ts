@@ -1,11 +1,7 @@
 import type { IsoDate } from '../dates/isoDate';
 import type { CropLifecycle } from '../records/crop';
 import type { Planting, Task } from '../records/planting';
-import { toEpochDay } from '../sowing/dayRange';
-import { getTaskDate } from './taskStatus';
-
-/** How long a crop with no harvest window, such as leek, is assumed to stand in its bed once mature. */
-const STANDING_DAYS = 120;
+import { getHarvestEndDate } from './taskStatus';
 
 interface CurrentPlantingInput {
   planting: Planting;
@@ -24,9 +20,6 @@ export function isCurrentPlanting(input: CurrentPlantingInput): boolean {
   if (lifecycle === 'perennial' || planting.season >= currentSeason) {
     return true;
   }
-  const harvestTask = tasks.find((task) => task.kind === 'harvestStart');
-  const harvestDayCount = planting.harvestWindowDays || STANDING_DAYS;
-  return (
-    harvestTask !== undefined && toEpochDay(getTaskDate(harvestTask)) + harvestDayCount >= toEpochDay(today)
-  );
+  const harvestEndDate = getHarvestEndDate(planting, tasks);
+  return harvestEndDate !== null && harvestEndDate >= today;
 }

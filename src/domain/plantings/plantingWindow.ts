@@ -2,6 +2,7 @@ import type { IsoDate } from '../dates/isoDate';
 import type { Crop } from '../records/crop';
 import type { Planting } from '../records/planting';
 import { countPossibleHarvestDays } from '../sowing/sowingDates';
+import { getSowingTraits } from '../sowing/sowingTraits';
 import type { NoWindowReason, SowingSchedule, SowingTraits } from '../sowing/sowingWindow';
 
 type PlantingTraitFields = Pick<
@@ -12,8 +13,7 @@ type PlantingTraitFields = Pick<
 /** Bought plants spend no time indoors, whatever the planting's `weeksIndoors`. */
 export function getPlantingTraits(planting: PlantingTraitFields, crop: Crop): SowingTraits {
   return {
-    lifecycle: crop.lifecycle,
-    temperatureClass: crop.temperatureClass,
+    ...getSowingTraits(crop),
     frostTender: planting.frostTender,
     dtm: planting.dtm,
     germDays: planting.germDays,

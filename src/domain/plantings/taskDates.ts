@@ -4,9 +4,13 @@ import { getSeasonFrostDates } from '../frost/seasonFrostDates';
 import type { Crop } from '../records/crop';
 import type { Planting, Task } from '../records/planting';
 import { computeHarvestStartDate, countIndoorDays } from '../sowing/sowingDates';
+import { isOpenAllYear } from '../sowing/sowingOpportunity';
 import { computeSowingSchedule } from '../sowing/sowingSchedule';
 import { findPlantingWindow, getPlantingTraits, type PlantingWindow } from './plantingWindow';
 import { getTaskDate, getTaskStage, isPendingTask, type TaskStage } from './taskStatus';
+
+/** A hardy plant that was started early can go out this long before its window, but not into frozen ground. */
+const HARDY_EARLY_TRANSPLANT_DAYS = 21;
 
 export interface TaskPlanInput {
   climate: GardenClimate;
@@ -49,8 +53,9 @@ function computeTargetOutdoorDate(
   const indoorDate = indoorDayCount === 0 || indoorTask?.isSkipped ? null : getFixedDate(indoorTask);
   if (indoorDate !== null) {
     const readyDate = addDays(indoorDate, indoorDayCount);
-    const safeDate = window?.outdoorDate ?? getSeasonFrostDates(climate, planting.season)?.springSafe;
-    return planting.frostTender && safeDate ? getLaterDate(readyDate, safeDate) : readyDate;
+    const openingDate = window?.outdoorDate ?? getSeasonFrostDates(climate, planting.season)?.springSafe;
+    const earlyDayCount = planting.frostTender ? 0 : HARDY_EARLY_TRANSPLANT_DAYS;
+    return openingDate ? getLaterDate(readyDate, subtractDays(openingDate, earlyDayCount)) : readyDate;
   }
   if (window) {
     return getLaterDate(window.outdoorDate, planting.earliestOutdoorDate ?? window.outdoorDate);
@@ -85,7 +90,7 @@ export function computeTaskDates(input: TaskPlanInput): TaskDates {
   return {
     indoor: indoorDate,
     outdoor: outdoorDate,
-    deadline: window?.lastSafeSowDate ?? null,
+    deadline: schedule.windows.some(isOpenAllYear) ? null : (window?.lastSafeSowDate ?? null),
     harvest: isHarvestOver ? null : clampToPresent(harvestDate, harvestTask, today),
   };
 }

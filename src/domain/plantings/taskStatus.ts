@@ -1,7 +1,16 @@
-import type { IsoDate } from '../dates/isoDate';
+import { addDays, type IsoDate } from '../dates/isoDate';
 import { TASK_KINDS, type Planting, type Task, type TaskKind } from '../records/planting';
 
-/** `obsolete` is an undone task that no longer applies: a passed deadline, or any task of a finished planting. */
+/** How long a crop with no harvest window, such as leek, is assumed to stand in its bed once mature. */
+const STANDING_DAYS = 120;
+
+/** A harvest can run this late in a cool year, so undone tasks stay overdue for as long after its planned end. */
+const LAPSE_DELAY_DAYS = 30;
+
+/**
+ * `obsolete` is an undone task that no longer applies: a passed deadline, or any task of a planting that
+ * is finished or whose harvest ended more than `LAPSE_DELAY_DAYS` ago.
+ */
 export type TaskStatus = 'done' | 'skipped' | 'obsolete' | 'overdue' | 'due' | 'upcoming';
 
 /** The fields that decide when a task is due. */
@@ -66,6 +75,12 @@ export function compareTasks(first: SchedulableTask, second: SchedulableTask): n
   return Number(first.plantingId > second.plantingId) - Number(first.plantingId < second.plantingId);
 }
 
+/** Null without a `harvestStart` task. */
+export function getHarvestEndDate(planting: Planting, plantingTasks: readonly Task[]): IsoDate | null {
+  const harvestTask = plantingTasks.find((task) => task.kind === 'harvestStart');
+  return harvestTask ? addDays(getTaskDate(harvestTask), planting.harvestWindowDays || STANDING_DAYS) : null;
+}
+
 export function getTaskStatus(
   task: Task,
   planting: Planting,
@@ -86,5 +101,11 @@ export function getTaskStatus(
   if (task.plannedDate === today) {
     return 'due';
   }
-  return task.plannedDate < today ? 'overdue' : 'upcoming';
+  if (task.plannedDate > today) {
+    return 'upcoming';
+  }
+  const harvestEndDate = getHarvestEndDate(planting, plantingTasks);
+  return harvestEndDate !== null && addDays(harvestEndDate, LAPSE_DELAY_DAYS) < today
+    ? 'obsolete'
+    : 'overdue';
 }

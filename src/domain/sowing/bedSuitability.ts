@@ -16,6 +16,7 @@ export type SuitabilityReason =
   | 'lowLight'
   | 'tooShady'
   | 'marginalClimate'
+  | 'needsFrostCover'
   | 'partialHarvest'
   | TemperatureLimit
   | NoWindowReason;
@@ -94,6 +95,9 @@ export function assessBedSuitability(
   }
   if (schedule.windows.some((window) => window.isMarginal)) {
     return { verdict: 'marginal', reason: 'marginalClimate', light };
+  }
+  if (schedule.windows.some((window) => window.needsFrostCover)) {
+    return { verdict: 'marginal', reason: 'needsFrostCover', light };
   }
   return { verdict: 'suited', reason: 'enoughLight', light };
 }

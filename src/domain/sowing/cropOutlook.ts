@@ -35,8 +35,11 @@ export interface CropFit extends BedSuitability {
 
 export function assessCropFit({ climate, season }: SowingContext, crop: Crop, bed: Bed): CropFit {
   const suitability = assessBedSuitability(getCropRequirements(climate, crop, season), bed.monthlyEffHours);
-  const limit = suitability.verdict === 'suited' ? findTemperatureLimit(climate, crop.id) : null;
-  return limit
+  const limit = findTemperatureLimit(climate, crop.id);
+  if (limit === 'coldSummer') {
+    return { crop, bed, verdict: 'unsuited', reason: limit, light: suitability.light };
+  }
+  return limit && suitability.verdict === 'suited'
     ? { crop, bed, verdict: 'marginal', reason: limit, light: suitability.light }
     : { crop, bed, ...suitability };
 }

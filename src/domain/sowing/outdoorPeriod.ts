@@ -15,6 +15,7 @@ export interface OutdoorPeriod extends DayRange {
   /** Null where nothing in the climate ends the harvest. */
   harvestLimitDay: EpochDay | null;
   isMarginal: boolean;
+  needsFrostCover?: boolean;
 }
 
 /** Holds at least one period, or the reason why there is none. */

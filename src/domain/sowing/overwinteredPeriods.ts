@@ -45,7 +45,8 @@ export function computeOverwinteredPeriods(climate: GardenClimate, calendar: Sea
     : ranges.map((range) => ({ ...range, harvestLimitDay: null, isMarginal: false }));
 }
 
-function countDaysAfterAnchor({ basis, hotMonthCount }: SeasonCalendar, dtm: number): number {
+/** Converts `dtm`, which counts from the spring median, to days after an entry of `winterAnchorDays`. */
+export function countDaysAfterAnchor({ basis, hotMonthCount }: SeasonCalendar, dtm: number): number {
   if (basis === 'frost') {
     return dtm;
   }

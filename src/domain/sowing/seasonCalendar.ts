@@ -10,7 +10,7 @@ import {
   listFallbackMonthFlags,
   MIN_GROWING_TEMPERATURE_C,
 } from './monthlyTemperatures';
-import { countHotMonths, getSowingBasis, listHotMonthFlags } from './sowingBasis';
+import { countHotMonths, getSowingBasis, hasMildWinter, listHotMonthFlags } from './sowingBasis';
 
 /** A monthly mean from this value up rounds to `MIN_GROWING_TEMPERATURE_C`. */
 const WARM_NIGHT_MIN_C = MIN_GROWING_TEMPERATURE_C - 0.5;
@@ -25,6 +25,7 @@ export interface SeasonCalendar {
   frostDays: FrostDates<EpochDay> | null;
   /** From the spring safe date to the autumn median date; null without frost dates. */
   frostFreeRanges: DayRange[] | null;
+  hasMildWinter: boolean;
   hotMonthCount: number;
   nonHotRanges: DayRange[];
   warmNightRanges: DayRange[];
@@ -87,6 +88,7 @@ function buildSeasonCalendar(climate: GardenClimate, season: number): SeasonCale
     frostFreeRanges:
       climate.frostDates &&
       yearlyFrostDays.map((days) => ({ startDay: days.springSafe, endDay: days.autumnMedian })),
+    hasMildWinter: hasMildWinter(climate),
     hotMonthCount: countHotMonths(climate),
     nonHotRanges: listMonthRanges(season, nonHotFlags),
     warmNightRanges: listWarmNightRanges(climate, season),

@@ -1,5 +1,9 @@
 import { buildBed } from '../../../test/recordBuilders';
-import { buildClimate, EQUATORIAL_CLIMATE } from '../../../test/sowing/sowingBuilders';
+import {
+  buildClimate,
+  EQUATORIAL_CLIMATE,
+  SOUTHERN_MARITIME_CLIMATE,
+} from '../../../test/sowing/sowingBuilders';
 import { CROP_CATALOG } from '../crops/cropCatalog';
 import { getYear } from '../dates/isoDate';
 import { buildSowNowPlan } from './sowNow';
@@ -42,6 +46,42 @@ describe('buildSowNowPlan', () => {
       method: 'plantOut',
       startDate: '2027-05-04',
     });
+  });
+
+  it('lists a marginal crop after the suited ones', () => {
+    const dimBed = buildBed({ monthlyEffHours: Array<number>(12).fill(4.5) });
+
+    expect(buildPlan('2027-05-20', [dimBed]).open).toMatchObject([
+      { crop: { id: 'carrot' }, isMarginal: false },
+      { crop: { id: 'tomato' }, isMarginal: true },
+    ]);
+  });
+
+  it('lists a crop that gives only part of its harvest as marginal', () => {
+    const frostDates = {
+      springMedian: '05-20',
+      springSafe: '06-03',
+      autumnSafe: '09-01',
+      autumnMedian: '09-15',
+    };
+
+    // Tomatoes need 94 of the 104 days, which leaves 10 days of harvest.
+    expect(buildPlan('2027-06-03', [buildBed()], buildClimate({ frostDates })).open).toContainEqual(
+      expect.objectContaining({ method: 'plantOut', endDate: '2027-06-12', isMarginal: true }),
+    );
+  });
+
+  it('lists a seasonal crop before one that is open all year', () => {
+    const brightBed = buildBed({ monthlyEffHours: Array<number>(12).fill(8) });
+    const context = { climate: SOUTHERN_MARITIME_CLIMATE, season: 2026 };
+
+    const { open } = buildSowNowPlan(context, crops, [brightBed], '2027-05-15');
+
+    expect(open.map(({ crop }) => crop.id)).toEqual(['garlic', 'carrot']);
+  });
+
+  it('offers seed at the end of a season when the window is open all year', () => {
+    expect(buildPlan('2027-12-20', [buildBed()], EQUATORIAL_CLIMATE).open[0].method).toBe('startIndoors');
   });
 
   it('marks a window that closes within the week', () => {

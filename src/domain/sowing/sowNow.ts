@@ -1,9 +1,15 @@
 import { addDays, type IsoDate } from '../dates/isoDate';
 import type { Bed } from '../records/bed';
 import type { Crop } from '../records/crop';
-import { assessCropFit, getCropWindows, type SowingContext } from './cropOutlook';
+import type { SuitabilityVerdict } from './bedSuitability';
+import { assessCropFit, getCropRequirements, getCropWindows, type SowingContext } from './cropOutlook';
 import { toEpochDay } from './dayRange';
-import { findNextOpportunity, listOpportunities, type SowingOpportunity } from './sowingOpportunity';
+import {
+  findNextOpportunity,
+  listOpportunities,
+  listPartialHarvestOpportunities,
+  type SowingOpportunity,
+} from './sowingOpportunity';
 import { getSowingTraits } from './sowingTraits';
 
 const DAYS_AHEAD = 6;
@@ -15,13 +21,36 @@ export interface SowNowEntry extends SowingOpportunity {
   crop: Crop;
   /** The opportunity ends within the week. */
   isLastChance: boolean;
+  /** No bed suits the crop, but at least one is marginal. */
+  isMarginal: boolean;
 }
 
 export interface SowNowPlan {
-  /** The crops that can be started within the seven days from today, in the order of `crops`. */
+  /** The crops that can be started within the seven days from today: seasonal, all-year, then marginal. */
   open: SowNowEntry[];
   /** The others, soonest first. */
   upcoming: SowNowEntry[];
+}
+
+function listCropOpportunities({ climate, season }: SowingContext, crop: Crop): SowingOpportunity[] {
+  const traits = getSowingTraits(crop);
+  const windows = getCropWindows(climate, crop, season);
+  if (windows.length > 0) {
+    return listOpportunities(traits, windows);
+  }
+  return [season, season + 1].flatMap((listedSeason) =>
+    listPartialHarvestOpportunities(traits, getCropRequirements(climate, crop, listedSeason).schedule),
+  );
+}
+
+/** Keeps the order of `entries` within each part. */
+function orderOpenEntries(entries: readonly SowNowEntry[]): SowNowEntry[] {
+  const suitedEntries = entries.filter((entry) => !entry.isMarginal);
+  return [
+    ...suitedEntries.filter((entry) => !entry.isAllYear),
+    ...suitedEntries.filter((entry) => entry.isAllYear),
+    ...entries.filter((entry) => entry.isMarginal),
+  ];
 }
 
 /** Leaves out a crop that is unsuited to every bed. */
@@ -34,23 +63,24 @@ export function buildSowNowPlan(
 ): SowNowPlan {
   const weekEndDate = addDays(today, DAYS_AHEAD);
   const entries = crops.flatMap((crop): SowNowEntry[] => {
-    if (beds.every((bed) => assessCropFit(context, crop, bed).verdict === 'unsuited')) {
+    const hasVerdict = (verdict: SuitabilityVerdict) =>
+      beds.some((bed) => assessCropFit(context, crop, bed).verdict === verdict);
+    const isMarginal = !hasVerdict('suited');
+    if (isMarginal && !hasVerdict('marginal')) {
       return [];
     }
-    const windows = getCropWindows(context.climate, crop, context.season);
-    const opportunities = listOpportunities(getSowingTraits(crop), windows).filter(
+    const opportunities = listCropOpportunities(context, crop).filter(
       ({ method }) => filter === 'all' || (method === 'startIndoors') === (filter === 'indoors'),
     );
     const opportunity = findNextOpportunity(opportunities, today);
     if (!opportunity) {
       return [];
     }
-    return [
-      { ...opportunity, crop, isLastChance: !opportunity.isAllYear && opportunity.endDate <= weekEndDate },
-    ];
+    const isLastChance = !opportunity.isAllYear && opportunity.endDate <= weekEndDate;
+    return [{ ...opportunity, crop, isLastChance, isMarginal }];
   });
   return {
-    open: entries.filter((entry) => entry.startDate <= weekEndDate),
+    open: orderOpenEntries(entries.filter((entry) => entry.startDate <= weekEndDate)),
     upcoming: entries
       .filter((entry) => entry.startDate > weekEndDate)
       .sort((first, second) => toEpochDay(first.startDate) - toEpochDay(second.startDate)),

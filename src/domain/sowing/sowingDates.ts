@@ -5,6 +5,7 @@ import type { GardenClimate } from '../frost/gardenClimate';
 import { formatEpochDay, toEpochDay } from './dayRange';
 import { AUTUMN_SLOWDOWN_DAYS, countLateSowingDays } from './lastSafeSow';
 import { computeOverwinteredHarvestDay } from './overwinteredPeriods';
+import { computePerennialHarvestDay } from './perennialHarvest';
 import { getSeasonCalendar } from './seasonCalendar';
 import type { SowingTraits, SowingWindow } from './sowingWindow';
 
@@ -23,11 +24,13 @@ export function computeHarvestStartDate(
   outdoorDate: IsoDate,
 ): IsoDate {
   const outdoorDay = toEpochDay(outdoorDate);
-  if (traits.lifecycle !== 'overwintered') {
+  if (traits.lifecycle === 'annual') {
     return formatEpochDay(outdoorDay + traits.dtm);
   }
   const calendar = getSeasonCalendar(climate, getSeasonOfDate(climate.hemisphere, outdoorDate));
-  return formatEpochDay(computeOverwinteredHarvestDay(calendar, traits, outdoorDay));
+  const computeHarvestDay =
+    traits.lifecycle === 'overwintered' ? computeOverwinteredHarvestDay : computePerennialHarvestDay;
+  return formatEpochDay(computeHarvestDay(calendar, traits, outdoorDay));
 }
 
 /**

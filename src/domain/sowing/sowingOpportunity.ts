@@ -1,7 +1,8 @@
-import { getLaterDate, type IsoDate } from '../dates/isoDate';
+import { addDays, getLaterDate, type IsoDate } from '../dates/isoDate';
 import type { DateRange } from '../dates/season';
 import { countRangeDays, toEpochDay } from './dayRange';
-import type { SowingTraits, SowingWindow } from './sowingWindow';
+import { computeIndoorStartDate } from './sowingDates';
+import type { SowingSchedule, SowingTraits, SowingWindow } from './sowingWindow';
 import type { SeasonWindow } from './upcomingWindow';
 
 const COMMON_YEAR_DAYS = 365;
@@ -16,19 +17,28 @@ export interface SowingOpportunity extends DateRange {
   isAllYear: boolean;
 }
 
-export function getOutdoorMethod({ lifecycle, weeksIndoors }: SowingTraits): SowingMethod {
-  return lifecycle === 'annual' && weeksIndoors === 0 ? 'sowOutside' : 'plantOut';
+/** False for a crop that starts as cloves, sets, tubers, crowns or plants. */
+export function isGrownFromSeed({ germDays }: Pick<SowingTraits, 'germDays'>): boolean {
+  return germDays > 0;
 }
 
-export function isOpenAllYear({ outdoorDate, lastSafeSowDate }: SowingWindow): boolean {
+export function getOutdoorMethod(traits: SowingTraits): SowingMethod {
+  return isGrownFromSeed(traits) && traits.weeksIndoors === 0 ? 'sowOutside' : 'plantOut';
+}
+
+type OutdoorDates = Pick<SowingWindow, 'outdoorDate' | 'lastSafeSowDate'>;
+
+export function isOpenAllYear({ outdoorDate, lastSafeSowDate }: OutdoorDates): boolean {
   return (
     countRangeDays({ startDay: toEpochDay(outdoorDate), endDay: toEpochDay(lastSafeSowDate) }) >=
     COMMON_YEAR_DAYS
   );
 }
 
-function listWindowOpportunities(traits: SowingTraits, { window }: SeasonWindow): SowingOpportunity[] {
-  const { indoorStartDate, lastIndoorStartDate, outdoorDate, lastSafeSowDate } = window;
+function listWindowOpportunities(traits: SowingTraits, window: OutdoorDates): SowingOpportunity[] {
+  const { outdoorDate, lastSafeSowDate } = window;
+  const indoorStartDate = computeIndoorStartDate(traits, outdoorDate);
+  const lastIndoorStartDate = computeIndoorStartDate(traits, lastSafeSowDate);
   const isAllYear = isOpenAllYear(window);
   const outdoor = {
     method: getOutdoorMethod(traits),
@@ -49,7 +59,28 @@ export function listOpportunities(
   traits: SowingTraits,
   windows: readonly SeasonWindow[],
 ): SowingOpportunity[] {
-  return windows.flatMap((window) => listWindowOpportunities(traits, window));
+  const opportunities = windows.flatMap(({ window }) => listWindowOpportunities(traits, window));
+  // All-year windows adjoin, so the next one's indoor start also precedes this one's outdoor dates.
+  return opportunities.at(0)?.isAllYear
+    ? opportunities.sort(
+        (first, second) => Number(second.method === 'startIndoors') - Number(first.method === 'startIndoors'),
+      )
+    : opportunities;
+}
+
+/** The outdoor dates run to the last one that leaves a day of harvest. */
+export function listPartialHarvestOpportunities(
+  traits: SowingTraits,
+  { partialHarvest }: SowingSchedule,
+): SowingOpportunity[] {
+  if (!partialHarvest) {
+    return [];
+  }
+  const { outdoorDate, dayCount } = partialHarvest;
+  return listWindowOpportunities(traits, {
+    outdoorDate,
+    lastSafeSowDate: addDays(outdoorDate, dayCount - 1),
+  });
 }
 
 /** Returns the opportunity that can be taken soonest from `today`; of two that are open, the first. */

@@ -89,14 +89,14 @@ describe('computeSowingSchedule for any climate and crop', () => {
     );
   });
 
-  it('never sends a tender annual outside before the safe date', () => {
+  it('never sends a tender annual outside uncovered before the safe date', () => {
     fc.assert(
       fc.property(caseArbitrary, ({ climate, traits, season }) => {
         const tenderTraits = { ...traits, lifecycle: 'annual' as const, frostTender: true };
         const safeDate = getSeasonFrostDates(climate, season)?.springSafe ?? '';
 
-        for (const { outdoorDate } of computeSowingSchedule(climate, tenderTraits, season).windows) {
-          expect(outdoorDate >= safeDate).toBe(true);
+        for (const window of computeSowingSchedule(climate, tenderTraits, season).windows) {
+          expect(window.outdoorDate >= safeDate || window.needsFrostCover).toBe(true);
         }
       }),
       RUN_OPTIONS,

@@ -1,7 +1,7 @@
 import type { IsoDate } from '../dates/isoDate';
 import type { GardenClimate } from '../frost/gardenClimate';
 import { formatEpochDay, toEpochDay } from './dayRange';
-import { computeFrostPeriods, getFirstOutdoorDay } from './frostPeriods';
+import { computeFrostPeriods, getFirstOutdoorDay, getSeasonEndDay } from './frostPeriods';
 import type { OutdoorPeriod, OutdoorPeriods } from './outdoorPeriod';
 import { computeOverwinteredPeriods } from './overwinteredPeriods';
 import { getSeasonCalendar, type SeasonCalendar } from './seasonCalendar';
@@ -39,18 +39,20 @@ function buildWindow(climate: GardenClimate, traits: SowingTraits, period: Outdo
     harvestStartDate: computeHarvestStartDate(climate, traits, outdoorDate),
     harvestLimitDate: formatEpochDay(harvestLimitDay),
     isMarginal: period.isMarginal,
+    needsFrostCover: period.needsFrostCover,
   };
 }
 
 function computePartialHarvest(
-  { basis, frostDays }: SeasonCalendar,
+  calendar: SeasonCalendar,
   traits: SowingTraits,
 ): SowingSchedule['partialHarvest'] {
+  const { basis, frostDays } = calendar;
   if (basis !== 'frost' || !frostDays || traits.lifecycle !== 'annual') {
     return null;
   }
   const outdoorDate = formatEpochDay(getFirstOutdoorDay(frostDays, traits));
-  const harvestLimitDate = formatEpochDay(frostDays.autumnMedian);
+  const harvestLimitDate = formatEpochDay(getSeasonEndDay(calendar, frostDays, traits));
   const dayCount = countPossibleHarvestDays(traits, outdoorDate, harvestLimitDate);
   return dayCount > 0 ? { outdoorDate, dayCount, harvestLimitDate } : null;
 }

@@ -7,6 +7,10 @@ export interface SowingTraits extends Pick<Crop, 'lifecycle' | 'temperatureClass
   germDays: number;
   weeksIndoors: number;
   harvestWindowDays: number;
+  /** Hot months do not interrupt the crop's window. */
+  isHeatTolerant?: boolean;
+  /** For a perennial with a fixed harvest season: the days from the end of winter to its start. */
+  ripeningDays?: number;
 }
 
 export interface SowingWindow {
@@ -23,6 +27,8 @@ export interface SowingWindow {
   harvestLimitDate: IsoDate;
   /** No month met the crop's needs, and the window is the best available. */
   isMarginal: boolean;
+  /** A tender crop's only cool months have frost. */
+  needsFrostCover?: boolean;
 }
 
 export type NoWindowReason = 'seasonTooShort' | 'frostEveryMonth' | 'tooCold' | 'tooWarm';

@@ -3,19 +3,33 @@ import { loadTownClimate, type TownName } from '../../../test/sowing/bundledClim
 import { CROP_CATALOG } from '../crops/cropCatalog';
 import { indexById } from '../records/collections';
 import { assessCropFit } from './cropOutlook';
-import { HARDINESS_C_BY_CROP_ID, HEAT_LOVING_CROP_IDS, HEAT_SENSITIVE_CROP_IDS } from './temperatureLimits';
+import { HARDINESS_C_BY_CROP_ID, HEAT_SENSITIVE_CROP_IDS, SUMMER_NEEDS } from './temperatureLimits';
 
 const cropsById = indexById(CROP_CATALOG);
 
+const brightBed = buildBed({ monthlyEffHours: Array<number>(12).fill(8) });
+
 describe('temperature limits', () => {
   it('name only catalogue crops', () => {
-    const cropIds = [...HEAT_LOVING_CROP_IDS, ...HEAT_SENSITIVE_CROP_IDS, ...HARDINESS_C_BY_CROP_ID.keys()];
+    const cropIds = [
+      ...SUMMER_NEEDS.flatMap((need) => need.cropIds),
+      ...HEAT_SENSITIVE_CROP_IDS,
+      ...HARDINESS_C_BY_CROP_ID.keys(),
+    ];
 
     expect(cropIds.filter((cropId) => !cropsById.has(cropId))).toEqual([]);
   });
 
   it.each<[string, TownName, string, string]>([
-    ['watermelon', 'Leeds', 'marginal', 'coolSummer'],
+    ['watermelon', 'Leeds', 'unsuited', 'coldSummer'],
+    ['sweet-pepper', 'Leeds', 'marginal', 'coolSummer'],
+    ['tomato', 'Leeds', 'suited', 'enoughLight'],
+    ['tomato', 'Edinburgh', 'marginal', 'coolSummer'],
+    ['courgette', 'Tromsø', 'unsuited', 'coldSummer'],
+    ['potato', 'Tromsø', 'marginal', 'partialHarvest'],
+    ['okra', 'Minneapolis', 'suited', 'enoughLight'],
+    ['celery', 'Phoenix', 'marginal', 'needsFrostCover'],
+    ['celery', 'Melbourne', 'suited', 'enoughLight'],
     ['watermelon', 'Madrid', 'suited', 'enoughLight'],
     ['courgette', 'Leeds', 'suited', 'enoughLight'],
     ['raspberry', 'Phoenix', 'marginal', 'hotSummer'],
@@ -24,6 +38,6 @@ describe('temperature limits', () => {
   ])('make %s in a bright bed in %s %s', async (cropId, townName, verdict, reason) => {
     const context = { climate: await loadTownClimate(townName), season: 2027 };
 
-    expect(assessCropFit(context, cropsById.get(cropId)!, buildBed())).toMatchObject({ verdict, reason });
+    expect(assessCropFit(context, cropsById.get(cropId)!, brightBed)).toMatchObject({ verdict, reason });
   });
 });

@@ -32,7 +32,7 @@ function getWarmSeasonConstraints(calendar: SeasonCalendar, traits: SowingTraits
     growingRanges,
     requiredDays: endsInCoolAutumn ? countLateSowingDays(traits) : countMaturingDays(traits),
     outdoorRanges:
-      hotMonthCount === monthsInYear
+      hotMonthCount === monthsInYear || traits.isHeatTolerant
         ? growingRanges
         : mergeRanges([...growingRanges.map(getSpringOpening), ...coolFloweringRanges]),
   };
@@ -71,11 +71,19 @@ function listPeriods(calendar: SeasonCalendar, constraints: PeriodConstraints): 
     : filterByOpeningDay(periods, seasonRange);
 }
 
+/** Between a hot summer and light frosts, a tender cool-season crop grows through the winter under cover. */
+function listCoveredPeriods(calendar: SeasonCalendar, traits: SowingTraits): OutdoorPeriod[] {
+  const constraints = getCoolSeasonConstraints(calendar, { ...traits, frostTender: false });
+  return listPeriods(calendar, constraints).map((period) => ({ ...period, needsFrostCover: true }));
+}
+
 /** Applies to annuals and perennials. */
 export function computeTemperaturePeriods(calendar: SeasonCalendar, traits: SowingTraits): OutdoorPeriods {
   const isCoolSeason = traits.temperatureClass === 'cool';
   const constraints = (isCoolSeason ? getCoolSeasonConstraints : getWarmSeasonConstraints)(calendar, traits);
-  const periods = listPeriods(calendar, constraints);
+  const uncoveredPeriods = listPeriods(calendar, constraints);
+  const needsCover = uncoveredPeriods.length === 0 && isCoolSeason && calendar.hotMonthCount > 0;
+  const periods = needsCover ? listCoveredPeriods(calendar, traits) : uncoveredPeriods;
   if (periods.length > 0) {
     const isPerennial = traits.lifecycle === 'perennial';
     return keepLongestRanges(periods).map((period) =>

@@ -38,8 +38,11 @@ describe.each<[TownName, string, string, string]>([
   ['Miami', 'tomato', '10-15', '05-25'],
   ['Delhi', 'pea', '11-10', '05-01'],
   ['Tromsø', 'lettuce', '06-15', '04-15'],
-  ['Melbourne', 'tomato', '11-10', '03-01'],
-  ['Melbourne', 'garlic', '06-01', '11-01'],
+  ['Phoenix', 'okra', '05-15', '12-01'],
+  ['Phoenix', 'celery', '11-15', '05-01'],
+  ['Plymouth', 'tomato', '06-01', '07-20'],
+  ['Melbourne', 'tomato', '11-10', '01-20'],
+  ['Melbourne', 'garlic', '04-25', '08-01'],
   ['Canberra', 'tomato', '11-15', '09-15'],
   ['Sydney', 'basil', '11-01', '06-01'],
   ['Auckland', 'sweetcorn', '11-15', '04-01'],
@@ -79,6 +82,14 @@ describe('windows from the bundled climate', () => {
     const found = await findWindow('Melbourne', 'tulip', '2027-05-01');
 
     expect(found?.window.harvestStartDate).toMatch(/^2027-(09|10)/);
+  });
+
+  it('keeps the frost formula for a hardy crop where the winter is mild', async () => {
+    const climate = await loadTownClimate('Plymouth');
+
+    expect((await findWindow('Plymouth', 'lettuce', '2027-06-01'))?.window.harvestLimitDate).toBe(
+      `2027-${climate.frostDates?.autumnMedian}`,
+    );
   });
 
   it('offers no tomato window in Tromsø', async () => {

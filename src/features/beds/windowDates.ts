@@ -1,7 +1,7 @@
 import type { IsoDate } from '../../domain/dates/isoDate';
 import type { Crop } from '../../domain/records/crop';
 import { getCropWindows, type SowingContext } from '../../domain/sowing/cropOutlook';
-import { getOutdoorMethod, type SowingMethod } from '../../domain/sowing/sowingOpportunity';
+import { getOutdoorMethod, isGrownFromSeed, type SowingMethod } from '../../domain/sowing/sowingOpportunity';
 import { getSowingTraits } from '../../domain/sowing/sowingTraits';
 import type { SowingWindow } from '../../domain/sowing/sowingWindow';
 import { i18n } from '../../i18n/i18n';
@@ -40,9 +40,7 @@ function buildDate(label: string, date: IsoDate | null, accent: AccentName): Win
 /** The indoor start if there is one, the outdoor date and the last safe sow. */
 export function listKeyDates(crop: Crop, window: SowingWindow): WindowDate[] {
   const method = getOutdoorMethod(getSowingTraits(crop));
-  const lastLabel = i18n.t(
-    crop.lifecycle === 'annual' ? 'sowing:dates.lastSafeSow' : 'sowing:dates.lastPlanting',
-  );
+  const lastLabel = i18n.t(isGrownFromSeed(crop) ? 'sowing:dates.lastSafeSow' : 'sowing:dates.lastPlanting');
   return [
     ...buildDate(i18n.t('sowing:methods.startIndoors'), window.indoorStartDate, METHOD_ACCENTS.startIndoors),
     ...buildDate(i18n.t(`sowing:methods.${method}`), window.outdoorDate, METHOD_ACCENTS[method]),

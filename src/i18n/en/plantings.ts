@@ -17,6 +17,7 @@ export const plantings = {
     bedRequired: 'Choose a bed.',
     start: 'How it starts',
     starts: { seed: 'From seed', boughtPlants: 'Bought plants', alreadySown: 'Already sown' },
+    plantedStarts: { seed: 'Still to plant', boughtPlants: 'Bought plants', alreadySown: 'Already planted' },
     sownStage: 'Where it is now',
     sownStages: { indoor: 'Still indoors', outdoor: 'In the bed' },
     sownDates: { indoor: 'Sown indoors on', outdoor: 'Went into the bed on' },
@@ -55,26 +56,31 @@ export const plantings = {
     lastIndoorStart: 'The last safe sow is the last day to go outside, so start indoors by {{date}}.',
     warmNights: 'Nights are usually cold for it until {{date}}, so keep some fleece handy.',
     temperatureBasis: 'These dates follow your temperatures, because frost alone is a poor guide here.',
-    marginal: 'No month really suits this crop; these are the coolest.',
   },
   window: {
     title: 'No window this year',
-    partial_one:
-      'It should still give about 1 day of harvest out of {{total}} before the first frost. You can save it anyway.',
-    partial_other:
-      'It should still give about {{count}} days of harvest out of {{total}} before the first frost. You can save it anyway.',
-    partialSummary: 'Late for a full harvest',
+    partial_one: 'Expect only about 1 day of harvest out of {{total}} before the cold.',
+    partial_other: 'Expect only about {{count}} days of harvest out of {{total}} before the cold.',
+    partialTitle: 'No window this year for a full harvest',
+    partialSummary: 'A short harvest only',
+    missedTitle: 'Its window has passed',
+    missed:
+      'It is too late for it to go outside this season. If it already has, give that task its date below.',
+    openedLastSeason: 'This window opened in {{season}}, so the planting is kept with that season.',
     closed: 'It is too late in the season to start this and get a harvest.',
     reasons: {
-      seasonTooShort: 'Your season is too short for it to mature. A quicker variety may fit.',
-      frostEveryMonth: 'Frost can come in any month here, so there is no safe date for a tender crop.',
-      tooCold: 'It is too cold here for this crop.',
+      seasonTooShort:
+        'Your season is too short for it to mature. A quicker variety may fit. If you grow it under cover, add it once it is sown.',
+      frostEveryMonth:
+        'Frost can come in any month here, so there is no safe date for a tender crop. If you grow it under cover, add it once it is sown.',
+      tooCold: 'It is too cold here for this crop. If you grow it under cover, add it once it is sown.',
       tooWarm: 'It is too warm here for this crop.',
     },
+    tooLateForSeed: 'It is too late to raise it from seed for this window, so these dates are for plants.',
     buyPlants: 'Buy plants instead',
     nextSeason: 'Plan for {{season}}',
     deferredTitle: 'Planned for {{season}}',
-    deferred: 'It is too late to start it this way this season.',
+    deferred: 'It is too late to start it for this season’s window.',
   },
   rotation: {
     title: '{{family}} again',

@@ -7,14 +7,42 @@ export const sowing = {
     lowLight: 'A little shady: gets {{hours}} {{months}}; needs {{minHours}}',
     tooShady: 'Too shady: gets {{hours}} {{months}}; needs {{minHours}}',
     marginalClimate: 'Enough light, but no month here has the right temperature',
+    needsFrostCover: 'Enough light, but it grows in winter here: cover it on frosty nights',
+    coldSummer: 'Your summers are too cool for it outdoors: it needs a greenhouse',
     coolSummer: 'Enough light, but your summers are cool for it: best under cover',
     hotSummer: 'Enough light, but it struggles through summers as hot as yours',
     coldWinter: 'Enough light, but it may not survive your winters unprotected',
-    partialHarvest: 'Enough light, but frost will cut the harvest short',
-    seasonTooShort: 'No window this year: the season is too short',
+    partialHarvest: 'Enough light, but autumn will cut the harvest short',
+    seasonTooShort: 'No window this year: the season is too short for a typical variety',
     frostEveryMonth: 'No window this year: frost can come in any month',
     tooCold: 'No window this year: too cold here',
     tooWarm: 'Too warm here: it needs a cool winter',
+  },
+  limits: {
+    coldSummer: {
+      title: 'Needs a greenhouse here',
+      message: 'Your summers are too cool for it to crop outdoors.',
+    },
+    coolSummer: {
+      title: 'Your summers are cool for it',
+      message: 'Give it your warmest, most sheltered spot, or grow it under cover.',
+    },
+    hotSummer: {
+      title: 'Your summers are hot for it',
+      message: 'Give it afternoon shade and steady water. It may be short-lived.',
+    },
+    coldWinter: {
+      title: 'Your winters are cold for it',
+      message: 'It may not survive in the bed unprotected. Choose a hardy variety or cover it well.',
+    },
+    needsFrostCover: {
+      title: 'A winter crop here',
+      message: 'Your summers are too hot for it and frost damages it, so cover it on cold nights.',
+    },
+    marginalClimate: {
+      title: 'At the edge of its range',
+      message: 'These are the best dates your climate has. Expect a smaller crop unless you shelter it.',
+    },
   },
   months: { allYear: 'over the year', single: 'in {{month}}', range: 'from {{first}} to {{last}}' },
   basis: {
@@ -86,14 +114,9 @@ export const sowing = {
       },
       partialHarvest: {
         title: 'No window this year for a full harvest',
-        message_one:
-          'Outside on {{date}}, it still leaves about {{count}} day of harvest before the first frost.',
+        message_one: 'Outside on {{date}}, it still leaves about {{count}} day of harvest before the cold.',
         message_other:
-          'Outside on {{date}}, it still leaves about {{count}} days of harvest before the first frost.',
-      },
-      marginalClimate: {
-        title: 'At the edge of its range',
-        message: 'These are the best dates your climate has. Expect a smaller crop unless you shelter it.',
+          'Outside on {{date}}, it still leaves about {{count}} days of harvest before the cold.',
       },
       overwintered: {
         title: 'Stays in over winter',
@@ -101,8 +124,7 @@ export const sowing = {
       },
       perennial: {
         title: 'Plant it once',
-        message:
-          'It stays in its bed from year to year. Allow about {{count}} days before the first picking.',
+        message: 'It stays in its bed from year to year. Pick lightly until it has settled in.',
       },
     },
   },
@@ -111,6 +133,8 @@ export const sowing = {
     subtitle: 'The week from {{date}}',
     filters: { label: 'Where to start', all: 'All', indoors: 'Indoors', outside: 'Outside' },
     lastChance: 'Last chance this week',
+    marginal: 'Worth a try',
+    showMore: 'Show {{count}} more',
     upcoming: 'Opens next',
     until: '{{method}} until {{date}}',
     from: '{{method}} from {{date}}',

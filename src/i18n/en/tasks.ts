@@ -6,6 +6,7 @@ export const tasks = {
     lastSow: 'Last safe sow',
     harvestStart: 'First harvest',
   },
+  plantedKinds: { directSow: 'Plant out', lastSow: 'Last planting' },
   title: '{{kind}}: {{planting}}',
   plantingName: '{{crop}} ‘{{variety}}’',
   status: {
@@ -18,7 +19,7 @@ export const tasks = {
     doneToday: 'Done today',
     doneOn: 'Done {{date}}',
     skipped: 'Skipped',
-    obsolete: 'Not needed',
+    obsolete: 'No longer due',
   },
   planned: 'Planned {{date}}',
   variance: {

@@ -8,6 +8,7 @@ import { i18n } from '../../i18n/i18n';
 import type { AppState } from '../../store/appContext';
 import { selectHemisphere } from '../../store/gardenSelectors';
 import { selectHarvestsByPlantingId, selectPlantingDetails } from '../../store/plantingSelectors';
+import { formatTaskKind } from '../../store/plantingText';
 import { selectNextTask, selectTaskStatus } from '../../store/taskSelectors';
 import { CropIllustration } from '../crops/CropIllustration';
 import { useAppState } from '../hooks/useAppContext';
@@ -34,7 +35,7 @@ function selectPlantingProgress(state: AppState, planting: Planting): PlantingPr
   if (task) {
     const status = selectTaskStatus(state, task);
     return {
-      overline: i18n.t(`tasks:kinds.${task.kind}`),
+      overline: formatTaskKind(task, planting),
       statusText: formatTaskStatus(task, status, state.today),
       accent: TASK_ACCENTS[task.kind],
       isOverdue: status === 'overdue',

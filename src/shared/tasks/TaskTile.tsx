@@ -5,8 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 import type { IsoDate } from '../../domain/dates/isoDate';
 import type { TaskStatus } from '../../domain/plantings/taskStatus';
 import type { Task } from '../../domain/records/planting';
-import { i18n } from '../../i18n/i18n';
-import { formatTaskTitle } from '../../store/plantingText';
+import { formatTaskKind, formatTaskTitle } from '../../store/plantingText';
 import { selectTaskDetails, type TaskDetails } from '../../store/taskSelectors';
 import { CropIllustration } from '../crops/CropIllustration';
 import { useAppState } from '../hooks/useAppContext';
@@ -50,14 +49,14 @@ function buildCropHeading(task: Task, { planting, crop, bed }: TaskDetails, toda
     subtitle: isOffPlan
       ? formatPlannedDate(task, today)
       : [planting.variety, bed.name].filter(Boolean).join(' · '),
-    overline: i18n.t(`tasks:kinds.${task.kind}`),
+    overline: formatTaskKind(task, planting),
   };
 }
 
-function buildKindHeading(task: Task, today: IsoDate) {
+function buildKindHeading(task: Task, { planting }: TaskDetails, today: IsoDate) {
   return {
     leading: <IconDisc icon={TASK_ICONS[task.kind]} accent={TASK_ACCENTS[task.kind]} />,
-    title: i18n.t(`tasks:kinds.${task.kind}`),
+    title: formatTaskKind(task, planting),
     subtitle: formatPlannedDate(task, today),
     overline: task.actualDate === null ? undefined : formatVariance(task.plannedDate, task.actualDate),
   };
@@ -73,7 +72,7 @@ function LoadedTaskTile({ task, isOnPlantingPage, details }: TaskTileProps & { d
   const isDone = status === 'done';
   const isInactive = status === 'skipped' || status === 'obsolete';
   const statusText = formatTaskStatus(task, status, today);
-  const heading = isOnPlantingPage ? buildKindHeading(task, today) : buildCropHeading(task, details, today);
+  const heading = (isOnPlantingPage ? buildKindHeading : buildCropHeading)(task, details, today);
   const plannedText = isDone ? formatPlannedDate(task, today) : null;
 
   return (

@@ -7,7 +7,7 @@ export const VEGETABLE_ROWS: readonly CatalogRow[] = [
   ['tomato',              'Tomato',              'Solanum lycopersicum',                'tender',        80,   7,  6,  30, 'full'],
   ['lettuce',             'Lettuce',             'Lactuca sativa',                      'hardy',         45,   7,  4,  14, 'part'],
   ['carrot',              'Carrot',              'Daucus carota',                       'hardy',         70,  10,  0,  14, 'good'],
-  ['potato',              'Potato',              'Solanum tuberosum',                   'hardy',         90,   0,  0,  21, 'good'],
+  ['potato',              'Potato',              'Solanum tuberosum',                   'hardy',         80,   0,  0,  21, 'good'],
   ['courgette',           'Courgette',           'Cucurbita pepo',                      'tender',        50,   7,  3,  45, 'full'],
   ['pea',                 'Pea',                 'Pisum sativum',                       'hardy',         65,   9,  0,  21, 'good'],
   ['onion',               'Onion',               'Allium cepa',                         'hardy',        110,  10,  6,  14, 'good'],

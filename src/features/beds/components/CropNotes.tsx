@@ -5,16 +5,14 @@ import { MIN_GROWING_TEMPERATURE_C } from '../../../domain/sowing/monthlyTempera
 import { formatDay } from '../../../shared/format/dateText';
 import { formatTemperature } from '../../../shared/format/measureText';
 import { useAppState } from '../../../shared/hooks/useAppContext';
+import { ClimateLimitNotice } from '../../../shared/sowing/ClimateLimitNotice';
 import { Notice } from '../../../shared/ui/Notice';
 
 export function CropNotes({ context, crop }: { context: SowingContext; crop: Crop }) {
   const { t } = useTranslation('sowing', { keyPrefix: 'crop.notes' });
   const units = useAppState((state) => state.settings.units);
-  const { partialHarvest, warmNightsDate, windows } = getCropRequirements(
-    context.climate,
-    crop,
-    context.season,
-  ).schedule;
+  const { schedule } = getCropRequirements(context.climate, crop, context.season);
+  const { partialHarvest, warmNightsDate, windows } = schedule;
   return (
     <>
       {partialHarvest && (
@@ -27,9 +25,7 @@ export function CropNotes({ context, crop }: { context: SowingContext; crop: Cro
           })}
         />
       )}
-      {windows.some((window) => window.isMarginal) && (
-        <Notice kind="warning" title={t('marginalClimate.title')} message={t('marginalClimate.message')} />
-      )}
+      <ClimateLimitNotice crop={crop} schedule={schedule} />
       {warmNightsDate && (
         <Notice
           icon="weather-night"
@@ -44,7 +40,7 @@ export function CropNotes({ context, crop }: { context: SowingContext; crop: Cro
         <Notice
           icon="autorenew"
           title={t(`${crop.lifecycle}.title`)}
-          message={t(`${crop.lifecycle}.message`, { count: crop.defaultDtm })}
+          message={t(`${crop.lifecycle}.message`)}
         />
       )}
     </>

@@ -4,6 +4,7 @@ import { SOW_NOW_FILTERS, type SowNowFilter } from '../../../domain/sowing/sowNo
 import { formatDay } from '../../../shared/format/dateText';
 import { useAppState } from '../../../shared/hooks/useAppContext';
 import type { PageProps } from '../../../shared/navigation/routes';
+import { Button } from '../../../shared/ui/Button';
 import { EntryAnimation } from '../../../shared/ui/EntryAnimation';
 import { Screen, ScreenList } from '../../../shared/ui/Screen';
 import { SectionHeading } from '../../../shared/ui/SectionHeading';
@@ -23,7 +24,10 @@ function GroupHeading({ group, entryCount }: { group: SowNowGroup; entryCount: n
   return group === 'lastChance' ? (
     <SectionHeading icon="timer-sand" tone="orange" title={t('sowNow.lastChance')} detail={detail} />
   ) : (
-    <SectionHeading title={t(`methods.${group}`)} detail={detail} />
+    <SectionHeading
+      title={t(group === 'marginal' ? 'sowNow.marginal' : `methods.${group}`)}
+      detail={detail}
+    />
   );
 }
 
@@ -36,7 +40,8 @@ export function SowNowPage({ navigation }: PageProps<'SowNow'>) {
   const listedFilter = useDeferredValue(filter);
   const plan = useAppState((state) => selectSowNowPlan(state, listedFilter));
   const emptyState = useAppState((state) => (state.records.beds.length > 0 ? 'nothingSuited' : 'noBeds'));
-  const rows = useMemo(() => (plan ? listSowNowRows(plan) : []), [plan]);
+  const [expandedGroups, setExpandedGroups] = useState<SowNowGroup[]>([]);
+  const rows = useMemo(() => (plan ? listSowNowRows(plan, expandedGroups) : []), [plan, expandedGroups]);
 
   if (!context || !plan) {
     return <NoClimateScreen title={t('title')} />;
@@ -61,10 +66,15 @@ export function SowNowPage({ navigation }: PageProps<'SowNow'>) {
         data={rows}
         renderItem={({ item, index }) => (
           <EntryAnimation index={index}>
-            {item.kind === 'heading' ? (
-              <GroupHeading group={item.group} entryCount={item.entryCount} />
-            ) : (
-              <SowNowEntryCard context={context} entry={item.entry} />
+            {item.kind === 'heading' && <GroupHeading group={item.group} entryCount={item.entryCount} />}
+            {item.kind === 'entry' && <SowNowEntryCard context={context} entry={item.entry} />}
+            {item.kind === 'expander' && (
+              <Button
+                variant="text"
+                icon="chevron-down"
+                label={t('showMore', { count: item.hiddenCount })}
+                onPress={() => setExpandedGroups([...expandedGroups, item.group])}
+              />
             )}
           </EntryAnimation>
         )}

@@ -25,7 +25,7 @@ interface BedFieldProps {
   plan: PlantingPlan | null;
 }
 
-/** The plan's own notice covers the climate, so only the light is reported here. */
+/** `ClimateLimitNotice` and `WindowNotice` cover the climate, so only the light is reported here. */
 function getLightVerdict({ suitability }: BedFit): keyof typeof LIGHT_NOTICES | null {
   if (!suitability?.light) {
     return null;

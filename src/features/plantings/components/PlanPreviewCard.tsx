@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { PlantingPlan } from '../../../domain/plantings/plantingPlan';
 import { getTaskDate, isDeadlineTask, isOutdoorTask } from '../../../domain/plantings/taskStatus';
-import type { Task } from '../../../domain/records/planting';
+import type { Planting, Task } from '../../../domain/records/planting';
 import { computeIndoorStartDate } from '../../../domain/sowing/sowingDates';
 import { formatDayOrFullDate } from '../../../shared/format/dateText';
 import { useAppState } from '../../../shared/hooks/useAppContext';
@@ -12,12 +12,13 @@ import { Card } from '../../../shared/ui/Card';
 import { CardTitle } from '../../../shared/ui/CardTitle';
 import { Icon } from '../../../shared/ui/Icon';
 import { Column, Row } from '../../../shared/ui/Stack';
+import { formatTaskKind } from '../../../store/plantingText';
 import { PlantingTimeline } from './PlantingTimeline';
 
-function PlannedTaskRow({ task, today }: { task: Task; today: string }) {
+function PlannedTaskRow({ task, planting, today }: { task: Task; planting: Planting; today: string }) {
   const { t } = useTranslation('tasks');
   const date = getTaskDate(task);
-  const label = t(`kinds.${task.kind}`);
+  const label = formatTaskKind(task, planting);
   const dateText = date === today ? t('status.today') : formatDayOrFullDate(date, today);
   return (
     <Row accessible aria-label={`${label}, ${dateText}`} role="group">
@@ -48,7 +49,6 @@ export function PlanPreviewCard({ plan }: { plan: PlantingPlan }) {
       outdoorTask.plannedDate < warmNightsDate &&
       t('preview.warmNights', { date: formatDayOrFullDate(warmNightsDate, today) }),
     schedule.basis === 'temperature' && t('preview.temperatureBasis'),
-    schedule.windows.some((window) => window.isMarginal) && t('preview.marginal'),
   ].filter(Boolean);
 
   return (
@@ -63,7 +63,7 @@ export function PlanPreviewCard({ plan }: { plan: PlantingPlan }) {
         {tasks
           .filter((task) => !task.isSkipped)
           .map((task) => (
-            <PlannedTaskRow key={task.kind} task={task} today={today} />
+            <PlannedTaskRow key={task.kind} task={task} planting={planting} today={today} />
           ))}
       </Column>
       {footnotes.length > 0 && (

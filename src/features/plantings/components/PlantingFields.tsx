@@ -4,6 +4,7 @@ import type { PlantingPlan } from '../../../domain/plantings/plantingPlan';
 import { FormTextField } from '../../../shared/forms/FormTextField';
 import { useAppState } from '../../../shared/hooks/useAppContext';
 import type { PlantingEditorParams } from '../../../shared/navigation/routes';
+import { ClimateLimitNotice } from '../../../shared/sowing/ClimateLimitNotice';
 import { Notice } from '../../../shared/ui/Notice';
 import { selectCropsById } from '../../../store/cropSelectors';
 import type { PlantingForm } from '../hooks/usePlantingForm';
@@ -39,8 +40,9 @@ export function PlantingFields({ form, params, plan }: PlantingFieldsProps) {
       <BedField form={form} crop={crop} plan={plan} />
       {crop && plan ? (
         <>
+          <ClimateLimitNotice crop={crop} schedule={plan.schedule} />
           <StartFields form={form} plan={plan} isNew={params.plantingId === undefined} />
-          <WindowNotice form={form} plan={plan} />
+          <WindowNotice form={form} crop={crop} plan={plan} />
           {plan.canSave && <PlanPreviewCard plan={plan} />}
           <TimingFields form={form} crop={crop} />
           <SeedLotField form={form} cropId={crop.id} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { formatSeason } from '../../../domain/dates/season';
 import { hasStarted, type PlantingPlan } from '../../../domain/plantings/plantingPlan';
 import { START_METHODS } from '../../../domain/records/planting';
+import { isGrownFromSeed } from '../../../domain/sowing/sowingOpportunity';
 import { DateField } from '../../../shared/forms/DateField';
 import { SegmentedField } from '../../../shared/forms/SegmentedField';
 import { useAppState } from '../../../shared/hooks/useAppContext';
@@ -71,17 +72,24 @@ export function StartFields({ form, plan, isNew }: StartFieldsProps) {
   const { t } = useTranslation('plantings');
   const { field } = useController({ control: form.control, name: 'start' });
   const isSeasonFixed = hasStarted(plan.tasks);
+  const { planting } = plan;
+  const labelGroup = isGrownFromSeed(planting) ? 'starts' : 'plantedStarts';
+  // Cloves, tubers and crowns that go straight into the bed have the same dates as bought plants.
+  const canBuyPlants =
+    isGrownFromSeed(planting) || planting.weeksIndoors > 0 || field.value === 'boughtPlants';
+  const choices = (isNew ? START_CHOICES : START_METHODS)
+    .filter((value) => value !== 'boughtPlants' || canBuyPlants)
+    .map((value) => ({ value, label: t(`editor.${labelGroup}.${value}`) }));
   return (
     <>
-      <SegmentedField
-        label={t('editor.start')}
-        choices={(isNew ? START_CHOICES : START_METHODS).map((value) => ({
-          value,
-          label: t(`editor.starts.${value}`),
-        }))}
-        value={field.value}
-        onChange={field.onChange}
-      />
+      {choices.length > 1 && (
+        <SegmentedField
+          label={t('editor.start')}
+          choices={choices}
+          value={field.value}
+          onChange={field.onChange}
+        />
+      )}
       {field.value === 'alreadySown' ? (
         <PastStartFields form={form} plan={plan} />
       ) : (

@@ -1,12 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { formatSeason } from '../../../domain/dates/season';
 import { hasStarted, type PlantingPlan } from '../../../domain/plantings/plantingPlan';
+import type { Crop } from '../../../domain/records/crop';
+import { isOpenAllYear } from '../../../domain/sowing/sowingOpportunity';
 import { i18n } from '../../../i18n/i18n';
 import { useAppState } from '../../../shared/hooks/useAppContext';
 import { Chip } from '../../../shared/ui/Chip';
 import { Notice } from '../../../shared/ui/Notice';
 import { Row } from '../../../shared/ui/Stack';
 import { selectCurrentSeason, selectHemisphere } from '../../../store/gardenSelectors';
+import { selectDefaultStartMethod } from '../../../store/plantingSelectors';
 import type { PlantingForm } from '../hooks/usePlantingForm';
 
 function formatWindowFit({ windowFit, planting }: PlantingPlan): string | null {
@@ -25,20 +28,43 @@ function formatWindowFit({ windowFit, planting }: PlantingPlan): string | null {
   }
 }
 
-/** Explains a plan that misses the window or that went to next season, and offers the ways round it. */
-export function WindowNotice({ form, plan }: { form: PlantingForm; plan: PlantingPlan }) {
+interface WindowNoticeProps {
+  form: PlantingForm;
+  crop: Crop;
+  plan: PlantingPlan;
+}
+
+/** Explains a plan that misses the window, needs plants or went to next season, and offers the alternatives. */
+export function WindowNotice({ form, crop, plan }: WindowNoticeProps) {
   const { t } = useTranslation('plantings');
   const currentSeason = useAppState(selectCurrentSeason);
   const hemisphere = useAppState(selectHemisphere);
+  const needsPlants = useAppState((state) => selectDefaultStartMethod(state, crop) === 'boughtPlants');
   const { planting, schedule, traits, windowFit, tasks } = plan;
   const isStarted = hasStarted(tasks);
   const message = formatWindowFit(plan);
+  const buyPlantsChip = (
+    <Chip
+      label={t('window.buyPlants')}
+      onPress={() => form.setValue('start', 'boughtPlants', { shouldDirty: true })}
+    />
+  );
 
   if (message === null) {
-    const wasDeferred = form.getValues('season') === null && !isStarted && planting.season > currentSeason;
+    if (isStarted || form.getValues('season') !== null) {
+      return null;
+    }
+    if (needsPlants && planting.startMethod === 'boughtPlants') {
+      return <Notice message={t('window.tooLateForSeed')} />;
+    }
     const season = formatSeason(hemisphere, planting.season);
-    return wasDeferred ? (
-      <Notice title={t('window.deferredTitle', { season })} message={t('window.deferred')} />
+    if (planting.season < currentSeason) {
+      return <Notice message={t('window.openedLastSeason', { season })} />;
+    }
+    return planting.season > currentSeason && !schedule.windows.some(isOpenAllYear) ? (
+      <Notice title={t('window.deferredTitle', { season })} message={t('window.deferred')}>
+        {needsPlants && <Row>{buyPlantsChip}</Row>}
+      </Notice>
     ) : null;
   }
   // A planting that is already in hand needs no advice about when to start it.
@@ -47,15 +73,14 @@ export function WindowNotice({ form, plan }: { form: PlantingForm; plan: Plantin
   }
   const nextSeason = Math.max(planting.season + 1, currentSeason);
   return (
-    <Notice kind="warning" title={t('window.title')} message={message}>
+    <Notice
+      kind="warning"
+      title={t(windowFit.type === 'partial' ? 'window.partialTitle' : 'window.title')}
+      message={message}
+    >
       {!isStarted && schedule.noWindowReason === null && (
         <Row isWrapping>
-          {traits.weeksIndoors > 0 && (
-            <Chip
-              label={t('window.buyPlants')}
-              onPress={() => form.setValue('start', 'boughtPlants', { shouldDirty: true })}
-            />
-          )}
+          {traits.weeksIndoors > 0 && buyPlantsChip}
           <Chip
             label={t('window.nextSeason', { season: formatSeason(hemisphere, nextSeason) })}
             onPress={() => form.setValue('season', nextSeason, { shouldDirty: true })}

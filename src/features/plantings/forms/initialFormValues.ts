@@ -7,7 +7,7 @@ import type { PlantingEditorParams } from '../../../shared/navigation/routes';
 import type { AppState } from '../../../store/appContext';
 import { selectCropsById } from '../../../store/cropSelectors';
 import { selectBedsById, selectCurrentSeason } from '../../../store/gardenSelectors';
-import { selectPlantingDetails } from '../../../store/plantingSelectors';
+import { selectDefaultStartMethod, selectPlantingDetails } from '../../../store/plantingSelectors';
 import { buildEmptyFormValues, buildFormValues, type PlantingFormValues } from './plantingForm';
 
 /** A choice with one option, such as the garden's only bed, is made for the gardener. */
@@ -27,7 +27,9 @@ export function buildInitialFormValues(state: AppState, params: PlantingEditorPa
   }
   const bedId = (requestedBed ?? getOnlyItem(state.records.beds))?.id ?? '';
   const crop = selectCropsById(state).get(params.cropId ?? getOnlyItem(params.cropIds) ?? '');
-  return crop
-    ? buildFormValues(crop, createPlantingDraft(crop, bedId), state.today)
-    : buildEmptyFormValues(bedId, state.today);
+  if (!crop) {
+    return buildEmptyFormValues(bedId, state.today);
+  }
+  const draft = { ...createPlantingDraft(crop, bedId), startMethod: selectDefaultStartMethod(state, crop) };
+  return buildFormValues(crop, draft, state.today);
 }

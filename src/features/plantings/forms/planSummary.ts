@@ -3,9 +3,13 @@ import { hasStarted, type PlantingPlan } from '../../../domain/plantings/plantin
 import { isDeadlineTask, isPendingTask } from '../../../domain/plantings/taskStatus';
 import { i18n } from '../../../i18n/i18n';
 import { formatTaskDate } from '../../../shared/tasks/taskText';
+import { formatTaskKind } from '../../../store/plantingText';
 
 /** The line under the editor's title, which stays in view when the full preview does not. */
-export function formatPlanSummary({ tasks, windowFit }: PlantingPlan, today: IsoDate): string | undefined {
+export function formatPlanSummary(
+  { planting, tasks, windowFit }: PlantingPlan,
+  today: IsoDate,
+): string | undefined {
   if (windowFit.type !== 'open' && !hasStarted(tasks)) {
     return i18n.t(
       windowFit.type === 'partial' ? 'plantings:window.partialSummary' : 'plantings:window.title',
@@ -15,7 +19,7 @@ export function formatPlanSummary({ tasks, windowFit }: PlantingPlan, today: Iso
   return (
     nextTask &&
     i18n.t('plantings:preview.nextTask', {
-      kind: i18n.t(`tasks:kinds.${nextTask.kind}`),
+      kind: formatTaskKind(nextTask, planting),
       date:
         nextTask.plannedDate === today
           ? i18n.t('tasks:status.today')

@@ -80,14 +80,36 @@ describe('a new planting', () => {
     expect(screen.getByLabelText('Crop name')).toHaveDisplayValue('Oca');
   });
 
+  it('starts from bought plants once it is too late for seed', async () => {
+    await renderEditor(TOMATO, { today: '2027-06-10' });
+
+    expect(screen.getByLabelText('Transplant, Today')).toBeOnTheScreen();
+    expect(screen.getByText(/too late to raise it from seed/)).toBeOnTheScreen();
+  });
+
+  it('warns about a crop that the summer is too cool for', async () => {
+    await renderEditor({ bedId: 'bed', cropId: 'okra' });
+
+    expect(screen.getByText('Needs a greenhouse here')).toBeOnTheScreen();
+  });
+
+  it('plants garlic instead of sowing it', async () => {
+    await renderEditor({ bedId: 'bed', cropId: 'garlic' });
+
+    expect(screen.getByLabelText(/^Plant out, /)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Last planting, /)).toBeOnTheScreen();
+    expect(screen.queryByText('From seed')).toBeNull();
+  });
+
   it('offers bought plants and the days of harvest left after a late start', async () => {
     await renderEditor(TOMATO, { today: '2027-05-15' });
+    await pressControl('radio', 'From seed');
     expect(screen.getByText(/about 20 days of harvest/)).toBeOnTheScreen();
 
     await pressButton('Buy plants instead');
 
     expect(screen.getByLabelText('Transplant, Today')).toBeOnTheScreen();
-    expect(screen.queryByText('No window this year')).toBeNull();
+    expect(screen.queryByText(/^No window this year/)).toBeNull();
   });
 
   it('is not saved in a season whose window has closed', async () => {

@@ -12,10 +12,42 @@ async function renderPlanting({ records, ...options }: TestOptions = {}) {
   const context = await renderPage(
     'Planting',
     { plantingId: 'planting' },
-    { today: '2027-05-09', ...options, records: { beds: [buildBed()], plantings: [buildPlanting()], tasks, ...records } },
+    {
+      today: '2027-05-09',
+      ...options,
+      records: { beds: [buildBed()], plantings: [buildPlanting()], tasks, ...records },
+    },
   );
   return { context, getRecords: () => context.store.getState().records };
 }
+
+describe('a planting that is behind', () => {
+  it('shows no warning while it can go outside in its window', async () => {
+    await renderPlanting();
+
+    expect(screen.queryByText(/short harvest|window has passed/)).toBeNull();
+  });
+
+  it('gives the days of harvest left to plants that are still indoors', async () => {
+    await renderPlanting({ today: '2027-07-03' });
+
+    expect(screen.getByText(/about 20 days of harvest/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^Plan for/ })).toBeNull();
+  });
+
+  it('moves to the next season when it was never started', async () => {
+    const tasks = [
+      buildTask({ kind: 'startIndoors', plannedDate: '2027-03-16' }),
+      buildTask({ plannedDate: '2027-05-04' }),
+    ];
+    const { getRecords } = await renderPlanting({ today: '2027-08-01', records: { tasks } });
+
+    await pressButton('Plan for 2028');
+
+    expect(getRecords().plantings[0]?.season).toBe(2028);
+    expect(getRecords().tasks[0]?.plannedDate).toBe('2028-03-16');
+  });
+});
 
 describe('tasks', () => {
   it('shows planned against actual', async () => {
@@ -114,7 +146,11 @@ describe('harvests', () => {
   });
 
   it('totals weights and counts separately', async () => {
-    const harvests = [buildHarvest(), buildHarvest({ quantity: 0.2 }), buildHarvest({ quantity: 2, unit: 'bunch' })];
+    const harvests = [
+      buildHarvest(),
+      buildHarvest({ quantity: 0.2 }),
+      buildHarvest({ quantity: 2, unit: 'bunch' }),
+    ];
 
     await renderPlanting({ records: { harvests } });
 

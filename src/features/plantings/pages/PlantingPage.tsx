@@ -9,6 +9,7 @@ import { Column } from '../../../shared/ui/Stack';
 import { HarvestRow } from '../components/HarvestRow';
 import { HarvestSheet } from '../components/HarvestSheet';
 import { HarvestTotalCard } from '../components/HarvestTotalCard';
+import { LateStartNotice } from '../components/LateStartNotice';
 import { MissingPlantingCard } from '../components/MissingPlantingCard';
 import { PlantingActionsCard } from '../components/PlantingActionsCard';
 import { PlantingNotesCard } from '../components/PlantingNotesCard';
@@ -47,6 +48,7 @@ export function PlantingPage({ route, navigation }: PageProps<'Planting'>) {
         ListHeaderComponent={
           <Column gap="md">
             <PlantingSummaryCard {...details} tasks={tasks} />
+            <LateStartNotice {...details} tasks={tasks} />
             <SectionHeading title={t('page.tasks')} />
             <Column gap="sm">
               {tasks.map((task) => (
