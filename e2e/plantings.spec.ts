@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { chooseOption, GARDEN_WITH_OWN_DATES, openBedView, openNewPlanting } from './support/plantings';
+import { GARDEN_WITH_OWN_DATES, openBedView, openNewPlanting } from './support/plantings';
 import {
   expectText,
   fillField,
@@ -74,11 +74,11 @@ test('a tomato goes from a February plan past the first frost and into the next 
   ).toBeVisible();
 });
 
-test('tomatoes bought on 10 June are transplanted today', async ({ page }) => {
+test('tomatoes added on 10 June start as bought plants and are transplanted today', async ({ page }) => {
   await openPlantings(page, { today: '2027-06-10' });
 
   await openNewPlanting(page, 'Tomato');
-  await chooseOption(page, 'Bought plants');
+  await expectText(page, 'too late to raise it from seed');
   await pressButton(page, 'Save');
 
   await pressButton(page, 'Tomato, 2027, Transplant, Today');

@@ -45,6 +45,7 @@ defineScreenshot('planting-task-tile', buildSetup('2027-05-09'), async (page) =>
     .getByRole('checkbox', { name: /^Transplant/ })
     .evaluate((tile) => tile.scrollIntoView({ block: 'center' }));
 });
+defineScreenshot('planting-missed', { ...buildSetup('2027-03-01'), today: '2027-07-10' }, openTomato);
 defineScreenshot('planting-harvested', buildSetup('2027-08-10'), openTomato);
 defineScreenshot('planting-long-text', buildSetup('2027-05-09', LONG_VARIETY), openTomato);
 defineScreenshot('planting-task-options', buildSetup('2027-05-09'), async (page) => {
@@ -59,7 +60,13 @@ defineScreenshot('planting-harvest-error', buildSetup('2027-08-10'), async (page
 });
 
 defineScreenshot('planting-editor-filled', buildSetup('2027-03-01'), openEditor);
-defineScreenshot('planting-editor-late', buildSetup('2027-05-15'), openEditor);
+defineScreenshot('planting-editor-late', buildSetup('2027-05-15'), async (page) => {
+  await openEditor(page);
+  await chooseOption(page, 'From seed');
+});
+defineScreenshot('planting-editor-climate-limit', buildSetup('2027-04-01'), (page) =>
+  openEditor(page, 'Watermelon'),
+);
 defineScreenshot('planting-editor-overwintered', buildSetup('2027-10-28'), (page) =>
   openEditor(page, 'Garlic'),
 );
