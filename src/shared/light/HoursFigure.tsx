@@ -4,11 +4,17 @@ import { spacing } from '../theme/metrics';
 import { AppText } from '../ui/AppText';
 import { Row } from '../ui/Stack';
 
+interface HoursFigureProps {
+  hours: number;
+  caption: string;
+  variant?: 'figure' | 'title';
+}
+
 /** The two texts are siblings, because a phone clips nested text to the line height of its parent. */
-export function HoursFigure({ hours, caption }: { hours: number; caption: string }) {
+export function HoursFigure({ hours, caption, variant = 'figure' }: HoursFigureProps) {
   return (
     <Row isWrapping style={styles.row}>
-      <AppText variant="figure">{formatHours(hours)}</AppText>
+      <AppText variant={variant}>{formatHours(hours)}</AppText>
       <AppText variant="caption" tone="secondary">
         {caption}
       </AppText>
@@ -16,4 +22,6 @@ export function HoursFigure({ hours, caption }: { hours: number; caption: string
   );
 }
 
-const styles = StyleSheet.create({ row: { alignItems: 'baseline', columnGap: spacing.xs, rowGap: 0 } });
+const styles = StyleSheet.create({
+  row: { flexShrink: 1, alignItems: 'baseline', columnGap: spacing.xs, rowGap: 0 },
+});

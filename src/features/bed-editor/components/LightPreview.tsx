@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { computeMonthlyEffectiveHours, computeOpenSkyHours } from '../../../domain/sun/effectiveHours';
 import { classifyLight, getMidsummerMonthIndex } from '../../../domain/sun/lightClass';
 import { formatMonth } from '../../../shared/format/dateText';
-import { formatHours } from '../../../shared/format/measureText';
 import { useAppState } from '../../../shared/hooks/useAppContext';
+import { HoursFigure } from '../../../shared/light/HoursFigure';
 import { LightBadge } from '../../../shared/light/LightBadge';
 import { MonthlyLightBars } from '../../../shared/light/MonthlyLightBars';
-import { AppText } from '../../../shared/ui/AppText';
 import { Column, Row } from '../../../shared/ui/Stack';
 import { selectGarden, selectHemisphere } from '../../../store/gardenSelectors';
 import type { BedLayout } from '../bedForm';
@@ -25,10 +24,11 @@ export const LightPreview = memo(function LightPreview({ layout }: { layout: Bed
   return (
     <Column>
       <Row isSpread isWrapping gap="xs">
-        <AppText variant="caption" tone="secondary">
-          <AppText variant="title">{formatHours(monthlyHours[monthIndex])}</AppText>{' '}
-          {t('shade.hoursCaption', { month: formatMonth(monthIndex) })}
-        </AppText>
+        <HoursFigure
+          variant="title"
+          hours={monthlyHours[monthIndex]}
+          caption={t('shade.hoursCaption', { month: formatMonth(monthIndex) })}
+        />
         <LightBadge lightClass={classifyLight(monthlyHours[monthIndex])} />
       </Row>
       <MonthlyLightBars monthlyHours={monthlyHours} openSkyHours={openSkyHours} plotHeight={PLOT_HEIGHT} />

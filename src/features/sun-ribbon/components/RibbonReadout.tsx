@@ -30,5 +30,11 @@ export function RibbonReadout({ value, caption, tone }: RibbonReadoutProps) {
   );
 }
 
-// Digits of equal width keep the figure still while it changes.
-const styles = StyleSheet.create({ value: { fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({
+  value: {
+    // Digits of equal width keep the figure still while it changes.
+    fontVariant: ['tabular-nums'],
+    // With a line height, `adjustsFontSizeToFit` can shrink text that fits to 4 points on iOS.
+    lineHeight: undefined,
+  },
+});

@@ -1,7 +1,8 @@
 import Slider from '@react-native-community/slider';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
+import { clampValue } from '../../../domain/units/measures';
 import { radii, sizes, spacing, typography } from '../../../shared/theme/metrics';
 import { usePlanColors } from '../../../shared/theme/planColors';
 import { useTheme } from '../../../shared/theme/theme';
@@ -11,6 +12,8 @@ import { Column, Row } from '../../../shared/ui/Stack';
 
 const TRACK_HEIGHT = 10;
 const THUMB_SIZE = 24;
+/** The number of VoiceOver swipes from one end of a slider to the other. */
+const VOICE_OVER_STEP_COUNT = 24;
 
 interface RibbonSliderProps {
   label: string;
@@ -28,6 +31,20 @@ interface RibbonSliderProps {
   children: ReactNode;
 }
 
+/** On iOS, the library's container hides its slider from VoiceOver and forwards no adjustment to it. */
+function buildVoiceOverProps({ label, value, maxValue, valueText, onChange }: RibbonSliderProps): ViewProps {
+  const step = Math.round(maxValue / VOICE_OVER_STEP_COUNT);
+  return {
+    accessible: true,
+    accessibilityRole: 'adjustable',
+    accessibilityLabel: label,
+    accessibilityValue: { text: valueText },
+    accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
+    onAccessibilityAction: ({ nativeEvent: { actionName } }) =>
+      onChange(clampValue(value + (actionName === 'increment' ? step : -step), 0, maxValue)),
+  };
+}
+
 export function RibbonSlider(props: RibbonSliderProps) {
   const { label, value, maxValue, valueText, onChange, captions, playLabel, isPlaying } = props;
   const { t } = useTranslation('sunRibbon');
@@ -41,10 +58,10 @@ export function RibbonSlider(props: RibbonSliderProps) {
         label={isPlaying ? t('pause') : playLabel}
         onPress={props.onTogglePlayback}
       />
-      <Column isFlexible>
+      <Column isFlexible {...(Platform.OS === 'ios' && buildVoiceOverProps(props))}>
         <View style={[styles.track, { backgroundColor: planColors.shadedTrack }]}>{props.children}</View>
         <Slider
-          // React Native translates `aria-*` only on its own components, so the phone needs these two.
+          // React Native translates `aria-*` only on its own components, so Android needs these two.
           accessibilityLabel={label}
           accessibilityValue={{ text: valueText }}
           aria-valuemin={0}

@@ -42,6 +42,16 @@ describe('SunRibbonPage', () => {
     expect(screen.getByText('15°')).toBeOnTheScreen();
   });
 
+  it('moves the sun when VoiceOver adjusts the time slider', async () => {
+    await renderRibbon('2027-04-15');
+    const slider = screen.getByRole('adjustable', { name: 'Time of day' });
+
+    fireEvent(slider, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+    await advanceTime(100);
+
+    expect(screen.UNSAFE_getAllByType(Slider)[0].props.value).toBe(130);
+  });
+
   it('lights an open bed at both ends of the time slider', async () => {
     await renderRibbon('2027-04-15');
 
