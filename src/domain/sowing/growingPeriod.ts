@@ -13,7 +13,7 @@ export interface GrowingPeriod {
   monthlyDayCounts: number[];
 }
 
-function buildGrowingPeriod({ startDay, endDay }: DayRange): GrowingPeriod {
+export function buildGrowingPeriod({ startDay, endDay }: DayRange): GrowingPeriod {
   const startDate = formatEpochDay(startDay);
   const year = getYear(startDate);
   const firstMonthIndex = getMonthIndex(startDate);

@@ -4,7 +4,10 @@ import { i18n } from '../../i18n/i18n';
 import { formatMonth } from '../format/dateText';
 import { formatHours } from '../format/measureText';
 
-function formatMonths({ firstMonthIndex, monthCount }: DecidingLight): string {
+type MonthSpan = Pick<DecidingLight, 'firstMonthIndex' | 'monthCount'>;
+
+/** "from Apr to Oct" */
+export function formatMonths({ firstMonthIndex, monthCount }: MonthSpan): string {
   if (monthCount === monthsInYear) {
     return i18n.t('sowing:months.allYear');
   }
