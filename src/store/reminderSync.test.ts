@@ -59,6 +59,18 @@ describe('refillReminders', () => {
     ]);
   });
 
+  it('uses the new name of a renamed bed', async () => {
+    const { context, scheduler } = await createReminderContext();
+    await refillReminders(context);
+    await commitChanges(context, () => ({ saved: { beds: [buildBed({ name: 'Sunny bed' })] } }));
+
+    await refillReminders(context);
+
+    expect(scheduler.getPendingNotifications()[0]?.lines).toEqual([
+      'Transplant: Tomato ‘Sungold’ (Sunny bed)',
+    ]);
+  });
+
   it('lists 20 tasks and counts the rest', async () => {
     const { context, scheduler } = await createReminderContext(Array.from({ length: 25 }, () => buildTask()));
 

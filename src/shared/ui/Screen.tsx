@@ -1,6 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import {
   createContext,
+  memo,
   startTransition,
   useContext,
   useEffect,
@@ -23,6 +24,8 @@ import { Icon } from './Icon';
 import { ScreenBackground } from './ScreenBackground';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { Touchable } from './Touchable';
+
+const ITEM_GAP = spacing.md;
 
 /** The height at the bottom of the screen that the tab bar and the add button cover. */
 const CoveredHeightContext = createContext(0);
@@ -69,21 +72,21 @@ export function Screen({ addAction, children, ...headerProps }: ScreenProps) {
   );
 }
 
-function useScrollProps() {
+function useScrollProps(gap: number) {
   const styles = useStyles();
   const coveredHeight = useContext(CoveredHeightContext);
   return {
-    contentContainerStyle: [styles.content, { paddingBottom: coveredHeight + spacing.xl }],
+    contentContainerStyle: [styles.content, { gap, paddingBottom: coveredHeight + spacing.xl }],
     keyboardShouldPersistTaps: 'handled',
   } satisfies ScrollViewProps;
 }
 
 export function ScreenScrollView(props: ScrollViewProps) {
-  return <ScrollView {...useScrollProps()} {...props} />;
+  return <ScrollView {...useScrollProps(ITEM_GAP)} {...props} />;
 }
 
-/** Small, frequent batches keep each render short. `strictMode` stops a batch from rendering earlier rows again. */
-const LIST_RENDERING = {
+/** Small, frequent batches keep each render short. `strictMode` stops a batch from rendering earlier rows. */
+const LIST_BATCHING = {
   initialNumToRender: 8,
   maxToRenderPerBatch: 3,
   updateCellsBatchingPeriod: 16,
@@ -91,9 +94,25 @@ const LIST_RENDERING = {
   strictMode: true,
 };
 
+const RowSeparator = memo(function RowSeparator() {
+  return <View style={useStyles().separator} />;
+});
+
 /** A virtualised list. Put the content above the rows in `ListHeaderComponent`. */
 export function ScreenList<Item>(props: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> }) {
-  return <FlatList {...LIST_RENDERING} {...useScrollProps()} {...props} />;
+  const styles = useStyles();
+  const hasBody = Boolean(props.data?.length || props.ListEmptyComponent);
+  return (
+    <FlatList
+      {...LIST_BATCHING}
+      // No `gap`: when the edge of its window falls between two cells, `FlatList` renders every remaining row.
+      {...useScrollProps(0)}
+      ItemSeparatorComponent={RowSeparator}
+      ListHeaderComponentStyle={hasBody ? styles.listHeader : undefined}
+      ListFooterComponentStyle={styles.listFooter}
+      {...props}
+    />
+  );
 }
 
 const useStyles = createStyles(({ colors }) => ({
@@ -104,10 +123,12 @@ const useStyles = createStyles(({ colors }) => ({
     width: '100%',
     maxWidth: sizes.maxContentWidth,
     alignSelf: 'center',
-    gap: spacing.md,
     paddingHorizontal: spacing.lg,
     paddingTop: radii.card + spacing.lg,
   },
+  separator: { height: ITEM_GAP },
+  listHeader: { marginBottom: ITEM_GAP },
+  listFooter: { marginTop: ITEM_GAP },
   addButton: {
     position: 'absolute',
     right: spacing.lg,
