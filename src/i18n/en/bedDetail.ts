@@ -2,11 +2,6 @@ export const bedDetail = {
   subtitle: 'Faces {{direction}} · {{size}}',
   edit: 'Edit bed',
   segments: { label: 'Bed views', light: 'Light', plantings: 'Plantings', history: 'History' },
-  missing: {
-    header: 'Not found',
-    title: 'This is no longer in your garden',
-    message: 'The bed or crop has been deleted.',
-  },
   light: {
     effectiveInMonth: 'effective sun in {{month}}',
     plainHours: 'from {{hours}} of direct sun a day',

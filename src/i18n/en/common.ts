@@ -45,6 +45,11 @@ export const common = {
     message: 'Everything you saved is safe on this phone.',
     action: 'Back to my garden',
   },
+  missingRecord: {
+    header: 'Not found',
+    title: 'This is no longer in your garden',
+    message: 'The bed or crop has been deleted.',
+  },
   field: {
     required: 'Fill this in.',
     tooLong: 'Use {{maxLength, number}} characters or fewer.',

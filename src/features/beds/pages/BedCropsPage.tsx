@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useAppState } from '../../../shared/hooks/useAppContext';
 import type { PageProps } from '../../../shared/navigation/routes';
+import { MissingRecordScreen } from '../../../shared/ui/MissingRecordScreen';
 import { selectBedCropFits, selectSowingContext } from '../../../store/sowingSelectors';
 import { CropFitsScreen } from '../components/CropFitsScreen';
-import { MissingRecordScreen } from '../components/MissingRecordScreen';
 import { NoClimateScreen } from '../components/NoClimateScreen';
 import { useBed } from '../hooks/useBed';
 

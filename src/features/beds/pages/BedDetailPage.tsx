@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { formatBedSize, formatCompassPoint } from '../../../shared/format/measureText';
 import { useAppState } from '../../../shared/hooks/useAppContext';
 import type { PageProps } from '../../../shared/navigation/routes';
+import { MissingRecordScreen } from '../../../shared/ui/MissingRecordScreen';
 import { Screen } from '../../../shared/ui/Screen';
 import { SegmentedControl } from '../../../shared/ui/SegmentedControl';
 import { BedHistoryView } from '../components/BedHistoryView';
 import { BedLightView } from '../components/BedLightView';
 import { BedPlantingsView } from '../components/BedPlantingsView';
-import { MissingRecordScreen } from '../components/MissingRecordScreen';
 import { useBed } from '../hooks/useBed';
 
 const SEGMENTS = ['light', 'plantings', 'history'] as const;
