@@ -1,8 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import type { IsoDate } from '../dates/isoDate';
-
-/** Days since 1970-01-01. Windows are computed in integers because parsing a date per step is slow on Hermes. */
-export type EpochDay = number;
+import { toEpochDay, type EpochDay, type IsoDate } from '../dates/isoDate';
 
 /** Both ends are inclusive. */
 export interface DayRange {
@@ -10,20 +7,8 @@ export interface DayRange {
   endDay: EpochDay;
 }
 
-export function toEpochDay(date: IsoDate): EpochDay {
-  return Date.parse(date) / millisecondsInDay;
-}
-
-/** The crops' windows share a few hundred days, and formatting one costs more than computing it. */
-const datesByDay = new Map<EpochDay, IsoDate>();
-
-export function formatEpochDay(day: EpochDay): IsoDate {
-  let date = datesByDay.get(day);
-  if (date === undefined) {
-    date = new Date(day * millisecondsInDay).toISOString().slice(0, 10);
-    datesByDay.set(day, date);
-  }
-  return date;
+export function toDayRange(startDate: IsoDate, endDate: IsoDate): DayRange {
+  return { startDay: toEpochDay(startDate), endDay: toEpochDay(endDate) };
 }
 
 /** `monthIndex` counts from January of `year` and may lie outside 0 to 11. */

@@ -1,5 +1,6 @@
+import type { EpochDay } from '../dates/isoDate';
 import type { FrostDates } from '../frost/gardenClimate';
-import { intersectRanges, mergeRanges, shiftRanges, type DayRange, type EpochDay } from './dayRange';
+import { intersectRanges, mergeRanges, shiftRanges, type DayRange } from './dayRange';
 import { countLateSowingDays } from './lastSafeSow';
 import {
   countMaturingDays,

@@ -1,6 +1,6 @@
 import { monthsInYear } from 'date-fns/constants';
-import { getMonthIndex, getYear } from '../dates/isoDate';
-import { formatEpochDay, getMonthRange, toEpochDay, type DayRange } from './dayRange';
+import { formatEpochDay, getMonthIndex, getYear, toEpochDay } from '../dates/isoDate';
+import { getMonthRange, toDayRange, type DayRange } from './dayRange';
 import type { SeasonCalendar } from './seasonCalendar';
 import { computeLastHarvestDate } from './sowingDates';
 import type { SowingSchedule, SowingTraits, SowingWindow } from './sowingWindow';
@@ -49,12 +49,7 @@ export function listGrowingPeriods(
   { windows, partialHarvest }: SowingSchedule,
 ): GrowingPeriod[] {
   const ranges = partialHarvest
-    ? [
-        {
-          startDay: toEpochDay(partialHarvest.outdoorDate),
-          endDay: toEpochDay(partialHarvest.harvestLimitDate),
-        },
-      ]
+    ? [toDayRange(partialHarvest.outdoorDate, partialHarvest.harvestLimitDate)]
     : windows.map((window) => getGrowingRange(calendar, traits, window));
   return ranges.map(buildGrowingPeriod);
 }

@@ -1,6 +1,7 @@
 import { monthsInYear } from 'date-fns/constants';
+import type { EpochDay } from '../dates/isoDate';
 import type { GardenClimate } from '../frost/gardenClimate';
-import { getMonthRange, type DayRange, type EpochDay } from './dayRange';
+import { getMonthRange, type DayRange } from './dayRange';
 
 /** A tender crop stalls in colder nights, and a cool-season crop in a colder mean temperature. */
 export const MIN_GROWING_TEMPERATURE_C = 10;

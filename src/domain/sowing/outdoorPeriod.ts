@@ -1,4 +1,5 @@
-import { countRangeDays, type DayRange, type EpochDay } from './dayRange';
+import type { EpochDay } from '../dates/isoDate';
+import { countRangeDays, type DayRange } from './dayRange';
 import type { NoWindowReason, SowingTraits } from './sowingWindow';
 
 /** A perennial needs time to root before its first winter or summer, but need not crop by then. */

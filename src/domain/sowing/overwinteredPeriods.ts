@@ -1,5 +1,6 @@
+import type { EpochDay } from '../dates/isoDate';
 import type { GardenClimate } from '../frost/gardenClimate';
-import type { DayRange, EpochDay } from './dayRange';
+import type { DayRange } from './dayRange';
 import { filterByOpeningDay, type OutdoorPeriods } from './outdoorPeriod';
 import type { SeasonCalendar } from './seasonCalendar';
 import type { SowingTraits } from './sowingWindow';

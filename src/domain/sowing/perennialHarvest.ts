@@ -1,4 +1,5 @@
-import type { DayRange, EpochDay } from './dayRange';
+import type { EpochDay } from '../dates/isoDate';
+import type { DayRange } from './dayRange';
 import { countDaysAfterAnchor } from './overwinteredPeriods';
 import type { SeasonCalendar } from './seasonCalendar';
 import type { SowingTraits } from './sowingWindow';

@@ -1,9 +1,10 @@
 import { monthsInYear } from 'date-fns/constants';
 import { weakMapMemoize } from 'reselect';
+import { toEpochDay, type EpochDay } from '../dates/isoDate';
 import { getSeasonRange } from '../dates/season';
 import type { FrostDates, GardenClimate } from '../frost/gardenClimate';
 import { getSeasonFrostDates } from '../frost/seasonFrostDates';
-import { getMonthRange, mergeRanges, toEpochDay, type DayRange, type EpochDay } from './dayRange';
+import { getMonthRange, mergeRanges, toDayRange, type DayRange } from './dayRange';
 import {
   findColdestDay,
   findWarmingPeriod,
@@ -11,6 +12,7 @@ import {
   MIN_GROWING_TEMPERATURE_C,
 } from './monthlyTemperatures';
 import { countHotMonths, getSowingBasis, hasMildWinter, listHotMonthFlags } from './sowingBasis';
+import type { SowingSchedule } from './sowingWindow';
 
 /** A monthly mean from this value up rounds to `MIN_GROWING_TEMPERATURE_C`. */
 const WARM_NIGHT_MIN_C = MIN_GROWING_TEMPERATURE_C - 0.5;
@@ -20,7 +22,7 @@ const YEAR_OFFSETS = [-1, 0, 1, 2];
 
 /** What the windows of every crop have in common. The range lists cover the years of `YEAR_OFFSETS`. */
 export interface SeasonCalendar {
-  basis: 'frost' | 'temperature';
+  basis: SowingSchedule['basis'];
   seasonRange: DayRange;
   frostDays: FrostDates<EpochDay> | null;
   /** From the spring safe date to the autumn median date; null without frost dates. */
@@ -83,7 +85,7 @@ function buildSeasonCalendar(climate: GardenClimate, season: number): SeasonCale
   const mildMeanFlags = climate.monthlyMeanC.map((meanC) => meanC >= MIN_GROWING_TEMPERATURE_C);
   return {
     basis,
-    seasonRange: { startDay: toEpochDay(startDate), endDay: toEpochDay(endDate) },
+    seasonRange: toDayRange(startDate, endDate),
     frostDays: getFrostDays(climate, season),
     frostFreeRanges:
       climate.frostDates &&

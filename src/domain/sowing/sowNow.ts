@@ -1,9 +1,8 @@
-import { addDays, type IsoDate } from '../dates/isoDate';
+import { addDays, toEpochDay, type IsoDate } from '../dates/isoDate';
 import type { Bed } from '../records/bed';
 import type { Crop } from '../records/crop';
 import type { SuitabilityVerdict } from './bedSuitability';
 import { assessCropFit, getCropRequirements, getCropWindows, type SowingContext } from './cropOutlook';
-import { toEpochDay } from './dayRange';
 import {
   findNextOpportunity,
   listOpportunities,

@@ -1,8 +1,16 @@
 import { daysInWeek } from 'date-fns/constants';
-import { getEarlierDate, type IsoDate } from '../dates/isoDate';
+import {
+  addDays,
+  countDaysBetween,
+  formatEpochDay,
+  getEarlierDate,
+  subtractDays,
+  toEpochDay,
+  type IsoDate,
+} from '../dates/isoDate';
 import { getSeasonOfDate } from '../dates/season';
 import type { GardenClimate } from '../frost/gardenClimate';
-import { formatEpochDay, toEpochDay } from './dayRange';
+import { clampValue } from '../units/measures';
 import { AUTUMN_SLOWDOWN_DAYS, countLateSowingDays } from './lastSafeSow';
 import { computeOverwinteredHarvestDay } from './overwinteredPeriods';
 import { computePerennialHarvestDay } from './perennialHarvest';
@@ -15,7 +23,7 @@ export function countIndoorDays({ weeksIndoors, germDays }: SowingTraits): numbe
 }
 
 export function computeIndoorStartDate(traits: SowingTraits, outdoorDate: IsoDate): IsoDate | null {
-  return traits.weeksIndoors === 0 ? null : formatEpochDay(toEpochDay(outdoorDate) - countIndoorDays(traits));
+  return traits.weeksIndoors === 0 ? null : subtractDays(outdoorDate, countIndoorDays(traits));
 }
 
 export function computeHarvestStartDate(
@@ -23,14 +31,13 @@ export function computeHarvestStartDate(
   traits: SowingTraits,
   outdoorDate: IsoDate,
 ): IsoDate {
-  const outdoorDay = toEpochDay(outdoorDate);
   if (traits.lifecycle === 'annual') {
-    return formatEpochDay(outdoorDay + traits.dtm);
+    return addDays(outdoorDate, traits.dtm);
   }
   const calendar = getSeasonCalendar(climate, getSeasonOfDate(climate.hemisphere, outdoorDate));
   const computeHarvestDay =
     traits.lifecycle === 'overwintered' ? computeOverwinteredHarvestDay : computePerennialHarvestDay;
-  return formatEpochDay(computeHarvestDay(calendar, traits, outdoorDay));
+  return formatEpochDay(computeHarvestDay(calendar, traits, toEpochDay(outdoorDate)));
 }
 
 /**
@@ -42,8 +49,8 @@ export function countPossibleHarvestDays(
   outdoorDate: IsoDate,
   harvestLimitDate: IsoDate,
 ): number {
-  const dayCount = toEpochDay(harvestLimitDate) - toEpochDay(outdoorDate) - traits.dtm - AUTUMN_SLOWDOWN_DAYS;
-  return Math.min(Math.max(dayCount, 0), traits.harvestWindowDays);
+  const dayCount = countDaysBetween(outdoorDate, harvestLimitDate) - traits.dtm - AUTUMN_SLOWDOWN_DAYS;
+  return clampValue(dayCount, 0, traits.harvestWindowDays);
 }
 
 /** Returns the end of the harvest of a planting that goes outside on the last day of `window`. */
@@ -51,6 +58,6 @@ export function computeLastHarvestDate(traits: SowingTraits, window: SowingWindo
   if (traits.lifecycle !== 'annual') {
     return window.harvestLimitDate;
   }
-  const lastHarvestDay = toEpochDay(window.lastSafeSowDate) + countLateSowingDays(traits);
-  return getEarlierDate(formatEpochDay(lastHarvestDay), window.harvestLimitDate);
+  const lastHarvestDate = addDays(window.lastSafeSowDate, countLateSowingDays(traits));
+  return getEarlierDate(lastHarvestDate, window.harvestLimitDate);
 }

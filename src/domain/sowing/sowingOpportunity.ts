@@ -1,6 +1,6 @@
 import { addDays, getLaterDate, type IsoDate } from '../dates/isoDate';
 import type { DateRange } from '../dates/season';
-import { countRangeDays, toEpochDay } from './dayRange';
+import { countRangeDays, toDayRange } from './dayRange';
 import { computeIndoorStartDate } from './sowingDates';
 import type { SowingSchedule, SowingTraits, SowingWindow } from './sowingWindow';
 import type { SeasonWindow } from './upcomingWindow';
@@ -29,10 +29,7 @@ export function getOutdoorMethod(traits: SowingTraits): SowingMethod {
 type OutdoorDates = Pick<SowingWindow, 'outdoorDate' | 'lastSafeSowDate'>;
 
 export function isOpenAllYear({ outdoorDate, lastSafeSowDate }: OutdoorDates): boolean {
-  return (
-    countRangeDays({ startDay: toEpochDay(outdoorDate), endDay: toEpochDay(lastSafeSowDate) }) >=
-    COMMON_YEAR_DAYS
-  );
+  return countRangeDays(toDayRange(outdoorDate, lastSafeSowDate)) >= COMMON_YEAR_DAYS;
 }
 
 function listWindowOpportunities(traits: SowingTraits, window: OutdoorDates): SowingOpportunity[] {

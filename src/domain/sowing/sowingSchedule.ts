@@ -1,6 +1,5 @@
-import type { IsoDate } from '../dates/isoDate';
+import { formatEpochDay, toEpochDay, type IsoDate } from '../dates/isoDate';
 import type { GardenClimate } from '../frost/gardenClimate';
-import { formatEpochDay, toEpochDay } from './dayRange';
 import { computeFrostPeriods, getFirstOutdoorDay, getSeasonEndDay } from './frostPeriods';
 import type { OutdoorPeriod, OutdoorPeriods } from './outdoorPeriod';
 import { computeOverwinteredPeriods } from './overwinteredPeriods';

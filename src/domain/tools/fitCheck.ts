@@ -2,9 +2,11 @@ import { monthsInYear } from 'date-fns/constants';
 import {
   addDays,
   addMonths,
+  formatEpochDay,
   getEarlierDate,
   getMonthBounds,
   getMonthIndex,
+  toEpochDay,
   type IsoDate,
 } from '../dates/isoDate';
 import { getSeasonOfDate } from '../dates/season';
@@ -14,7 +16,6 @@ import type { Bed } from '../records/bed';
 import { groupBy } from '../records/collections';
 import type { Crop } from '../records/crop';
 import type { NumberRange } from '../records/limits';
-import { formatEpochDay, toEpochDay } from '../sowing/dayRange';
 import { computeMeanHours, type GrowingPeriod } from '../sowing/growingPeriod';
 import { computeHarvestStartDate } from '../sowing/sowingDates';
 import { getSowingTraits } from '../sowing/sowingTraits';

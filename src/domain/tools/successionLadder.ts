@@ -1,11 +1,10 @@
-import { addDays, type IsoDate } from '../dates/isoDate';
+import { addDays, formatEpochDay, toEpochDay, type IsoDate } from '../dates/isoDate';
 import type { GardenClimate } from '../frost/gardenClimate';
 import { createPlantingDraft, type PlantingDraft } from '../plantings/plantingDraft';
 import { groupBy } from '../records/collections';
 import type { Crop } from '../records/crop';
 import type { NumberRange } from '../records/limits';
 import type { Planting } from '../records/planting';
-import { formatEpochDay, toEpochDay } from '../sowing/dayRange';
 import { countIndoorDays } from '../sowing/sowingDates';
 import { getSowingTraits } from '../sowing/sowingTraits';
 import { findOpenOrNextWindow } from '../sowing/upcomingWindow';

@@ -1,10 +1,10 @@
 import { monthsInYear } from 'date-fns/constants';
-import { getMonthIndex, getYear, type IsoDate } from '../../domain/dates/isoDate';
+import { formatEpochDay, getMonthIndex, getYear, toEpochDay, type IsoDate } from '../../domain/dates/isoDate';
 import { getSeasonOfDate, type DateRange } from '../../domain/dates/season';
 import { getDateInFrostYear } from '../../domain/frost/frostYear';
 import type { GardenClimate } from '../../domain/frost/gardenClimate';
 import { getSeasonFrostDates } from '../../domain/frost/seasonFrostDates';
-import { countRangeDays, formatEpochDay, getMonthRange, toEpochDay } from '../../domain/sowing/dayRange';
+import { countRangeDays, getMonthRange, toDayRange } from '../../domain/sowing/dayRange';
 
 /** A horizontal extent in percent of the axis. */
 export interface BarExtent {
@@ -14,7 +14,7 @@ export interface BarExtent {
 
 /** Returns null when `span` lies outside `axis`; otherwise it is clipped to it. */
 export function getBarExtent(axis: DateRange, span: DateRange): BarExtent | null {
-  const axisDays = { startDay: toEpochDay(axis.startDate), endDay: toEpochDay(axis.endDate) };
+  const axisDays = toDayRange(axis.startDate, axis.endDate);
   const startDay = Math.max(toEpochDay(span.startDate), axisDays.startDay);
   const endDay = Math.min(toEpochDay(span.endDate), axisDays.endDay);
   if (startDay > endDay) {
@@ -64,12 +64,7 @@ function listWinterBands(climate: GardenClimate, season: number): DateRange[] {
   }
   const frostYear = hemisphere === 'north' ? season - 1 : season;
   const startDate = getDateInFrostYear(hemisphere, frostYear, frostPeriod.start);
-  return [
-    {
-      startDate,
-      endDate: getDateInFrostYear(hemisphere, frostYear, frostPeriod.end),
-    },
-  ];
+  return [{ startDate, endDate: getDateInFrostYear(hemisphere, frostYear, frostPeriod.end) }];
 }
 
 export function listFrostBands(climate: GardenClimate, axis: DateRange): DateRange[] {
