@@ -15,6 +15,8 @@ import { useOverlayStore } from './overlayStore';
 const MESSAGE_DURATION_MS = 3_000;
 /** An error or an action needs time to be read and reached. */
 const EXTENDED_DURATION_MS = 7_000;
+/** The snackbar sits below the title row, whose Back and Close buttons must stay within reach. */
+const TITLE_ROW_HEIGHT = sizes.touchTarget + spacing.lg;
 
 export function SnackbarHost() {
   const { t } = useTranslation();
@@ -41,7 +43,7 @@ export function SnackbarHost() {
   const dismissSnackbar = () => store.setState({ snackbar: null });
 
   return (
-    <EntryAnimation key={text} style={[styles.position, { top: insets.top + spacing.xs }]}>
+    <EntryAnimation key={text} style={[styles.position, { top: insets.top + TITLE_ROW_HEIGHT }]}>
       <View role="status" style={[styles.snackbar, isError && styles.error]}>
         <Column isFlexible style={styles.text}>
           <AppText variant="bodyStrong" tone="onPrimary">
