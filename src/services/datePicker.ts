@@ -12,5 +12,5 @@ export interface DatePickerProps {
   onDismiss(): void;
 }
 
-/** Mounted below its field while the gardener picks a date: a dialog on Android, an inline calendar on iOS. */
+/** Mounted below its field while the gardener picks a date: a dialog on Android, a sheet on iOS. */
 export type DatePicker = ComponentType<DatePickerProps>;

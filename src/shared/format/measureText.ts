@@ -10,7 +10,7 @@ import {
 } from '../../domain/units/measures';
 import { i18n } from '../../i18n/i18n';
 
-const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
+export const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 
 function getDisplayLength(meters: number, unit: DisplayUnit): number {
   return roundToDecimals(convertFromMetric(meters, unit), 2);

@@ -2,12 +2,12 @@ import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { fontScaleLimits, radii, sizes, spacing } from '../theme/metrics';
+import { radii, sizes, spacing } from '../theme/metrics';
 import { createStyles } from '../theme/theme';
-import { AppText } from '../ui/AppText';
 import { Button, type ButtonProps } from '../ui/Button';
+import { HeaderTitle } from '../ui/HeaderTitle';
 import { IconButton } from '../ui/IconButton';
-import { Column, Row } from '../ui/Stack';
+import { Row } from '../ui/Stack';
 import { FormScrollView } from './FormScrollView';
 
 export interface ModalFrameProps {
@@ -46,26 +46,7 @@ export function ModalFrame({
   return (
     <View style={[styles.frame, isFullHeight && styles.fullHeight, { paddingBottom: insets.bottom }]}>
       <Row role="banner" style={styles.header}>
-        <Column isFlexible>
-          <AppText
-            variant="title"
-            role="heading"
-            numberOfLines={2}
-            maxFontSizeMultiplier={fontScaleLimits.fixedWidth}
-          >
-            {title}
-          </AppText>
-          {subtitle !== undefined && (
-            <AppText
-              variant="caption"
-              tone="secondary"
-              numberOfLines={1}
-              maxFontSizeMultiplier={fontScaleLimits.fixedWidth}
-            >
-              {subtitle}
-            </AppText>
-          )}
-        </Column>
+        <HeaderTitle variant="title" title={title} subtitle={subtitle} />
         <IconButton icon="close" label={t('close')} onPress={onClose} />
       </Row>
       {pinnedContent && <View style={styles.pinnedContent}>{pinnedContent}</View>}

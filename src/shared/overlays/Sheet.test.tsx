@@ -1,12 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
-import { Suspense, use } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { Suspense, use, useState } from 'react';
 import { createStore, useStore } from 'zustand';
+import { emulateAndroidBackButton } from '../../../test/androidBackButton';
 import { pressButton, renderComponent } from '../../../test/renderApp';
 import { Button } from '../ui/Button';
 import { Sheet } from './Sheet';
-
-afterEach(() => jest.restoreAllMocks());
 
 describe('Sheet', () => {
   it('hides the page behind it from a screen reader', async () => {
@@ -52,12 +50,20 @@ describe('Sheet', () => {
   });
 
   it('closes on Android’s back button', async () => {
-    jest.replaceProperty(Platform, 'OS', 'android');
-    const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+    const { pressBackButton } = emulateAndroidBackButton();
     const onClose = jest.fn();
-    await renderComponent(<Sheet title="Form" onClose={onClose} />);
+    function Page() {
+      const [isOpen, setIsOpen] = useState(false);
+      return isOpen ? (
+        <Sheet title="Form" onClose={onClose} />
+      ) : (
+        <Button label="Open" onPress={() => setIsOpen(true)} />
+      );
+    }
+    await renderComponent(<Page />);
+    await pressButton('Open');
 
-    await act(async () => addEventListener.mock.calls.forEach(([, handleBackPress]) => handleBackPress()));
+    await pressBackButton();
 
     expect(onClose).toHaveBeenCalledTimes(1);
   });

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { fontScaleLimits, radii, spacing } from '../theme/metrics';
+import { radii, spacing } from '../theme/metrics';
 import { createStyles, useTheme } from '../theme/theme';
-import { AppText } from './AppText';
 import { GradientFill } from './GradientFill';
+import { HeaderTitle } from './HeaderTitle';
 import { IconButton, type IconButtonProps } from './IconButton';
-import { Column, Row } from './Stack';
+import { Row } from './Stack';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -52,26 +52,7 @@ export function ScreenHeader({
             <IconButton icon="chevron-left" variant="plain" label={t('back')} onPress={navigation.goBack} />
           </View>
         )}
-        <Column isFlexible>
-          <AppText
-            variant="header"
-            role="heading"
-            numberOfLines={1}
-            maxFontSizeMultiplier={fontScaleLimits.fixedWidth}
-          >
-            {title}
-          </AppText>
-          {subtitle !== undefined && (
-            <AppText
-              variant="caption"
-              tone="secondary"
-              numberOfLines={1}
-              maxFontSizeMultiplier={fontScaleLimits.fixedWidth}
-            >
-              {subtitle}
-            </AppText>
-          )}
-        </Column>
+        <HeaderTitle variant="header" title={title} subtitle={subtitle} />
         {secondaryHeaderAction && <IconButton {...secondaryHeaderAction} />}
         {action && <IconButton {...action} />}
       </Row>

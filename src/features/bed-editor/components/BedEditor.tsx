@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useBackButton } from '../../../shared/hooks/useBackButton';
 import { ModalPage } from '../../../shared/overlays/ModalPage';
 import { Button, type ButtonProps } from '../../../shared/ui/Button';
 import { SegmentedControl } from '../../../shared/ui/SegmentedControl';
@@ -22,6 +23,7 @@ export function BedEditor({ bedId, isNewBed }: { bedId: string; isNewBed: boolea
     isNewBed,
     bedForm.form.formState.isDirty,
   );
+  useBackButton(steps.openPreviousStep, isNewBed && steps.stepIndex > 0);
   const StepComponent = STEP_COMPONENTS[steps.step];
 
   const saveAction: ButtonProps = {

@@ -4,7 +4,7 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
 import type { BedShape } from '../../../domain/records/bed';
 import { normalizeBearing } from '../../../domain/sun/angles';
-import { formatCompassPoint } from '../../../shared/format/measureText';
+import { COMPASS_POINTS, formatCompassPoint } from '../../../shared/format/measureText';
 import { BedDrawing } from '../../../shared/light/plan/BedDrawing';
 import { Lawn } from '../../../shared/light/plan/Lawn';
 import {
@@ -23,7 +23,6 @@ import { getPointBearing } from '../planDrag';
 const COMPASS_SIZE = 288;
 const DISC_SIZE = COMPASS_SIZE - 2 * (sizes.touchTarget + spacing.sm);
 const BUTTON_DISTANCE = (COMPASS_SIZE - sizes.touchTarget) / 2 - spacing.xs;
-const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 const DRAG_STEP_DEG = 5;
 
 /** Points up, between the bed and the rim, in plan units. */

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { emulateAndroidBackButton } from '../../../../test/androidBackButton';
 import {
   buildBed,
   buildHarvest,
@@ -30,6 +31,16 @@ async function dragFirstObstacle(translationY) {
 }
 
 describe('BedEditorPage with a new bed', () => {
+  it('goes back one step on Android’s back button', async () => {
+    const { pressBackButton } = emulateAndroidBackButton();
+    await renderPage('BedEditor');
+    await openShadeStep();
+
+    await pressBackButton();
+
+    expect(screen.getByText('Which way does it face?')).toBeOnTheScreen();
+  });
+
   it('saves the name, facing and obstacles, and opens the bed', async () => {
     const { store } = await renderPage('BedEditor');
 
