@@ -52,6 +52,45 @@ describe('createPlantings', () => {
   );
 });
 
+describe('the deadline of successive sowings', () => {
+  async function createSowings() {
+    const { context, getRecords } = await createPlantingContext();
+    const drafts = ['2027-05-01', '2027-05-15', '2027-05-29'].map((earliestOutdoorDate) =>
+      buildDraft(context, 'radish', { earliestOutdoorDate, season: 2027 }),
+    );
+    const { changes } = await createPlantings(context, drafts);
+    const sowingIds = changes.saved!.plantings!.map(({ id }) => id);
+    // The first deadline is the tomato's.
+    const listDeadlinePlantingIds = () =>
+      getRecords()
+        .tasks.flatMap((task) => (task.kind === 'lastSow' ? task.plantingId : []))
+        .slice(1);
+    return { context, drafts, sowingIds, listDeadlinePlantingIds };
+  }
+
+  it('belongs to the last sowing only', async () => {
+    const { sowingIds, listDeadlinePlantingIds } = await createSowings();
+
+    expect(listDeadlinePlantingIds()).toEqual([sowingIds[2]]);
+  });
+
+  it.each([0, 2])('stays there when sowing %d is edited', async (index) => {
+    const { context, drafts, sowingIds, listDeadlinePlantingIds } = await createSowings();
+
+    await updatePlanting(context, sowingIds[index], { ...drafts[index], notes: 'Netted' });
+
+    expect(listDeadlinePlantingIds()).toEqual([sowingIds[2]]);
+  });
+
+  it('is not shared with another variety', async () => {
+    const { context, drafts, listDeadlinePlantingIds } = await createSowings();
+
+    await createPlantings(context, [{ ...drafts[0], variety: 'Sparkler' }]);
+
+    expect(listDeadlinePlantingIds()).toHaveLength(2);
+  });
+});
+
 describe('updatePlanting', () => {
   it('deletes the indoor start when plants are bought', async () => {
     const { context, plantingId } = await createPlantingContext();

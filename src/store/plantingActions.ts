@@ -1,7 +1,8 @@
 import { buildPlantingDeletion } from '../domain/plantings/deletions';
 import type { PlantingDraft } from '../domain/plantings/plantingDraft';
 import type { PlantingPlan } from '../domain/plantings/plantingPlan';
-import { plantingSchema, type Planting } from '../domain/records/planting';
+import { omitDuplicateDeadlines } from '../domain/plantings/sharedDeadlines';
+import { plantingSchema, type Planting, type Task } from '../domain/records/planting';
 import type { AppContext, AppState } from './appContext';
 import { commitChanges, type Commit } from './commitChanges';
 import { selectPlantingPlan, selectPlantingsById, selectPlantingTasks } from './plantingSelectors';
@@ -25,12 +26,21 @@ function buildSavablePlan(state: AppState, draft: PlantingDraft, plantingId?: st
   return { ...plan, planting: plantingSchema.parse(plan.planting) };
 }
 
+function listTasksToSave(state: AppState, plans: readonly PlantingPlan[]): Task[] {
+  const seasons = new Set(plans.map(({ planting }) => planting.season));
+  const plantingIds = new Set(plans.map(({ planting }) => planting.id));
+  const storedPlantings = state.records.plantings
+    .filter(({ id, season }) => seasons.has(season) || plantingIds.has(id))
+    .map((planting) => ({ planting, tasks: selectPlantingTasks(state, planting.id) }));
+  return omitDuplicateDeadlines(plans, storedPlantings);
+}
+
 /** Saves every draft with its tasks in one transaction. The new records are in `commit.changes.saved`. */
 export function createPlantings(context: AppContext, drafts: readonly PlantingDraft[]): Promise<Commit> {
   return commitChanges(context, (state) => {
     const plans = drafts.map((draft) => buildSavablePlan(state, draft));
     return {
-      saved: { plantings: plans.map((plan) => plan.planting), tasks: plans.flatMap((plan) => plan.tasks) },
+      saved: { plantings: plans.map((plan) => plan.planting), tasks: listTasksToSave(state, plans) },
     };
   });
 }
@@ -42,11 +52,12 @@ export function updatePlanting(
   draft: PlantingDraft,
 ): Promise<Commit> {
   return commitChanges(context, (state) => {
-    const { planting, tasks } = buildSavablePlan(state, draft, getStoredPlanting(state, plantingId).id);
+    const plan = buildSavablePlan(state, draft, getStoredPlanting(state, plantingId).id);
+    const tasks = listTasksToSave(state, [plan]);
     const droppedTasks = selectPlantingTasks(state, plantingId).filter(
       (storedTask) => !tasks.some((task) => task.id === storedTask.id),
     );
-    return { saved: { plantings: [planting], tasks }, deleted: { tasks: droppedTasks } };
+    return { saved: { plantings: [plan.planting], tasks }, deleted: { tasks: droppedTasks } };
   });
 }
 

@@ -5,6 +5,7 @@ import { describeInTimeZones } from '../../test/timeZones/describeInTimeZones';
 import { parseIsoDate, toIsoDate } from '../domain/dates/isoDate';
 import { replanTasks } from '../domain/plantings/replanTasks';
 import { readRecords } from '../storage/recordRepository';
+import type { AppContext } from './appContext';
 import { completeTask, reopenTask, rescheduleTask, skipTask } from './taskActions';
 import { selectOpenTasks, selectTaskCounts, selectTasksInRange, selectTaskStatus } from './taskSelectors';
 
@@ -110,6 +111,67 @@ describe('rescheduling, skipping and reopening', () => {
   });
 });
 
+describe('superseded tasks', () => {
+  const listOpenKinds = (context: AppContext) =>
+    selectOpenTasks(context.store.getState()).map((task) => task.kind);
+
+  it('are not open while the first harvest is done', async () => {
+    const { context, getTask } = await createPlantingContext();
+
+    await completeTask(context, getTask('harvestStart'));
+
+    expect(listOpenKinds(context)).toEqual([]);
+  });
+
+  it.each(['2027-03-01', '2027-05-20'])(
+    'are restored when the first harvest is reopened on %s',
+    async (today) => {
+      const { context, getTask, getRecords, setToday } = await createPlantingContext();
+      const expectedTasks = getRecords().tasks;
+      setToday(today);
+      await completeTask(context, getTask('harvestStart'));
+
+      await reopenTask(context, getTask('harvestStart'));
+
+      expect(getRecords().tasks).toEqual(expectedTasks);
+      expect(listOpenKinds(context)).toHaveLength(4);
+    },
+  );
+
+  it('include the deadline and the harvest while the outdoor task is skipped', async () => {
+    const { context, getTask } = await createPlantingContext();
+
+    await skipTask(context, getTask('transplant'));
+    expect(listOpenKinds(context)).toEqual(['startIndoors']);
+
+    await reopenTask(context, getTask('transplant'));
+    expect(listOpenKinds(context)).toHaveLength(4);
+  });
+});
+
+describe('the order of stages', () => {
+  it.each([
+    ['startIndoors', '2027-05-15', 'transplant', '2027-05-14'],
+    ['transplant', '2027-07-02', 'harvestStart', '2027-07-01'],
+    ['transplant', '2027-03-31', 'startIndoors', '2027-04-01'],
+    ['harvestStart', '2027-05-13', 'transplant', '2027-05-14'],
+  ] as const)('rejects %s on %s with %s rescheduled to %s', async (kind, date, fixedKind, fixedDate) => {
+    const { context, getTask } = await createPlantingContext();
+    await rescheduleTask(context, getTask(fixedKind), fixedDate);
+
+    await expect(rescheduleTask(context, getTask(kind), date)).rejects.toThrow(`received ${date}`);
+  });
+
+  it('moves a rescheduled harvest when the transplant moves past it', async () => {
+    const { context, getTask } = await createPlantingContext();
+    await rescheduleTask(context, getTask('harvestStart'), '2027-05-10');
+
+    await rescheduleTask(context, getTask('startIndoors'), '2027-03-26');
+
+    expect(getTask('harvestStart')).toMatchObject({ plannedDate: '2027-08-02', isRescheduled: false });
+  });
+});
+
 describe('task selectors', () => {
   it.each([
     ['2027-06-22', 'upcoming'],
@@ -167,6 +229,19 @@ describe('replanTasks', () => {
       startIndoors: '2027-03-10',
       transplant: '2027-04-28',
     });
+  });
+
+  it("leaves last season's abandoned planting", async () => {
+    const { replanWithSafeDate } = await createReplanSetup();
+
+    expect(replanWithSafeDate('05-11', '2028-04-01')).toEqual({});
+  });
+
+  it('leaves superseded tasks', async () => {
+    const { context, getTask, replanWithSafeDate } = await createReplanSetup();
+    await completeTask(context, getTask('harvestStart'));
+
+    expect(replanWithSafeDate('05-11')).toEqual({});
   });
 
   it('leaves a rescheduled task and the tasks that follow from it', async () => {

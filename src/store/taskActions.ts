@@ -1,5 +1,5 @@
 import type { IsoDate } from '../domain/dates/isoDate';
-import { applyTaskEdit } from '../domain/plantings/taskEdits';
+import { getPlannedDateBounds, isWithinBounds, type DateBounds } from '../domain/plantings/taskDateBounds';
 import { moveTasks } from '../domain/plantings/taskPlan';
 import { taskSchema, type Task } from '../domain/records/planting';
 import type { AppContext, AppState } from './appContext';
@@ -9,6 +9,12 @@ import { selectPlantingDetails, selectPlantingTasks } from './plantingSelectors'
 
 /** Identifies a task without a scan of the whole table. */
 export type TaskReference = Pick<Task, 'id' | 'plantingId'>;
+
+function assertValidPlannedDate(plannedDate: IsoDate, bounds: DateBounds | null): void {
+  if (!bounds || !isWithinBounds(plannedDate, bounds)) {
+    throw new RangeError(`plannedDate must be within ${JSON.stringify(bounds)}, received ${plannedDate}`);
+  }
+}
 
 /** Returns the edited task and the tasks of its planting that move with it. */
 export function listEditedTasks(
@@ -26,8 +32,12 @@ export function listEditedTasks(
   if (edit.actualDate && edit.actualDate > today) {
     throw new RangeError(`actualDate must be ${today} or earlier, received ${edit.actualDate}`);
   }
+  if (edit.plannedDate) {
+    assertValidPlannedDate(edit.plannedDate, getPlannedDateBounds(storedTask, storedTasks, today));
+  }
   const climate = selectGardenClimate(state);
-  const tasks = applyTaskEdit(storedTasks, taskSchema.parse({ ...storedTask, ...edit }));
+  const editedTask = taskSchema.parse({ ...storedTask, ...edit });
+  const tasks = storedTasks.map((task) => (task === storedTask ? editedTask : task));
   const movedTasks = climate ? moveTasks({ ...details, climate, tasks, today }) : tasks;
   return movedTasks.filter((task, index) => task !== storedTasks[index]);
 }

@@ -2,7 +2,7 @@ import { addDays } from '../dates/isoDate';
 import type { DateRange } from '../dates/season';
 import type { Planting, Task } from '../records/planting';
 import { findStageTask } from './taskDates';
-import { getTaskDate } from './taskStatus';
+import { getTaskDate, isApplicableTask } from './taskStatus';
 
 export interface PlantingPhase extends DateRange {
   name: 'indoors' | 'growing' | 'harvest';
@@ -25,7 +25,7 @@ export function listPlantingPhases(
     { name: 'growing', startDate: outdoorDate, endDate: harvestDate },
     { name: 'harvest', startDate: harvestDate, endDate: addDays(harvestDate, harvestWindowDays) },
   ];
-  return indoorTask && !indoorTask.isSkipped
+  return indoorTask && isApplicableTask(indoorTask, tasks)
     ? [{ name: 'indoors', startDate: getTaskDate(indoorTask), endDate: outdoorDate }, ...phases]
     : phases;
 }

@@ -7,7 +7,7 @@ import { computeHarvestStartDate, countIndoorDays } from '../sowing/sowingDates'
 import { isOpenAllYear } from '../sowing/sowingOpportunity';
 import { computeSowingSchedule } from '../sowing/sowingSchedule';
 import { findPlantingWindow, getPlantingTraits, type PlantingWindow } from './plantingWindow';
-import { getTaskDate, getTaskStage, isPendingTask, type TaskStage } from './taskStatus';
+import { getTaskDate, getTaskStage, isPendingTask, isSupersededTask, type TaskStage } from './taskStatus';
 
 /** A hardy plant that was started early can go out this long before its window, but not into frozen ground. */
 const HARDY_EARLY_TRANSPLANT_DAYS = 21;
@@ -33,8 +33,9 @@ export function findStageTask(tasks: readonly Task[], stage: TaskStage): Task | 
   return tasks.find((task) => getTaskStage(task) === stage);
 }
 
-function getFixedDate(task: Task | undefined): IsoDate | null {
-  return task && !isMovableTask(task) ? getTaskDate(task) : null;
+/** Returns the date of a task that replanning does not move, and null for any other. */
+export function getFixedDate(task: Task | undefined, plantingTasks: readonly Task[]): IsoDate | null {
+  return task && (!isMovableTask(task) || isSupersededTask(task, plantingTasks)) ? getTaskDate(task) : null;
 }
 
 /** A task is never created in the past or moved into it, and an overdue task never moves earlier. */
@@ -50,7 +51,7 @@ function computeTargetOutdoorDate(
 ) {
   const { climate, planting, tasks, today } = input;
   const indoorTask = findStageTask(tasks, 'indoor');
-  const indoorDate = indoorDayCount === 0 || indoorTask?.isSkipped ? null : getFixedDate(indoorTask);
+  const indoorDate = indoorDayCount === 0 || indoorTask?.isSkipped ? null : getFixedDate(indoorTask, tasks);
   if (indoorDate !== null) {
     const readyDate = addDays(indoorDate, indoorDayCount);
     const openingDate = window?.outdoorDate ?? getSeasonFrostDates(climate, planting.season)?.springSafe;
@@ -74,12 +75,12 @@ export function computeTaskDates(input: TaskPlanInput): TaskDates {
   const outdoorTask = findStageTask(tasks, 'outdoor');
   const harvestTask = findStageTask(tasks, 'harvest');
 
-  const fixedOutdoorDate = getFixedDate(outdoorTask);
+  const fixedOutdoorDate = getFixedDate(outdoorTask, tasks);
   let outdoorDate =
     fixedOutdoorDate ??
     clampToPresent(computeTargetOutdoorDate(input, window, indoorDayCount), outdoorTask, today);
 
-  let indoorDate = indoorDayCount > 0 ? getFixedDate(indoorTask) : null;
+  let indoorDate = indoorDayCount > 0 ? getFixedDate(indoorTask, tasks) : null;
   if (indoorDayCount > 0 && indoorDate === null && !outdoorTask?.actualDate) {
     indoorDate = clampToPresent(subtractDays(outdoorDate, indoorDayCount), indoorTask, today);
     outdoorDate = fixedOutdoorDate ?? addDays(indoorDate, indoorDayCount);

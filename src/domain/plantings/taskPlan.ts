@@ -4,11 +4,11 @@ import { createRecordId } from '../records/recordId';
 import {
   computeTaskDates,
   findStageTask,
-  isMovableTask,
+  getFixedDate,
   type TaskDates,
   type TaskPlanInput,
 } from './taskDates';
-import { getTaskStage, isDeadlineTask, isDoneOutdoorTask, TASK_STAGES, type TaskStage } from './taskStatus';
+import { getTaskStage, isActiveTask, isDoneOutdoorTask, TASK_STAGES, type TaskStage } from './taskStatus';
 
 function getTaskKind(planting: Pick<Planting, 'startMethod' | 'weeksIndoors'>, stage: TaskStage): TaskKind {
   const isTransplanted = planting.startMethod === 'boughtPlants' || planting.weeksIndoors > 0;
@@ -34,11 +34,23 @@ export function createTask(planting: Planting, stage: TaskStage, plannedDate: Is
   };
 }
 
+/** A rescheduled harvest follows the plan again once the outdoor date has moved past it. */
+function isHarvestBeforeOutdoorDate(task: Task, dates: TaskDates, plantingTasks: readonly Task[]): boolean {
+  return (
+    task.kind === 'harvestStart' &&
+    isActiveTask(task, plantingTasks) &&
+    dates.outdoor !== null &&
+    task.plannedDate < dates.outdoor
+  );
+}
+
 function moveTask(task: Task, dates: TaskDates, { tasks }: TaskPlanInput): Task {
   const plannedDate = dates[getTaskStage(task)];
-  const isMetDeadline = isDeadlineTask(task) && tasks.some(isDoneOutdoorTask);
-  const shouldMove = plannedDate !== null && plannedDate !== task.plannedDate && !isMetDeadline;
-  return shouldMove && isMovableTask(task) ? { ...task, plannedDate } : task;
+  if (plannedDate === null || plannedDate === task.plannedDate) {
+    return task;
+  }
+  const shouldMove = getFixedDate(task, tasks) === null || isHarvestBeforeOutdoorDate(task, dates, tasks);
+  return shouldMove ? { ...task, plannedDate, isRescheduled: false } : task;
 }
 
 /** Returns `input.tasks` with new planned dates. A task that does not move keeps its identity. */

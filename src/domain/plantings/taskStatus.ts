@@ -8,8 +8,8 @@ const STANDING_DAYS = 120;
 const LAPSE_DELAY_DAYS = 30;
 
 /**
- * `obsolete` is an undone task that no longer applies: a passed deadline, or any task of a planting that
- * is finished or whose harvest ended more than `LAPSE_DELAY_DAYS` ago.
+ * `obsolete` is an undone task that no longer applies: a superseded task, a passed deadline, or any task of a
+ * planting that is finished or whose harvest ended more than `LAPSE_DELAY_DAYS` ago.
  */
 export type TaskStatus = 'done' | 'skipped' | 'obsolete' | 'overdue' | 'due' | 'upcoming';
 
@@ -53,6 +53,38 @@ export function isDeadlineTask({ kind }: Pick<Task, 'kind'>): boolean {
   return kind === 'lastSow';
 }
 
+/** For each stage, the stages whose completion supersedes it. */
+const SUPERSEDING_STAGES: Record<TaskStage, readonly TaskStage[]> = {
+  indoor: ['outdoor', 'harvest'],
+  outdoor: ['harvest'],
+  deadline: ['outdoor', 'harvest'],
+  harvest: [],
+};
+
+/**
+ * True while a later stage is done, and for the deadline and the harvest while the outdoor task is skipped.
+ * It is derived, not stored, so that reopening that task restores this one.
+ */
+export function isSupersededTask(task: SchedulableTask, plantingTasks: readonly SchedulableTask[]): boolean {
+  const stage = getTaskStage(task);
+  const requiresOutdoorTask = stage === 'deadline' || stage === 'harvest';
+  return plantingTasks.some((other) =>
+    other.actualDate === null
+      ? other.isSkipped && requiresOutdoorTask && isOutdoorTask(other)
+      : SUPERSEDING_STAGES[stage].includes(getTaskStage(other)),
+  );
+}
+
+/** True when the task is neither done, skipped nor superseded. */
+export function isActiveTask(task: SchedulableTask, plantingTasks: readonly SchedulableTask[]): boolean {
+  return isPendingTask(task) && !isSupersededTask(task, plantingTasks);
+}
+
+/** True when the task is done or active. */
+export function isApplicableTask(task: SchedulableTask, plantingTasks: readonly SchedulableTask[]): boolean {
+  return task.actualDate !== null || isActiveTask(task, plantingTasks);
+}
+
 export function isOpenStatus(status: TaskStatus): boolean {
   return status === 'overdue' || status === 'due' || status === 'upcoming';
 }
@@ -93,9 +125,8 @@ export function getTaskStatus(
   if (task.isSkipped) {
     return 'skipped';
   }
-  const isObsoleteDeadline =
-    isDeadlineTask(task) && (task.plannedDate < today || plantingTasks.some(isDoneOutdoorTask));
-  if (isObsoleteDeadline || planting.finishedDate !== null) {
+  const isPassedDeadline = isDeadlineTask(task) && task.plannedDate < today;
+  if (planting.finishedDate !== null || isPassedDeadline || isSupersededTask(task, plantingTasks)) {
     return 'obsolete';
   }
   if (task.plannedDate === today) {

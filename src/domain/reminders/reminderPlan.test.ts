@@ -47,19 +47,25 @@ describeInTimeZones(() => {
     fc.assert(
       fc.property(fc.array(taskArbitrary), (overrides) => {
         const tasks = overrides.map((override) => buildTask(override));
-        const isOutside = (plantingId: string) =>
-          tasks.some(
-            (task) =>
-              task.plantingId === plantingId &&
-              task.actualDate !== null &&
-              ['transplant', 'directSow'].includes(task.kind),
-          );
+        const isSuperseded = ({ kind, plantingId }: Task) => {
+          const siblings = tasks.filter((task) => task.plantingId === plantingId);
+          const outdoorTasks = siblings.filter((task) => ['transplant', 'directSow'].includes(task.kind));
+          const isHarvested = siblings.some((task) => task.kind === 'harvestStart' && task.actualDate);
+          const isOutside = outdoorTasks.some((task) => task.actualDate);
+          const isUnsown = outdoorTasks.some((task) => !task.actualDate && task.isSkipped);
+          return {
+            startIndoors: isOutside || isHarvested,
+            transplant: isHarvested,
+            directSow: isHarvested,
+            lastSow: isOutside || isHarvested || isUnsown,
+            harvestStart: isUnsown,
+          }[kind];
+        };
         const isDueOn = (task: Task, date: string) =>
           task.actualDate === null &&
           !task.isSkipped &&
-          (task.kind === 'lastSow'
-            ? task.plannedDate === date && !isOutside(task.plantingId)
-            : task.plannedDate <= date);
+          !isSuperseded(task) &&
+          (task.kind === 'lastSow' ? task.plannedDate === date : task.plannedDate <= date);
         const expected = dates
           .map((date) => [date, tasks.flatMap((task) => (isDueOn(task, date) ? [task.id] : [])).sort()])
           .filter(([, taskIds]) => taskIds?.length)

@@ -1,12 +1,7 @@
 import { setHours } from 'date-fns/setHours';
 import { addDays, getLaterDate, parseIsoDate, subtractDays, toIsoDate, type IsoDate } from '../dates/isoDate';
-import {
-  compareTasks,
-  isDeadlineTask,
-  isDoneOutdoorTask,
-  isPendingTask,
-  type SchedulableTask,
-} from '../plantings/taskStatus';
+import { compareTasks, isActiveTask, isDeadlineTask, type SchedulableTask } from '../plantings/taskStatus';
+import { groupBy } from '../records/collections';
 import { RANGES } from '../records/limits';
 
 /** Android allows 50 pending notifications and iOS 64. */
@@ -39,10 +34,11 @@ function getFirstAvailableDate({ reminderHour, now, lastReminderDate }: Reminder
 
 /** Returns, in date order, the tasks that can be due on `firstDate` or later. */
 function listRemindableTasks(tasks: readonly SchedulableTask[], firstDate: IsoDate): SchedulableTask[] {
-  const outsidePlantingIds = new Set(tasks.filter(isDoneOutdoorTask).map((task) => task.plantingId));
-  const isObsoleteDeadline = (task: SchedulableTask) =>
-    isDeadlineTask(task) && (task.plannedDate < firstDate || outsidePlantingIds.has(task.plantingId));
-  return tasks.filter((task) => isPendingTask(task) && !isObsoleteDeadline(task)).sort(compareTasks);
+  const tasksByPlantingId = groupBy(tasks, (task) => task.plantingId);
+  return tasks
+    .filter((task) => isActiveTask(task, tasksByPlantingId.get(task.plantingId) ?? []))
+    .filter((task) => !isDeadlineTask(task) || task.plannedDate >= firstDate)
+    .sort(compareTasks);
 }
 
 /** Plans one reminder for each of the next days with a due or overdue task, at the local wall-clock hour. */

@@ -35,6 +35,8 @@ export const tasks = {
     plannedDate: 'Reschedule to',
     plannedDatePlaceholder: 'Choose a new day',
     plannedDateHint: 'A day you choose stays put when your frost dates change.',
+    superseded: 'No longer due, because a later task is done or it never went outside.',
+    noPlannedDate: 'To reschedule this, first move the later task that you rescheduled.',
     skip: 'Skip this task',
     reopen: 'Put back on my list',
     addNote: 'Add a note',

@@ -1,8 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getActualDateBounds, getEarliestPlannedDate } from '../../domain/plantings/taskEdits';
-import { isPendingTask } from '../../domain/plantings/taskStatus';
+import {
+  getActualDateBounds,
+  getPlannedDateBounds,
+  isWithinBounds,
+} from '../../domain/plantings/taskDateBounds';
+import { isPendingTask, isSupersededTask } from '../../domain/plantings/taskStatus';
 import type { Task } from '../../domain/records/planting';
 import { selectPlantingTasks } from '../../store/plantingSelectors';
 import { saveTaskNotes } from '../../store/taskActions';
@@ -12,6 +16,7 @@ import { Sheet } from '../overlays/Sheet';
 import { NoteSheet } from '../plantings/NoteSheet';
 import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
+import { Notice } from '../ui/Notice';
 import { Column } from '../ui/Stack';
 import { formatPlannedDate } from './taskText';
 import { useTaskActions } from './useTaskActions';
@@ -31,6 +36,8 @@ export function TaskSheet({ task, title, canOpenPlanting, onClose }: TaskSheetPr
   const actions = useTaskActions(task, title);
   const [isEditingNote, setIsEditingNote] = useState(false);
   const isDone = task.actualDate !== null;
+  const actualDateBounds = getActualDateBounds(task, plantingTasks, today);
+  const plannedDateBounds = getPlannedDateBounds(task, plantingTasks, today);
 
   async function closeOnceSaved(isSaved: Promise<boolean>) {
     if (await isSaved) {
@@ -56,7 +63,12 @@ export function TaskSheet({ task, title, canOpenPlanting, onClose }: TaskSheetPr
 
   return (
     <Sheet title={title} subtitle={formatPlannedDate(task, today)} onClose={onClose}>
-      {!isDone && (
+      {!isDone && !plannedDateBounds && (
+        <Notice
+          message={t(isSupersededTask(task, plantingTasks) ? 'sheet.superseded' : 'sheet.noPlannedDate')}
+        />
+      )}
+      {!isDone && isWithinBounds(today, actualDateBounds) && (
         <Button icon="check" label={t('sheet.complete')} onPress={() => closeOnceSaved(actions.complete())} />
       )}
       <DateField
@@ -64,16 +76,16 @@ export function TaskSheet({ task, title, canOpenPlanting, onClose }: TaskSheetPr
         placeholder={t('sheet.actualDatePlaceholder')}
         value={task.actualDate}
         onChange={(date) => closeOnceSaved(actions.completeOn(date))}
-        {...getActualDateBounds(task, plantingTasks, today)}
+        {...actualDateBounds}
       />
-      {!isDone && (
+      {!isDone && plannedDateBounds && (
         <DateField
           label={t('sheet.plannedDate')}
           hint={t('sheet.plannedDateHint')}
           placeholder={t('sheet.plannedDatePlaceholder')}
           value={task.plannedDate < today ? null : task.plannedDate}
-          minDate={getEarliestPlannedDate(task, plantingTasks, today)}
           onChange={(date) => closeOnceSaved(actions.reschedule(date))}
+          {...plannedDateBounds}
         />
       )}
       <Column gap="sm">

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import type { IsoDate } from '../../domain/dates/isoDate';
+import { getActualDateBounds, isWithinBounds } from '../../domain/plantings/taskDateBounds';
 import type { TaskStatus } from '../../domain/plantings/taskStatus';
 import type { Task } from '../../domain/records/planting';
+import { selectPlantingTasks } from '../../store/plantingSelectors';
 import { formatTaskKind, formatTaskTitle } from '../../store/plantingText';
 import { selectTaskDetails, type TaskDetails } from '../../store/taskSelectors';
 import { CropIllustration } from '../crops/CropIllustration';
-import { useAppState } from '../hooks/useAppContext';
+import { useAppContext, useAppState } from '../hooks/useAppContext';
 import { TileContent } from '../plantings/TileContent';
 import { TASK_ACCENTS } from '../theme/accents';
 import { sizes, spacing } from '../theme/metrics';
@@ -64,6 +66,7 @@ function buildKindHeading(task: Task, { planting }: TaskDetails, today: IsoDate)
 
 function LoadedTaskTile({ task, isOnPlantingPage, details }: TaskTileProps & { details: TaskDetails }) {
   const { t } = useTranslation('tasks');
+  const { store } = useAppContext();
   const today = useAppState((state) => state.today);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const title = formatTaskTitle(task, details);
@@ -75,13 +78,19 @@ function LoadedTaskTile({ task, isOnPlantingPage, details }: TaskTileProps & { d
   const heading = (isOnPlantingPage ? buildKindHeading : buildCropHeading)(task, details, today);
   const plannedText = isDone ? formatPlannedDate(task, today) : null;
 
+  /** When a later stage was done before today, the sheet asks for an earlier actual date. */
+  function completeOrAskForDate() {
+    const bounds = getActualDateBounds(task, selectPlantingTasks(store.getState(), task.plantingId), today);
+    return isWithinBounds(today, bounds) ? actions.complete() : setIsSheetOpen(true);
+  }
+
   return (
     <Card accent={isInactive ? undefined : TASK_ACCENTS[task.kind]} style={styles.card}>
       <Touchable
         role="checkbox"
         aria-checked={isDone}
         label={[title, bed.name, statusText, plannedText, task.notes].filter(Boolean).join(', ')}
-        onPress={isDone ? actions.reopen : actions.complete}
+        onPress={isDone ? actions.reopen : completeOrAskForDate}
         style={styles.checkbox}
       >
         <TileContent

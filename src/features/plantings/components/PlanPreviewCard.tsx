@@ -1,6 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import type { PlantingPlan } from '../../../domain/plantings/plantingPlan';
-import { getTaskDate, isDeadlineTask, isOutdoorTask } from '../../../domain/plantings/taskStatus';
+import {
+  getTaskDate,
+  isApplicableTask,
+  isDeadlineTask,
+  isOutdoorTask,
+} from '../../../domain/plantings/taskStatus';
 import type { Planting, Task } from '../../../domain/records/planting';
 import { computeIndoorStartDate } from '../../../domain/sowing/sowingDates';
 import { formatDayOrFullDate } from '../../../shared/format/dateText';
@@ -38,9 +43,10 @@ export function PlanPreviewCard({ plan }: { plan: PlantingPlan }) {
   const { t } = useTranslation('plantings');
   const today = useAppState((state) => state.today);
   const { planting, tasks, traits, schedule } = plan;
-  const deadline = tasks.find(isDeadlineTask);
+  const applicableTasks = tasks.filter((task) => isApplicableTask(task, tasks));
+  const deadline = applicableTasks.find(isDeadlineTask);
   const lastIndoorDate = deadline && computeIndoorStartDate(traits, deadline.plannedDate);
-  const outdoorTask = tasks.find(isOutdoorTask);
+  const outdoorTask = applicableTasks.find(isOutdoorTask);
   const { warmNightsDate } = schedule;
   const footnotes = [
     lastIndoorDate && t('preview.lastIndoorStart', { date: formatDayOrFullDate(lastIndoorDate, today) }),
@@ -60,11 +66,9 @@ export function PlanPreviewCard({ plan }: { plan: PlantingPlan }) {
         tasks={tasks}
       />
       <Column gap="sm">
-        {tasks
-          .filter((task) => !task.isSkipped)
-          .map((task) => (
-            <PlannedTaskRow key={task.kind} task={task} planting={planting} today={today} />
-          ))}
+        {applicableTasks.map((task) => (
+          <PlannedTaskRow key={task.kind} task={task} planting={planting} today={today} />
+        ))}
       </Column>
       {footnotes.length > 0 && (
         <AppText variant="caption" tone="secondary">

@@ -1,6 +1,6 @@
 import type { IsoDate } from '../../../domain/dates/isoDate';
 import { hasStarted, type PlantingPlan } from '../../../domain/plantings/plantingPlan';
-import { isDeadlineTask, isPendingTask } from '../../../domain/plantings/taskStatus';
+import { isActiveTask, isDeadlineTask } from '../../../domain/plantings/taskStatus';
 import { i18n } from '../../../i18n/i18n';
 import { formatTaskDate } from '../../../shared/tasks/taskText';
 import { formatTaskKind } from '../../../store/plantingText';
@@ -15,7 +15,7 @@ export function formatPlanSummary(
       windowFit.type === 'partial' ? 'plantings:window.partialSummary' : 'plantings:window.title',
     );
   }
-  const nextTask = tasks.find((task) => isPendingTask(task) && !isDeadlineTask(task));
+  const nextTask = tasks.find((task) => isActiveTask(task, tasks) && !isDeadlineTask(task));
   return (
     nextTask &&
     i18n.t('plantings:preview.nextTask', {

@@ -80,6 +80,35 @@ describe('tasks', () => {
     expect(getRecords().tasks[1]).toMatchObject(expected);
   });
 
+  it('asks for the date of a task whose later stage was done before today', async () => {
+    const tasks = [
+      buildTask({ kind: 'startIndoors', plannedDate: '2027-03-16' }),
+      buildTask({ plannedDate: '2027-05-07', actualDate: '2027-05-07' }),
+    ];
+    await renderPlanting({ records: { tasks } });
+
+    await pressControl('checkbox', /^Start indoors/);
+
+    expect(screen.getByRole('button', { name: /^Done on/ })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: /^(Mark done today|Reschedule to)/ })).toBeNull();
+  });
+
+  it("bounds the picker by a later task's rescheduled date", async () => {
+    const tasks = [
+      buildTask({ plannedDate: '2027-05-12' }),
+      buildTask({ kind: 'harvestStart', plannedDate: '2027-07-01', isRescheduled: true }),
+    ];
+    await renderPlanting({ records: { tasks } });
+
+    await pressButton('Options for Transplant: Tomato');
+    await pressButton(/^Reschedule to/);
+
+    expect(screen.getByTestId('date-picker').props).toMatchObject({
+      minDate: '2027-05-09',
+      maxDate: '2027-07-01',
+    });
+  });
+
   it('skips a task', async () => {
     await renderPlanting();
 

@@ -3,9 +3,10 @@ import type { Task } from '../records/planting';
 import {
   getTaskDate,
   getTaskStage,
+  isApplicableTask,
   isDeadlineTask,
   isOutdoorTask,
-  isPendingTask,
+  isSupersededTask,
   TASK_STAGES,
 } from './taskStatus';
 
@@ -16,18 +17,6 @@ function isEarlierStage(first: Task, second: Task): boolean {
     !isDeadlineTask(second) &&
     TASK_STAGES.indexOf(getTaskStage(first)) < TASK_STAGES.indexOf(getTaskStage(second))
   );
-}
-
-/** Replaces one of a planting's tasks. A done task skips the pending tasks before it, which no longer apply. */
-export function applyTaskEdit(plantingTasks: readonly Task[], editedTask: Task): Task[] {
-  return plantingTasks.map((task) => {
-    if (task.id === editedTask.id) {
-      return editedTask;
-    }
-    const isSuperseded =
-      editedTask.actualDate !== null && isPendingTask(task) && isEarlierStage(task, editedTask);
-    return isSuperseded ? { ...task, isSkipped: true } : task;
-  });
 }
 
 export interface DateBounds {
@@ -47,10 +36,29 @@ export function getActualDateBounds(task: Task, plantingTasks: readonly Task[], 
   };
 }
 
-/** The harvest cannot be rescheduled before the outdoor date. An indoor start follows its transplant instead. */
-export function getEarliestPlannedDate(task: Task, plantingTasks: readonly Task[], today: IsoDate): IsoDate {
-  return plantingTasks
+/**
+ * A planned date is not in the past, and keeps its order with the outdoor date before it and with the dates
+ * that the gardener has chosen. The other tasks follow it. Returns null when no date is valid.
+ */
+export function getPlannedDateBounds(
+  task: Task,
+  plantingTasks: readonly Task[],
+  today: IsoDate,
+): DateBounds | null {
+  const tasks = plantingTasks.filter((other) => isApplicableTask(other, plantingTasks));
+  const minDate = tasks
     .filter((other) => isEarlierStage(other, task) && (isOutdoorTask(other) || other.isRescheduled))
     .map(getTaskDate)
     .reduce(getLaterDate, today);
+  const maxDate = tasks
+    .filter((other) => isEarlierStage(task, other) && other.isRescheduled)
+    .map(getTaskDate)
+    .sort()
+    .at(0);
+  const isEmptyRange = maxDate !== undefined && maxDate < minDate;
+  return isEmptyRange || isSupersededTask(task, plantingTasks) ? null : { minDate, maxDate };
+}
+
+export function isWithinBounds(date: IsoDate, { minDate = date, maxDate = date }: DateBounds): boolean {
+  return date >= minDate && date <= maxDate;
 }
