@@ -41,6 +41,35 @@ describe('assessBedSuitability', () => {
     expect(assessBed([0, 0, 0, 7, 7, 7, 7, 0, 0, 0, 0, 0], GARLIC_TRAITS).verdict).toBe('suited');
   });
 
+  it('measures the light of an overwintered crop that ripens in the season in which it goes in', () => {
+    const frostDates = {
+      springMedian: '06-10',
+      springSafe: '06-24',
+      autumnSafe: '07-27',
+      autumnMedian: '08-10',
+    };
+
+    const { light } = assessBed(fillMonths(7), { ...GARLIC_TRAITS, dtm: 150 }, buildClimate({ frostDates }));
+
+    expect(light).toMatchObject({ meanEffHours: 7, firstMonthIndex: 7 });
+  });
+
+  it('rules out an overwintered crop where hard frost never stops, as at the poles', () => {
+    const frostDates = {
+      springMedian: '06-29',
+      springSafe: '06-30',
+      autumnSafe: '07-01',
+      autumnMedian: '07-01',
+    };
+    const climate = buildClimate({ frostPattern: 'yearRound', frostDates });
+
+    expect(assessBed(fillMonths(7), GARLIC_TRAITS, climate)).toEqual({
+      verdict: 'unsuited',
+      reason: 'tooCold',
+      light: null,
+    });
+  });
+
   it('lets the brighter of two windows decide', () => {
     const { light } = assessBed([0, 0, 0, 0, 0, 0, 0, 8, 8, 8, 8, 8], TOMATO_TRAITS, DESERT_CLIMATE);
 

@@ -1,6 +1,7 @@
 import { monthsInYear } from 'date-fns/constants';
 import { formatEpochDay, getMonthIndex, getYear, toEpochDay } from '../dates/isoDate';
 import { getMonthRange, toDayRange, type DayRange } from './dayRange';
+import { findRipeningAnchorDay } from './overwinteredPeriods';
 import type { SeasonCalendar } from './seasonCalendar';
 import { computeLastHarvestDate } from './sowingDates';
 import type { SowingSchedule, SowingTraits, SowingWindow } from './sowingWindow';
@@ -27,14 +28,14 @@ export function buildGrowingPeriod({ startDay, endDay }: DayRange): GrowingPerio
 }
 
 function getGrowingRange(calendar: SeasonCalendar, traits: SowingTraits, window: SowingWindow): DayRange {
-  const { frostDays, seasonRange, winterAnchorDays } = calendar;
+  const { frostDays, seasonRange } = calendar;
   const outdoorDay = toEpochDay(window.outdoorDate);
   switch (traits.lifecycle) {
     case 'perennial':
       return frostDays ? { startDay: frostDays.springMedian, endDay: frostDays.autumnMedian } : seasonRange;
     case 'overwintered':
       return {
-        startDay: winterAnchorDays.find((anchorDay) => anchorDay > outdoorDay) ?? outdoorDay,
+        startDay: Math.max(outdoorDay, findRipeningAnchorDay(calendar, traits, outdoorDay)),
         endDay: toEpochDay(window.harvestStartDate),
       };
     case 'annual':
@@ -54,6 +55,7 @@ export function listGrowingPeriods(
   return ranges.map(buildGrowingPeriod);
 }
 
+/** Weights each month by its days. `period` must hold at least one day. */
 export function computeMeanHours(period: GrowingPeriod, monthlyHours: readonly number[]): number {
   let totalHours = 0;
   let totalDayCount = 0;

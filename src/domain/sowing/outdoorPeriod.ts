@@ -2,7 +2,7 @@ import type { EpochDay } from '../dates/isoDate';
 import { countRangeDays, type DayRange } from './dayRange';
 import type { NoWindowReason, SowingTraits } from './sowingWindow';
 
-/** A perennial needs time to root before its first winter or summer, but need not crop by then. */
+/** A crop that stays in over winter needs this long to root, but need not yield by then. */
 export const ESTABLISHMENT_DAYS = 42;
 
 /** However early the heat arrives, a crop can go out for this long once spring allows it. */

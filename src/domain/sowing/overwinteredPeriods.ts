@@ -1,7 +1,7 @@
 import type { EpochDay } from '../dates/isoDate';
 import type { GardenClimate } from '../frost/gardenClimate';
 import type { DayRange } from './dayRange';
-import { filterByOpeningDay, type OutdoorPeriods } from './outdoorPeriod';
+import { ESTABLISHMENT_DAYS, filterByOpeningDay, type OutdoorPeriods } from './outdoorPeriod';
 import type { SeasonCalendar } from './seasonCalendar';
 import type { SowingTraits } from './sowingWindow';
 
@@ -40,6 +40,10 @@ export function computeOverwinteredPeriods(climate: GardenClimate, calendar: Sea
   if (Math.min(...climate.monthlyMeanC) >= CHILLING_MEAN_C) {
     return 'tooWarm';
   }
+  const { frostDays } = calendar;
+  if (frostDays && frostDays.autumnMedian - frostDays.springMedian < ESTABLISHMENT_DAYS) {
+    return 'tooCold';
+  }
   const ranges = filterByOpeningDay(listPlantingRanges(calendar), calendar.seasonRange);
   return ranges.length === 0
     ? 'tooCold'
@@ -55,12 +59,19 @@ export function countDaysAfterAnchor({ basis, hotMonthCount }: SeasonCalendar, d
 }
 
 /** The crop ripens with the season, whenever it went in, provided that half of its spring growth is ahead. */
-export function computeOverwinteredHarvestDay(
+export function findRipeningAnchorDay(
   calendar: SeasonCalendar,
   { dtm }: SowingTraits,
   outdoorDay: EpochDay,
 ): EpochDay {
   const dayCount = countDaysAfterAnchor(calendar, dtm);
-  const anchorDay = calendar.winterAnchorDays.find((day) => day + dayCount / 2 > outdoorDay);
-  return (anchorDay ?? outdoorDay) + dayCount;
+  return calendar.winterAnchorDays.find((day) => day + dayCount / 2 > outdoorDay) ?? outdoorDay;
+}
+
+export function computeOverwinteredHarvestDay(
+  calendar: SeasonCalendar,
+  traits: SowingTraits,
+  outdoorDay: EpochDay,
+): EpochDay {
+  return findRipeningAnchorDay(calendar, traits, outdoorDay) + countDaysAfterAnchor(calendar, traits.dtm);
 }

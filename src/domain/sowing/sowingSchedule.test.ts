@@ -117,6 +117,17 @@ describe('computeSowingSchedule for any climate and crop', () => {
     );
   });
 
+  it('gives every growing period at least one day', () => {
+    fc.assert(
+      fc.property(caseArbitrary, (input) => {
+        for (const period of computeCropRequirements({ ...input, minEffHours: 5 }).growingPeriods) {
+          expect(period.monthlyDayCounts[0]).toBeGreaterThan(0);
+        }
+      }),
+      RUN_OPTIONS,
+    );
+  });
+
   it('never gives a brighter bed a worse verdict', () => {
     const hoursArbitrary = fc.array(fc.integer({ min: 0, max: 10 }), { minLength: 12, maxLength: 12 });
     fc.assert(
