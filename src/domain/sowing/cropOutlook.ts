@@ -49,3 +49,8 @@ export function rankBedsForCrop(context: SowingContext, crop: Crop, beds: readon
   const fits = beds.map((bed) => assessCropFit(context, crop, bed));
   return SUITABILITY_VERDICTS.flatMap((verdict) => fits.filter((fit) => fit.verdict === verdict));
 }
+
+export function canSowInSuccession({ climate, season }: SowingContext, { crop, verdict }: CropFit): boolean {
+  const { windows } = getCropRequirements(climate, crop, season).schedule;
+  return crop.lifecycle === 'annual' && verdict !== 'unsuited' && windows.length > 0;
+}

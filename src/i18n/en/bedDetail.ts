@@ -26,4 +26,11 @@ export const bedDetail = {
     emptyTitle: 'No past plantings yet',
     emptyMessage: 'Finished plantings and earlier seasons are kept here, ready to repeat.',
   },
+  tools: {
+    successionLadder: 'Sow a little at a time for a longer harvest',
+    rotationGuard: 'See which families this bed needs a rest from',
+    lockedBadge: 'Pro',
+    spoken: '{{title}}, {{subtitle}}',
+    spokenLocked: '{{title}}, {{subtitle}}, Part of Pro',
+  },
 } as const;

@@ -15,6 +15,7 @@ import { StateCard } from '../../../shared/ui/StateCard';
 import { selectCropsById } from '../../../store/cropSelectors';
 import { selectHemisphere } from '../../../store/gardenSelectors';
 import { selectBedPlantings } from '../../../store/plantingSelectors';
+import { PaidToolLink } from './PaidToolLink';
 
 function PastPlanting({ planting }: { planting: Planting }) {
   const { t } = useTranslation('bedDetail');
@@ -36,6 +37,7 @@ function PastPlanting({ planting }: { planting: Planting }) {
 
 export function BedHistoryView({ bed }: { bed: Bed }) {
   const { t } = useTranslation('bedDetail');
+  const navigation = useNavigation();
   const hemisphere = useAppState(selectHemisphere);
   const { past } = useAppState((state) => selectBedPlantings(state, bed.id));
   return (
@@ -51,6 +53,11 @@ export function BedHistoryView({ bed }: { bed: Bed }) {
           </Column>
         </EntryAnimation>
       )}
+      ListHeaderComponent={
+        past.length > 0 ? (
+          <PaidToolLink feature="rotationGuard" onPress={() => navigation.navigate('RotationGuard')} />
+        ) : undefined
+      }
       ListEmptyComponent={
         <StateCard icon="history" title={t('history.emptyTitle')} message={t('history.emptyMessage')} />
       }

@@ -56,6 +56,15 @@ describe('BedDetailPage', () => {
     expect(store.getState().records.plantings.at(-1)).toMatchObject({ cropId: 'carrot', season: 2027 });
   });
 
+  it('opens Rotation guard from History', async () => {
+    await renderPage('BedDetail', { bedId: 'bed' }, { records: { beds, plantings } });
+
+    await pressControl('tab', 'History');
+    await pressButton(/^Rotation guard/);
+
+    expect(screen.getByText('Rotation guard is part of Pro')).toBeOnTheScreen();
+  });
+
   it('says so when the bed has been deleted', async () => {
     await renderPage('BedDetail', { bedId: 'deleted' });
 

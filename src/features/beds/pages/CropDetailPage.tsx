@@ -1,4 +1,4 @@
-import { assessCropFit } from '../../../domain/sowing/cropOutlook';
+import { assessCropFit, canSowInSuccession } from '../../../domain/sowing/cropOutlook';
 import { useAppState } from '../../../shared/hooks/useAppContext';
 import type { PageProps } from '../../../shared/navigation/routes';
 import { EntryAnimation } from '../../../shared/ui/EntryAnimation';
@@ -12,6 +12,7 @@ import { CropNotes } from '../components/CropNotes';
 import { CropVerdictCard } from '../components/CropVerdictCard';
 import { NoClimateScreen } from '../components/NoClimateScreen';
 import { OtherBedsCard } from '../components/OtherBedsCard';
+import { PaidToolLink } from '../components/PaidToolLink';
 import { useBed } from '../hooks/useBed';
 
 export function CropDetailPage({ navigation, route }: PageProps<'CropDetail'>) {
@@ -35,6 +36,12 @@ export function CropDetailPage({ navigation, route }: PageProps<'CropDetail'>) {
         </EntryAnimation>
         <CropDatesCard context={context} crop={crop} />
         <CropNotes context={context} crop={crop} />
+        {canSowInSuccession(context, fit) && (
+          <PaidToolLink
+            feature="successionLadder"
+            onPress={() => navigation.navigate('SuccessionLadder', route.params)}
+          />
+        )}
         <CropFactsCard crop={crop} />
         <OtherBedsCard context={context} fit={fit} onSelectBed={(bedId) => navigation.setParams({ bedId })} />
       </ScreenScrollView>
