@@ -5,7 +5,7 @@ import { createRecordId } from '../domain/records/recordId';
 import type { AppContext } from './appContext';
 import { commitChanges, type Commit } from './commitChanges';
 
-export interface SavedCrop {
+interface SavedCrop {
   crop: Crop;
   movedTaskCount: number;
 }

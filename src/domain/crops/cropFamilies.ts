@@ -57,7 +57,7 @@ const GENERA_BY_FAMILY = {
   Vitaceae: ['vitis'],
 };
 
-export type CropFamily = keyof typeof GENERA_BY_FAMILY;
+type CropFamily = keyof typeof GENERA_BY_FAMILY;
 
 export const CROP_FAMILIES = Object.keys(GENERA_BY_FAMILY) as CropFamily[];
 

@@ -1,3 +1,4 @@
+import { weakMapMemoize } from 'reselect';
 import type { Crop } from '../records/crop';
 import { foldText } from '../text/foldText';
 import { isPrefixWithOneTypo } from '../text/typoMatch';
@@ -38,17 +39,10 @@ function parseName(name: string): SearchName {
   };
 }
 
-const searchNamesByCrop = new WeakMap<Crop, SearchName[]>();
-
-function getSearchNames(crop: Crop): SearchName[] {
-  let searchNames = searchNamesByCrop.get(crop);
-  if (!searchNames) {
-    const scientificNames = crop.scientificName === null ? [] : [crop.scientificName];
-    searchNames = [crop.name, ...(OTHER_NAMES.get(crop.id) ?? []), ...scientificNames].map(parseName);
-    searchNamesByCrop.set(crop, searchNames);
-  }
-  return searchNames;
-}
+const getSearchNames = weakMapMemoize((crop: Crop): SearchName[] => {
+  const scientificNames = crop.scientificName === null ? [] : [crop.scientificName];
+  return [crop.name, ...(OTHER_NAMES.get(crop.id) ?? []), ...scientificNames].map(parseName);
+});
 
 function rankMatch(name: SearchName, query: SearchName): number {
   // Joined without spaces, so that "black currants" equals "Blackcurrant".
@@ -86,7 +80,7 @@ function rankCrop(crop: Crop, query: SearchName): number {
 
 /**
  * Returns the crops whose name, other names or scientific name match `text`, best match first and otherwise
- * in the order of `crops`. Case, accents and plurals make no difference, and one typo is forgiven when
+ * in the order of `crops`. Case, accents and plurals make no difference, and one typo is tolerated when
  * nothing matches as typed. Blank `text` returns every crop.
  */
 export function searchCrops(crops: readonly Crop[], text: string): readonly Crop[] {

@@ -12,7 +12,7 @@ import {
 import type { GardenClimate } from './gardenClimate';
 
 /** Above this winter minimum, a small error in temperature moves a frost date by weeks. */
-const MILD_WINTER_MIN_C = -10;
+const LOW_PRECISION_WINTER_MIN_C = -10;
 
 const FIRST_ZONE_MIN_F = -60;
 const ZONE_WIDTH_F = 10;
@@ -31,7 +31,7 @@ export function getSeasonDayCount({ hemisphere, frostDates }: GardenClimate): nu
 
 /** The estimate is less exact in mild winters, and in the south, where the model saw few stations. */
 export function getEstimatePrecision({ hemisphere, winterMinC }: GardenClimate): 'normal' | 'low' {
-  return hemisphere === 'south' || winterMinC > MILD_WINTER_MIN_C ? 'low' : 'normal';
+  return hemisphere === 'south' || winterMinC > LOW_PRECISION_WINTER_MIN_C ? 'low' : 'normal';
 }
 
 /** Returns the USDA zone, 1 to 13. The winter minimum is too rough for the half zones a and b. */

@@ -11,7 +11,7 @@ const MARGINAL_LIGHT_SHARE = 0.75;
 export const SUITABILITY_VERDICTS = ['suited', 'marginal', 'unsuited'] as const;
 export type SuitabilityVerdict = (typeof SUITABILITY_VERDICTS)[number];
 
-export type SuitabilityReason =
+type SuitabilityReason =
   | 'enoughLight'
   | 'lowLight'
   | 'tooShady'
@@ -38,7 +38,7 @@ export interface BedSuitability {
 }
 
 /** What a crop needs in one season, in any bed. */
-export interface CropRequirements {
+interface CropRequirements {
   minEffHours: number;
   schedule: SowingSchedule;
   growingPeriods: GrowingPeriod[];

@@ -1,4 +1,5 @@
 import { weakMapMemoize } from 'reselect';
+import type { IsoDate } from '../dates/isoDate';
 import type { GardenClimate } from '../frost/gardenClimate';
 import type { Bed } from '../records/bed';
 import type { Crop } from '../records/crop';
@@ -9,6 +10,7 @@ import {
   type BedSuitability,
 } from './bedSuitability';
 import { getSowingTraits } from './sowingTraits';
+import type { SowingWindow } from './sowingWindow';
 import { findTemperatureLimit } from './temperatureLimits';
 import { listNearbyWindows } from './upcomingWindow';
 
@@ -26,6 +28,18 @@ export const getCropWindows = weakMapMemoize((climate: GardenClimate, crop: Crop
 export interface SowingContext {
   climate: GardenClimate;
   season: number;
+}
+
+/** Returns a year's windows, starting with the one that is open on `today` or opens next. */
+export function listUpcomingWindows(
+  { climate, season }: SowingContext,
+  crop: Crop,
+  today: IsoDate,
+): SowingWindow[] {
+  const upcoming = getCropWindows(climate, crop, season).filter(
+    ({ window }) => window.lastSafeSowDate >= today,
+  );
+  return upcoming.slice(0, upcoming.at(0)?.schedule.windows.length).map(({ window }) => window);
 }
 
 export interface CropFit extends BedSuitability {

@@ -1,6 +1,5 @@
-import type { IsoDate } from '../../domain/dates/isoDate';
+import { countDaysBetween, type IsoDate } from '../../domain/dates/isoDate';
 import type { Crop } from '../../domain/records/crop';
-import { getCropWindows, type SowingContext } from '../../domain/sowing/cropOutlook';
 import { getOutdoorMethod, isGrownFromSeed, type SowingMethod } from '../../domain/sowing/sowingOpportunity';
 import { getSowingTraits } from '../../domain/sowing/sowingTraits';
 import type { SowingWindow } from '../../domain/sowing/sowingWindow';
@@ -21,19 +20,7 @@ export interface WindowDate {
   accent: AccentName;
 }
 
-/** Returns a year's windows, starting with the one that is open on `today` or opens next. */
-export function listComingWindows(
-  { climate, season }: SowingContext,
-  crop: Crop,
-  today: IsoDate,
-): SowingWindow[] {
-  const coming = getCropWindows(climate, crop, season).filter(
-    ({ window }) => window.lastSafeSowDate >= today,
-  );
-  return coming.slice(0, coming.at(0)?.schedule.windows.length).map(({ window }) => window);
-}
-
-function buildDate(label: string, date: IsoDate | null, accent: AccentName): WindowDate[] {
+function listDateIfSet(label: string, date: IsoDate | null, accent: AccentName): WindowDate[] {
   return date === null ? [] : [{ label, date, accent }];
 }
 
@@ -42,9 +29,13 @@ export function listKeyDates(crop: Crop, window: SowingWindow): WindowDate[] {
   const method = getOutdoorMethod(getSowingTraits(crop));
   const lastLabel = i18n.t(isGrownFromSeed(crop) ? 'sowing:dates.lastSafeSow' : 'sowing:dates.lastPlanting');
   return [
-    ...buildDate(i18n.t('sowing:methods.startIndoors'), window.indoorStartDate, METHOD_ACCENTS.startIndoors),
-    ...buildDate(i18n.t(`sowing:methods.${method}`), window.outdoorDate, METHOD_ACCENTS[method]),
-    ...buildDate(lastLabel, window.lastSafeSowDate, TASK_ACCENTS.lastSow),
+    ...listDateIfSet(
+      i18n.t('sowing:methods.startIndoors'),
+      window.indoorStartDate,
+      METHOD_ACCENTS.startIndoors,
+    ),
+    ...listDateIfSet(i18n.t(`sowing:methods.${method}`), window.outdoorDate, METHOD_ACCENTS[method]),
+    ...listDateIfSet(lastLabel, window.lastSafeSowDate, TASK_ACCENTS.lastSow),
   ];
 }
 
@@ -53,13 +44,13 @@ export function listAllDates(crop: Crop, window: SowingWindow): WindowDate[] {
   const harvestDate = crop.lifecycle === 'perennial' ? null : window.harvestStartDate;
   return [
     ...listKeyDates(crop, window),
-    ...buildDate(
+    ...listDateIfSet(
       i18n.t('sowing:dates.lastIndoorStart'),
       window.lastIndoorStartDate,
       METHOD_ACCENTS.startIndoors,
     ),
-    ...buildDate(i18n.t('sowing:dates.harvestStart'), harvestDate, TASK_ACCENTS.harvestStart),
-  ].sort((first, second) => Date.parse(first.date) - Date.parse(second.date));
+    ...listDateIfSet(i18n.t('sowing:dates.harvestStart'), harvestDate, TASK_ACCENTS.harvestStart),
+  ].sort((first, second) => countDaysBetween(second.date, first.date));
 }
 
 export function formatSpokenDates(dates: readonly WindowDate[]): string {

@@ -116,8 +116,8 @@ export const climate = {
     empty: 'Nothing logged yet. Add a morning when you find frost.',
     counted: { spring: 'Counts as that spring’s last frost', autumn: 'Counts as that autumn’s first frost' },
     unconfirmed: {
-      spring: 'Not counted until you confirm it was the last',
-      autumn: 'Not counted until you confirm it was the first',
+      spring: 'Not counted until confirmed as the last',
+      autumn: 'Not counted until confirmed as the first',
     },
     superseded: {
       spring: 'Not counted: a later frost came that spring',

@@ -40,12 +40,13 @@ export function CandidateSheet<Value>({
 
   async function confirmLocation() {
     setHasFailed(false);
-    const run = await runAction(saveLocation);
-    if (!run.isOk) {
+    const actionResult = await runAction(saveLocation);
+    if (!actionResult.isOk) {
       return;
     }
-    if (run.value.isOk) {
-      onSaved?.(run.value.value);
+    const serviceResult = actionResult.value;
+    if (serviceResult.isOk) {
+      onSaved?.(serviceResult.value);
     } else {
       setHasFailed(true);
     }

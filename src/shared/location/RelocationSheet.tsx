@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { hasOwnFrostDates } from '../../domain/frost/ownFrostDates';
 import { isSameLocalClimate } from '../../domain/places/gardenLocation';
 import { listMovableTasks } from '../../domain/places/relocation';
 import { selectGarden } from '../../store/gardenSelectors';
@@ -22,7 +23,6 @@ export function RelocationSheet({ candidate, onClose }: CandidateProps) {
   const { location } = candidate;
   const [shouldMoveTasks, setShouldMoveTasks] = useState(true);
   const [shouldKeepFrostLogs, setShouldKeepFrostLogs] = useState(true);
-  const hasOwnFrostDates = garden.ownSpringMedian !== null || garden.ownAutumnMedian !== null;
   const isKeepingDistantFrosts =
     frostLogCount > 0 && shouldKeepFrostLogs && !isSameLocalClimate(garden, location);
 
@@ -61,7 +61,7 @@ export function RelocationSheet({ candidate, onClose }: CandidateProps) {
         />
       )}
       {isKeepingDistantFrosts && <Notice kind="warning" message={t('change.distantFrosts')} />}
-      {hasOwnFrostDates && <Notice message={t('change.ownDatesCleared')} />}
+      {hasOwnFrostDates(garden) && <Notice message={t('change.ownDatesCleared')} />}
     </CandidateSheet>
   );
 }

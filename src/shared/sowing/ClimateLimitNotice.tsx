@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import type { Crop } from '../../domain/records/crop';
 import type { SowingSchedule } from '../../domain/sowing/sowingWindow';
 import { findTemperatureLimit } from '../../domain/sowing/temperatureLimits';
+import { selectGardenClimate } from '../../store/climateSelectors';
 import { useAppState } from '../hooks/useAppContext';
 import { Notice } from '../ui/Notice';
-import { selectGardenClimate } from '../../store/climateSelectors';
 
 function findWindowLimit({ windows }: SowingSchedule) {
   if (windows.some((window) => window.needsFrostCover)) {

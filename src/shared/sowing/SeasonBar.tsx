@@ -9,14 +9,13 @@ import type { AccentName } from '../theme/colors';
 import { fontScaleLimits, radii, spacing, typography } from '../theme/metrics';
 import { createStyles, useTheme } from '../theme/theme';
 import { AppText } from '../ui/AppText';
-import { Row } from '../ui/Stack';
+import { LegendItem } from '../ui/LegendItem';
 import { getBarExtent, listAxisMonths, listFrostBands } from './seasonBarLayout';
 
 const SINGLE_LANE_HEIGHT = 12;
 const LANE_HEIGHT = 6;
 const TODAY_MARKER_WIDTH = 2;
 const FROST_BAND_OPACITY = 0.18;
-const LEGEND_SWATCH_SIZE = 10;
 
 export interface SeasonSpan extends DateRange {
   accent: AccentName;
@@ -107,25 +106,14 @@ interface SeasonLegendProps {
 
 export function SeasonLegend({ items, climate }: SeasonLegendProps) {
   const { t } = useTranslation('sowing');
-  const { colors } = useTheme();
   const styles = useStyles();
-  const entries = items.map(({ accent, label }) => ({
-    label,
-    style: { backgroundColor: colors.accents[accent].fill },
-  }));
-  if (climate?.frostDates || climate?.frostPeriod) {
-    entries.push({ label: t('legend.frost'), style: styles.frostSwatch });
-  }
+  const hasFrost = Boolean(climate?.frostDates ?? climate?.frostPeriod);
   return (
     <View style={styles.legend} aria-hidden>
-      {entries.map(({ label, style }) => (
-        <Row key={label} gap="xs">
-          <View style={[styles.swatch, style]} />
-          <AppText variant="caption" tone="secondary">
-            {label}
-          </AppText>
-        </Row>
+      {items.map(({ accent, label }) => (
+        <LegendItem key={label} accent={accent} label={label} />
       ))}
+      {hasFrost && <LegendItem accent="slate" label={t('legend.frost')} swatchStyle={styles.frostSwatch} />}
     </View>
   );
 }
@@ -155,10 +143,5 @@ const useStyles = createStyles(({ colors }) => ({
   },
   axis: { flexDirection: 'row', minHeight: typography.micro.lineHeight },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.xs },
-  swatch: { width: LEGEND_SWATCH_SIZE, height: LEGEND_SWATCH_SIZE, borderRadius: radii.round },
-  frostSwatch: {
-    backgroundColor: colors.accents.slate.fill,
-    opacity: FROST_BAND_OPACITY * 2,
-    borderRadius: spacing.xxs,
-  },
+  frostSwatch: { opacity: FROST_BAND_OPACITY * 2, borderRadius: spacing.xxs },
 }));

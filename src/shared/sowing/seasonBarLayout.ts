@@ -7,7 +7,7 @@ import { getSeasonFrostDates } from '../../domain/frost/seasonFrostDates';
 import { countRangeDays, getMonthRange, toDayRange } from '../../domain/sowing/dayRange';
 
 /** A horizontal extent in percent of the axis. */
-export interface BarExtent {
+interface BarExtent {
   left: `${number}%`;
   width: `${number}%`;
 }

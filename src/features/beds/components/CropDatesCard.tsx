@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Crop } from '../../../domain/records/crop';
-import type { SowingContext } from '../../../domain/sowing/cropOutlook';
+import { listUpcomingWindows, type SowingContext } from '../../../domain/sowing/cropOutlook';
 import { isOpenAllYear } from '../../../domain/sowing/sowingOpportunity';
 import type { SowingWindow } from '../../../domain/sowing/sowingWindow';
 import { formatDayOrFullDate } from '../../../shared/format/dateText';
@@ -10,7 +10,7 @@ import { Card } from '../../../shared/ui/Card';
 import { CardTitle } from '../../../shared/ui/CardTitle';
 import { Column } from '../../../shared/ui/Stack';
 import { formatSowingBasis } from '../basisText';
-import { formatSpokenDates, listAllDates, listComingWindows } from '../windowDates';
+import { formatSpokenDates, listAllDates } from '../windowDates';
 import { CropSeasonBar } from './CropSeasonBar';
 import { ValueRow } from './ValueRow';
 
@@ -36,7 +36,7 @@ export function CropDatesCard({ context, crop }: { context: SowingContext; crop:
   const { t } = useTranslation('sowing');
   const today = useAppState((state) => state.today);
   const units = useAppState((state) => state.settings.units);
-  const windows = listComingWindows(context, crop, today);
+  const windows = listUpcomingWindows(context, crop, today);
   if (windows.length === 0) {
     return null;
   }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Crop } from '../../../domain/records/crop';
+import { formatFamily } from '../../../shared/crops/familyText';
 import { Card } from '../../../shared/ui/Card';
 import { CardTitle } from '../../../shared/ui/CardTitle';
 import { Column } from '../../../shared/ui/Stack';
@@ -22,7 +23,7 @@ export function CropFactsCard({ crop }: { crop: Crop }) {
           ({ label, count }) => count > 0 && <ValueRow key={label} label={label} value={String(count)} />,
         )}
         <ValueRow label={t('frost')} value={t(crop.frostTender ? 'tender' : 'hardy')} />
-        {crop.family !== null && <ValueRow label={t('family')} value={crop.family} />}
+        {crop.family !== null && <ValueRow label={t('family')} value={formatFamily(crop.family)} />}
       </Column>
     </Card>
   );

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { CropFit, SowingContext } from '../../../domain/sowing/cropOutlook';
+import { listUpcomingWindows, type CropFit, type SowingContext } from '../../../domain/sowing/cropOutlook';
 import { isOpenAllYear } from '../../../domain/sowing/sowingOpportunity';
 import { formatShortDay } from '../../../shared/format/dateText';
 import { useAppState } from '../../../shared/hooks/useAppContext';
@@ -8,7 +8,7 @@ import { formatSuitabilityReason } from '../../../shared/sowing/suitabilityText'
 import { VerdictBadge } from '../../../shared/sowing/VerdictBadge';
 import { AppText } from '../../../shared/ui/AppText';
 import { Column, Row } from '../../../shared/ui/Stack';
-import { formatSpokenDates, listComingWindows, listKeyDates, type WindowDate } from '../windowDates';
+import { formatSpokenDates, listKeyDates, type WindowDate } from '../windowDates';
 import { CropCard } from './CropCard';
 import { CropSeasonBar } from './CropSeasonBar';
 
@@ -37,7 +37,7 @@ interface CropFitCardProps {
 export const CropFitCard = memo(function CropFitCard({ context, fit, hasBadge }: CropFitCardProps) {
   const { t } = useTranslation('sowing');
   const today = useAppState((state) => state.today);
-  const window = listComingWindows(context, fit.crop, today).at(0);
+  const window = listUpcomingWindows(context, fit.crop, today).at(0);
   const isAllYear = window !== undefined && isOpenAllYear(window);
   const dates = window ? listKeyDates(fit.crop, window) : [];
   const reason = formatSuitabilityReason(fit);

@@ -37,7 +37,7 @@ function NoMatchCard({ bedId, query }: { bedId: string; query: string }) {
   );
 }
 
-function ListExplanation({ context: { climate } }: { context: SowingContext }) {
+function ListExplanation({ climate }: Pick<SowingContext, 'climate'>) {
   const { t } = useTranslation('sowing');
   const units = useAppState((state) => state.settings.units);
   return (
@@ -105,7 +105,7 @@ export function CropFitsScreen({ context, bed, fits }: CropFitsScreenProps) {
               value={filter.searchText}
               onChangeText={filter.setSearchText}
             />
-            {!isSearching && <ListExplanation context={context} />}
+            {!isSearching && <ListExplanation climate={context.climate} />}
           </Column>
         }
         ListEmptyComponent={

@@ -16,7 +16,7 @@ export function useCropFitFilter(fits: readonly CropFit[]) {
     () => SUITABILITY_VERDICTS.find((candidate) => fitsByVerdict.has(candidate)) ?? 'suited',
   );
   const [searchText, setSearchText] = useState('');
-  // Typing and the segments answer first; the list follows.
+  // Deferred, so that the controls render before the list does.
   const query = useDeferredValue(searchText.trim());
   const listedVerdict = useDeferredValue(verdict);
   const visibleFits = useMemo(

@@ -36,7 +36,7 @@ export function SowNowPage({ navigation }: PageProps<'SowNow'>) {
   const today = useAppState((state) => state.today);
   const context = useAppState(selectSowingContext);
   const [filter, setFilter] = useState<SowNowFilter>('all');
-  // The segments answer first; the list follows.
+  // Deferred, so that the controls render before the list does.
   const listedFilter = useDeferredValue(filter);
   const plan = useAppState((state) => selectSowNowPlan(state, listedFilter));
   const emptyState = useAppState((state) => (state.records.beds.length > 0 ? 'nothingSuited' : 'noBeds'));

@@ -5,30 +5,16 @@ import { formatMonth } from '../../../shared/format/dateText';
 import { formatTemperature } from '../../../shared/format/measureText';
 import { useAppState } from '../../../shared/hooks/useAppContext';
 import { useElementWidth } from '../../../shared/hooks/useElementWidth';
-import type { AccentName } from '../../../shared/theme/colors';
-import { fontScaleLimits, radii, spacing } from '../../../shared/theme/metrics';
-import { useTheme } from '../../../shared/theme/theme';
+import { fontScaleLimits, spacing } from '../../../shared/theme/metrics';
 import { AppText } from '../../../shared/ui/AppText';
 import { Card } from '../../../shared/ui/Card';
 import { CardTitle } from '../../../shared/ui/CardTitle';
+import { LegendItem } from '../../../shared/ui/LegendItem';
 import { Row } from '../../../shared/ui/Stack';
 import { computeFrostBands, computeMonthPoints } from './temperatureChartLayout';
 import { SERIES, TemperaturePlot } from './TemperaturePlot';
 
 const ESTIMATED_WIDTH = 326;
-const SWATCH_SIZE = 10;
-
-function LegendItem({ label, accent }: { label: string; accent: AccentName }) {
-  const { colors } = useTheme();
-  return (
-    <Row gap="xs">
-      <View style={[styles.swatch, { backgroundColor: colors.accents[accent].fill }]} />
-      <AppText variant="caption" tone="secondary">
-        {label}
-      </AppText>
-    </Row>
-  );
-}
 
 export function TemperatureChartCard({ climate }: { climate: GardenClimate }) {
   const { t } = useTranslation('climate');
@@ -93,5 +79,4 @@ const styles = StyleSheet.create({
   months: { flexDirection: 'row', marginTop: spacing.xs },
   month: { flex: 1 },
   legend: { justifyContent: 'center', columnGap: spacing.md },
-  swatch: { width: SWATCH_SIZE, height: SWATCH_SIZE, borderRadius: radii.round },
 });

@@ -1,14 +1,14 @@
+import { monthsInYear } from 'date-fns/constants';
 import type { MonthDay } from '../../../domain/dates/isoDate';
 import type { Hemisphere } from '../../../domain/dates/season';
 import { FROST_YEAR_DAY_COUNT, toDayOffset } from '../../../domain/frost/frostYear';
 import type { GardenClimate } from '../../../domain/frost/gardenClimate';
 
 export const PLOT_HEIGHT = 170;
-/** Room above and below the lines for their figures. */
+/** Space above and below the lines for their figures. */
 const PLOT_PADDING = 28;
 /** Keeps an even tropical year flat instead of stretching it to the full height. */
 const MIN_SCALE_RANGE_C = 14;
-const MONTH_COUNT = 12;
 
 /** The axis runs from midwinter to midwinter, so summer is in the middle in both hemispheres. */
 const AXIS_START: Record<Hemisphere, { monthIndex: number; monthDay: MonthDay }> = {
@@ -37,15 +37,15 @@ export function computeMonthPoints(climate: GardenClimate, width: number): Month
   const toY = (celsius: number) => PLOT_HEIGHT / 2 - (celsius - (maxC + minC) / 2) * pixelsPerC;
   const firstMonthIndex = AXIS_START[climate.hemisphere].monthIndex;
 
-  return Array.from({ length: MONTH_COUNT }, (_, column) => {
-    const monthIndex = (firstMonthIndex + column) % MONTH_COUNT;
+  return Array.from({ length: monthsInYear }, (_, columnIndex) => {
+    const monthIndex = (firstMonthIndex + columnIndex) % monthsInYear;
     const meanC = climate.monthlyMeanC[monthIndex];
     const nightC = climate.monthlyMeanMinC[monthIndex];
     return {
       monthIndex,
       meanC,
       nightC,
-      x: ((column + 0.5) * width) / MONTH_COUNT,
+      x: ((columnIndex + 0.5) * width) / monthsInYear,
       meanY: toY(meanC),
       nightY: toY(nightC),
     };

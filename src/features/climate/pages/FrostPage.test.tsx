@@ -108,7 +108,7 @@ describe('logging a frost', () => {
     await logFrost('2027-02-19');
     expectSpringDates('20 April', '4 May');
 
-    await pressButton('19 February 2027, Not counted until you confirm it was the last');
+    await pressButton('19 February 2027, Not counted until confirmed as the last');
     await pressButton('It was that spring’s last frost');
 
     expectSpringDates('31 March', '14 April');

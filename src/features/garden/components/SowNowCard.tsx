@@ -23,7 +23,7 @@ export function SowNowCard() {
   const plan = useAppState((state) => (isAfterFirstRender ? selectSowNowPlan(state, 'all') : null));
   const { open = [], upcoming = [] } = plan ?? {};
 
-  function getSummary(): string {
+  function formatSummary(): string {
     if (open.length > 0) {
       return t('sowNow.open', { count: open.length });
     }
@@ -33,7 +33,7 @@ export function SowNowCard() {
       : t('sowNow.unknown');
   }
 
-  const summary = getSummary();
+  const summary = formatSummary();
   return (
     <PressableCard
       accent="green"

@@ -13,7 +13,7 @@ export function TodayTile() {
   const nextDate = useAppState((state) => selectOpenTasks(state).at(0)?.plannedDate);
   const taskCount = dueCount + overdueCount;
 
-  function getCaption(): string {
+  function formatCaption(): string {
     if (taskCount > 0) {
       return overdueCount > 0 ? t('today.overdue', { count: overdueCount }) : t('today.onTime');
     }
@@ -25,7 +25,7 @@ export function TodayTile() {
       icon="checkbox-marked-circle-outline"
       title={t('today.title')}
       value={taskCount > 0 ? t('today.taskCount', { count: taskCount }) : t('today.noTasks')}
-      caption={getCaption()}
+      caption={formatCaption()}
       captionTone={overdueCount > 0 ? 'red' : 'secondary'}
       onPress={() =>
         navigation.navigate('CalendarTab', { screen: 'Calendar', params: { date: today }, pop: true })

@@ -1,35 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { IsoDate } from '../../../domain/dates/isoDate';
+import { findFrostCountdown } from '../../../domain/frost/frostCountdown';
 import type { GardenClimate } from '../../../domain/frost/gardenClimate';
 import { i18n } from '../../../i18n/i18n';
 import { formatShortDay } from '../../../shared/format/dateText';
 import { useAppState } from '../../../shared/hooks/useAppContext';
 import { StatTile } from '../../../shared/ui/StatTile';
 import { selectGardenClimate } from '../../../store/climateSelectors';
-import { findFrostCountdown } from '../frostCountdown';
 
-function getFixedText(state: 'missing' | 'rare' | 'yearRound' | 'autumnRisk', date = '') {
+function formatStateText(state: 'missing' | 'rare' | 'yearRound' | 'autumnRisk', date = '') {
   return {
     value: i18n.t(`garden:zone.${state}.value`),
     caption: i18n.t(`garden:zone.${state}.caption`, { date }),
   };
 }
 
-function getZoneText(climate: GardenClimate | null, today: IsoDate): { value: string; caption: string } {
+function formatZoneText(climate: GardenClimate | null, today: IsoDate): { value: string; caption: string } {
   if (!climate) {
-    return getFixedText('missing');
+    return formatStateText('missing');
   }
   if (climate.frostPattern === 'yearRound') {
-    return getFixedText('yearRound');
+    return formatStateText('yearRound');
   }
   const countdown = findFrostCountdown(climate, today);
   if (!countdown) {
-    return getFixedText('rare');
+    return formatStateText('rare');
   }
   const { milestone, date, dayCount } = countdown;
   if (milestone === 'autumnMedian') {
-    return getFixedText('autumnRisk', formatShortDay(date));
+    return formatStateText('autumnRisk', formatShortDay(date));
   }
   return dayCount === 0
     ? { value: i18n.t('garden:zone.today'), caption: i18n.t(`garden:zone.${milestone}Today`) }
@@ -46,7 +46,7 @@ export function ZoneTile() {
       icon="snowflake-thermometer"
       accent="blue"
       title={t('zone.title')}
-      {...getZoneText(climate, today)}
+      {...formatZoneText(climate, today)}
       onPress={() => navigation.navigate('ZoneCard')}
     />
   );

@@ -1,3 +1,4 @@
+import { minutesInHour } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 import { RANGES } from '../../../domain/records/limits';
 import { THEME_PREFERENCES, type Settings } from '../../../domain/settings/settings';
@@ -10,7 +11,6 @@ import { UnitsField } from '../../../shared/location/UnitsField';
 import { Card } from '../../../shared/ui/Card';
 import { updateSettings } from '../../../store/settingsActions';
 
-const MINUTES_PER_HOUR = 60;
 const REMINDER_HOURS = Array.from({ length: RANGES.reminderHour.max + 1 }, (_, hour) => hour);
 
 export function PreferencesCard() {
@@ -38,7 +38,7 @@ export function PreferencesCard() {
       <SelectField
         label={t('reminder.label')}
         hint={t(isReminderDenied ? 'reminder.denied' : 'reminder.hint')}
-        choices={REMINDER_HOURS.map((value) => ({ value, label: formatClockTime(value * MINUTES_PER_HOUR) }))}
+        choices={REMINDER_HOURS.map((value) => ({ value, label: formatClockTime(value * minutesInHour) }))}
         value={reminderHour}
         onChange={(value) => saveSettings({ reminderHour: value })}
       />

@@ -8,7 +8,7 @@ export function SubscriptionRow({ onPress }: { onPress(): void }) {
   const { t } = useTranslation('settings', { keyPrefix: 'subscription' });
   const { isPro, hasBeenPro, trialEndsAt } = useAppState((state) => state.settings);
 
-  function describeSubscription(): string {
+  function formatSubscriptionStatus(): string {
     if (!isPro) {
       return t(hasBeenPro ? 'ended' : 'free');
     }
@@ -20,7 +20,7 @@ export function SubscriptionRow({ onPress }: { onPress(): void }) {
       icon="star-four-points-outline"
       accent="yellow"
       title={t('title')}
-      subtitle={describeSubscription()}
+      subtitle={formatSubscriptionStatus()}
       onPress={onPress}
     />
   );

@@ -1,13 +1,13 @@
-import { countDaysBetween, type IsoDate } from '../../domain/dates/isoDate';
-import { getSeasonOfDate } from '../../domain/dates/season';
-import type { GardenClimate } from '../../domain/frost/gardenClimate';
-import { getSeasonFrostDates } from '../../domain/frost/seasonFrostDates';
+import { countDaysBetween, type IsoDate } from '../dates/isoDate';
+import { getSeasonOfDate } from '../dates/season';
+import type { GardenClimate } from './gardenClimate';
+import { getSeasonFrostDates } from './seasonFrostDates';
 
 /** In a mild climate the previous season's first frost can fall in this season. */
 const SEASON_OFFSETS = [-1, 0, 1];
 const MILESTONES = ['springSafe', 'autumnSafe', 'autumnMedian'] as const;
 
-export interface FrostCountdown {
+interface FrostCountdown {
   milestone: (typeof MILESTONES)[number];
   date: IsoDate;
   dayCount: number;
