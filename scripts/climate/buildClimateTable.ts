@@ -8,8 +8,11 @@ import {
   ROW_COUNT,
   type LayerName,
 } from '../../src/services/bundled/climate/climateTable';
+import { runCommand } from '../support/runCommand';
 import { readClimateMap, readRelief, type Grid } from './sourceGrids';
 import { CLIMATE_TABLE_PATH } from './tableFile';
+
+const USAGE = 'Usage: npm run build:climate -- INPUT_DIRECTORY (see docs/climate-data.md)';
 
 /** The region of a cell is the 7 x 7 cells around it. */
 const REGION_RADIUS_CELLS = 3;
@@ -72,11 +75,13 @@ function encodeTable(layers: Record<LayerName, Layer>): string {
   return Buffer.from(bytes.buffer).toString('base64');
 }
 
-const [inputDirectory] = process.argv.slice(2);
-if (inputDirectory === undefined) {
-  console.error('Usage: npm run build:climate -- INPUT_DIRECTORY (see docs/climate-data.md)');
-  process.exit(2);
+function buildClimateTable(inputDirectory: string | undefined): void {
+  if (inputDirectory === undefined) {
+    throw new Error(USAGE);
+  }
+  const table = encodeTable(buildLayers(inputDirectory));
+  writeFileSync(CLIMATE_TABLE_PATH, `${JSON.stringify(table)}\n`);
+  console.log(`Wrote ${table.length} base64 characters to ${CLIMATE_TABLE_PATH}`);
 }
-const table = encodeTable(buildLayers(inputDirectory));
-writeFileSync(CLIMATE_TABLE_PATH, `${JSON.stringify(table)}\n`);
-console.log(`Wrote ${table.length} base64 characters to ${CLIMATE_TABLE_PATH}`);
+
+void runCommand(() => buildClimateTable(process.argv[2]));

@@ -15,10 +15,12 @@ import {
 import { generateWeatherNoise, type NoiseParameters } from '../../src/services/bundled/climate/weatherNoise';
 import { createGazetteer } from '../../src/services/bundled/gazetteer';
 import { readGazetteerTable } from '../gazetteer/tableFile';
+import { runCommand } from '../support/runCommand';
 import { computeDateAccuracy, hasRegularFrost, type StationResult } from './stationErrors';
 import { isCalibrationStation, readStations, type Station } from './stations';
 import { readClimateTable } from './tableFile';
 
+const USAGE = 'Usage: npx tsx scripts/climate/calibrateClimate.ts STATIONS_CSV';
 const OUTPUT_PATH = 'assets/data/climateCalibration.json';
 
 const SEEDS = Array.from({ length: 40 }, (_, index) => index + 1);
@@ -61,7 +63,9 @@ function computeLoss(results: StationResult[]): number {
   const accuracies = FROST_KINDS.map((kind) => computeDateAccuracy(results, kind));
   return sum(
     accuracies.map((accuracy) =>
-      accuracy && accuracy.unsafePercent <= MAX_UNSAFE_PERCENT ? accuracy.meanErrorDays : Infinity,
+      accuracy?.safeDate && accuracy.safeDate.unsafePercent <= MAX_UNSAFE_PERCENT
+        ? accuracy.meanErrorDays
+        : Infinity,
     ),
   );
 }
@@ -90,7 +94,7 @@ function fitSpringCorrection(samples: Sample[], region: Region, noise: NoisePara
     logDeviationOffset,
   })).find((candidate) => {
     const accuracy = computeDateAccuracy(createEstimator(regionSamples, [candidate])(noise), 'spring');
-    return accuracy !== null && accuracy.biasDays >= 0 && accuracy.safeDateBiasDays >= 0;
+    return !!accuracy?.safeDate && accuracy.biasDays >= 0 && accuracy.safeDate.biasDays >= 0;
   });
   if (!correction) {
     throw new Error(`No logDeviationOffset removes the bias around lat ${region.lat}, lon ${region.lon}`);
@@ -111,7 +115,10 @@ async function loadSamples(stationsPath: string): Promise<Sample[]> {
   );
 }
 
-async function calibrateClimate(stationsPath: string): Promise<void> {
+async function calibrateClimate(stationsPath: string | undefined): Promise<void> {
+  if (stationsPath === undefined) {
+    throw new Error(USAGE);
+  }
   const samples = await loadSamples(stationsPath);
   const noise = fitNoise(samples);
   const springCorrections = CORRECTED_REGIONS.map((region) => fitSpringCorrection(samples, region, noise));
@@ -119,9 +126,4 @@ async function calibrateClimate(stationsPath: string): Promise<void> {
   console.log(`Fitted ${samples.length} stations and wrote ${OUTPUT_PATH}`);
 }
 
-const [stationsPath] = process.argv.slice(2);
-if (stationsPath === undefined) {
-  console.error('Usage: npx tsx scripts/climate/calibrateClimate.ts STATIONS_CSV');
-  process.exit(2);
-}
-void calibrateClimate(stationsPath);
+void runCommand(() => calibrateClimate(process.argv[2]));

@@ -1,17 +1,24 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import path from 'node:path';
-import { parse } from 'csv-parse/sync';
+import { millisecondsInDay } from 'date-fns/constants';
 import { mean, median, quantile } from 'simple-statistics';
+import { z } from 'zod';
 import type { Hemisphere } from '../../src/domain/dates/season';
 import { estimateClimate } from '../../src/domain/frost/estimateClimate';
 import { groupBy } from '../../src/domain/records/collections';
+import { allowBlank, numberColumn, readCsvRows } from '../support/csvRows';
 
 // The reference calculation below works on calendar dates and shares no code with src/domain/frost.
 
-const DAY_MS = 86_400_000;
 const DAYS_PER_YEAR = 365;
 /** A winter is used when at least 90% of its nights have a reading. */
 const MIN_READING_COUNT = 329;
+const MIN_FROST_WINTER_SHARE = 0.8;
+
+const seriesRowSchema = z.object({
+  date: z.iso.date('Expected YYYY-MM-DD'),
+  tmin_c: allowBlank(numberColumn),
+});
 
 interface Reading {
   date: string;
@@ -19,10 +26,9 @@ interface Reading {
 }
 
 function readSeries(csvPath: string): Reading[] {
-  const rows = parse<{ date: string; tmin_c: string }>(readFileSync(csvPath), { columns: true, bom: true });
-  return rows
-    .filter((row) => row.tmin_c !== '' && !row.date.endsWith('02-29'))
-    .map((row) => ({ date: row.date, minC: Number(row.tmin_c) }));
+  return readCsvRows(csvPath, seriesRowSchema).flatMap(({ date, tmin_c: minC }) =>
+    minC === null || date.endsWith('02-29') ? [] : [{ date, minC }],
+  );
 }
 
 /** The files carry no coordinates, so the colder of January and July decides. */
@@ -50,13 +56,15 @@ function computeReferenceDates(hemisphere: Hemisphere, winters: Reading[][]): st
   const frostTimesMs = winters.map((winter) =>
     winter.filter(({ minC }) => minC <= 0).map(({ date }) => toCommonTimeMs(hemisphere, date)),
   );
-  if (frostTimesMs.filter((timesMs) => timesMs.length > 0).length < 0.8 * winters.length) {
+  if (frostTimesMs.filter((timesMs) => timesMs.length > 0).length < MIN_FROST_WINTER_SHARE * winters.length) {
     return 'rare';
   }
   const lastTimesMs = frostTimesMs.map((timesMs) => timesMs.at(-1) ?? Date.UTC(2000, 0));
   const firstTimesMs = frostTimesMs.map((timesMs) => timesMs.at(0) ?? Date.UTC(2003, 0));
   return [median(lastTimesMs), quantile(lastTimesMs, 0.9), median(firstTimesMs), quantile(firstTimesMs, 0.1)]
-    .map((timeMs) => new Date(Math.round(timeMs / DAY_MS) * DAY_MS).toISOString().slice(5, 10))
+    .map((timeMs) =>
+      new Date(Math.round(timeMs / millisecondsInDay) * millisecondsInDay).toISOString().slice(5, 10),
+    )
     .join(' ');
 }
 
@@ -65,7 +73,7 @@ function computeEstimatorDates(hemisphere: Hemisphere, winters: Reading[][]): st
   const dailyMinC = winters.map((winter) => {
     const minima = new Float64Array(DAYS_PER_YEAR).fill(NaN);
     for (const { date, minC } of winter) {
-      minima[(toCommonTimeMs(hemisphere, date) - startTimeMs) / DAY_MS] = minC;
+      minima[(toCommonTimeMs(hemisphere, date) - startTimeMs) / millisecondsInDay] = minC;
     }
     return minima;
   });
@@ -83,13 +91,16 @@ function computeEstimatorDates(hemisphere: Hemisphere, winters: Reading[][]): st
 /** Compares the estimator with the reference for each `date,tmin_c` file in `directory`. */
 export function compareDailySeries(directory: string) {
   const fileNames = readdirSync(directory).filter((fileName) => fileName.endsWith('.csv'));
+  if (fileNames.length === 0) {
+    throw new Error(`${directory} contains no .csv file`);
+  }
   return fileNames.map((fileName) => {
     const readings = readSeries(path.join(directory, fileName));
     const hemisphere = inferHemisphere(readings);
     const winters = splitWinters(hemisphere, readings);
     return {
       fileName,
-      winters: winters.length,
+      winterCount: winters.length,
       estimator: computeEstimatorDates(hemisphere, winters),
       reference: computeReferenceDates(hemisphere, winters),
     };

@@ -15,7 +15,8 @@ function formatDateAccuracy(accuracy: DateAccuracy | null): string {
   const days = [accuracy.medianErrorDays, accuracy.p90ErrorDays, accuracy.biasDays].map((value) =>
     value.toFixed(1),
   );
-  return `${days.join(' / ')} / ${accuracy.unsafePercent.toFixed(0)}%`;
+  const unsafeShare = accuracy.safeDate ? `${accuracy.safeDate.unsafePercent.toFixed(0)}%` : '-';
+  return [...days, unsafeShare].join(' / ');
 }
 
 function formatMedianError(pairs: [observed: number | null, estimated: number][]): string {
@@ -44,7 +45,7 @@ function buildReportRow(results: StationResult[]) {
   };
 }
 
-/** Returns the stations that the calibration never saw, then all stations. */
+/** Returns the stations that the calibration does not use, then all stations. */
 export function getReportGroups(results: StationResult[]): [name: string, results: StationResult[]][] {
   return [
     ['Held-out half', results.filter(({ station }) => !isCalibrationStation(station))],
@@ -73,14 +74,14 @@ export function findMissedThresholds(groupName: string, results: StationResult[]
       return [];
     }
     const checks = [
-      { name: 'medianErrorDays', limit: MAX_MEDIAN_ERROR_DAYS },
-      { name: 'p90ErrorDays', limit: MAX_P90_ERROR_DAYS },
-      { name: 'unsafePercent', limit: MAX_UNSAFE_PERCENT },
-    ] as const;
+      { name: 'medianErrorDays', value: accuracy.medianErrorDays, limit: MAX_MEDIAN_ERROR_DAYS },
+      { name: 'p90ErrorDays', value: accuracy.p90ErrorDays, limit: MAX_P90_ERROR_DAYS },
+      { name: 'unsafePercent', value: accuracy.safeDate?.unsafePercent ?? 0, limit: MAX_UNSAFE_PERCENT },
+    ];
     return checks
-      .filter(({ name, limit }) => accuracy[name] > limit)
+      .filter(({ value, limit }) => value > limit)
       .map(
-        ({ name, limit }) => `${groupName}: ${kind} ${name} is ${accuracy[name].toFixed(1)}, limit ${limit}`,
+        ({ name, value, limit }) => `${groupName}: ${kind} ${name} is ${value.toFixed(1)}, limit ${limit}`,
       );
   });
 }

@@ -8,6 +8,7 @@ import { estimateClimate } from '../../src/domain/frost/estimateClimate';
 import { createBundledClimateSource } from '../../src/services/bundled/climate/bundledClimateSource';
 import { createGazetteer } from '../../src/services/bundled/gazetteer';
 import { readGazetteerTable } from '../gazetteer/tableFile';
+import { runCommand } from '../support/runCommand';
 import { compareDailySeries } from './dailySeriesCheck';
 import { findMissedThresholds, getReportGroups, printErrorTable } from './errorReport';
 import type { StationResult } from './stationErrors';
@@ -59,15 +60,15 @@ function checkDailySeries(directory: string): string[] {
     );
 }
 
-async function evaluateClimate(): Promise<number> {
+/** Resolves with true when every threshold is met. */
+async function evaluateClimate(): Promise<boolean> {
   const { positionals, values } = parseArgs({
     allowPositionals: true,
     options: { output: { type: 'string' }, daily: { type: 'string' } },
   });
   const [stationsPath] = positionals;
   if (stationsPath === undefined) {
-    console.error(USAGE);
-    return 2;
+    throw new Error(USAGE);
   }
   const results = await estimateStations(readStations(stationsPath));
   if (values.output !== undefined) {
@@ -80,13 +81,7 @@ async function evaluateClimate(): Promise<number> {
     ...(values.daily === undefined ? [] : checkDailySeries(values.daily)),
   ];
   failures.forEach((failure) => console.error(failure));
-  return failures.length === 0 ? 0 : 1;
+  return failures.length === 0;
 }
 
-evaluateClimate().then(
-  (exitCode) => (process.exitCode = exitCode),
-  (error: Error) => {
-    console.error(error.message);
-    process.exitCode = 2;
-  },
-);
+void runCommand(evaluateClimate);

@@ -60,17 +60,26 @@ export interface DateAccuracy {
   meanErrorDays: number;
   medianErrorDays: number;
   p90ErrorDays: number;
-  /** Both biases are positive on the safe side. */
+  /** Positive on the safe side, as is that of `safeDate`. */
   biasDays: number;
-  safeDateBiasDays: number;
-  unsafePercent: number;
+  /** Null when no station has an observed safe date. */
+  safeDate: { biasDays: number; unsafePercent: number } | null;
 }
 
+function computeSafeDateAccuracy(errorsDays: number[]): DateAccuracy['safeDate'] {
+  if (errorsDays.length === 0) {
+    return null;
+  }
+  const unsafeCount = errorsDays.filter((days) => days < -UNSAFE_TOLERANCE_DAYS).length;
+  return { biasDays: median(errorsDays), unsafePercent: (100 * unsafeCount) / errorsDays.length };
+}
+
+/** Returns null when no station has both an observed and an estimated median date. */
 export function computeDateAccuracy(results: StationResult[], kind: FrostKind): DateAccuracy | null {
   const errors = results.map(({ station, estimate }) => computeDateErrors(station, estimate));
   const medianErrors = errors.map((error) => error[`${kind}Median`]).filter((days) => days !== null);
   const safeErrors = errors.map((error) => error[`${kind}Safe`]).filter((days) => days !== null);
-  if (medianErrors.length === 0 || safeErrors.length === 0) {
+  if (medianErrors.length === 0) {
     return null;
   }
   const absoluteErrors = medianErrors.map(Math.abs);
@@ -80,8 +89,6 @@ export function computeDateAccuracy(results: StationResult[], kind: FrostKind): 
     medianErrorDays: median(absoluteErrors),
     p90ErrorDays: quantile(absoluteErrors, 0.9),
     biasDays: median(medianErrors),
-    safeDateBiasDays: median(safeErrors),
-    unsafePercent:
-      (100 * safeErrors.filter((days) => days < -UNSAFE_TOLERANCE_DAYS).length) / safeErrors.length,
+    safeDate: computeSafeDateAccuracy(safeErrors),
   };
 }

@@ -1,25 +1,18 @@
 import { createHash } from 'node:crypto';
-import { readFileSync } from 'node:fs';
-import { parse } from 'csv-parse/sync';
 import { z } from 'zod';
 import { monthDayField } from '../../src/domain/records/fields';
+import { coordinateColumns, makeOptional, numberColumn, readCsvRows } from '../support/csvRows';
 
-const numberColumn = z.string().min(1).transform(Number).pipe(z.number());
-
-/** A blank or absent observation becomes null. */
-function makeOptional<Value>(column: z.ZodType<Value, string>) {
-  return z.preprocess((text) => (text === '' || text === undefined ? null : text), column.nullable());
-}
+const monthDayColumn = z.string().refine((text) => monthDayField.safeParse(text).success, 'Expected MM-DD');
 
 const stationSchema = z.object({
   id: z.string().min(1),
   country: z.string().default(''),
-  lat: numberColumn.pipe(z.number().min(-90).max(90)),
-  lon: numberColumn.pipe(z.number().min(-180).max(180)),
-  spring_p50: makeOptional(monthDayField),
-  spring_p90: makeOptional(monthDayField),
-  autumn_p50: makeOptional(monthDayField),
-  autumn_p10: makeOptional(monthDayField),
+  ...coordinateColumns,
+  spring_p50: makeOptional(monthDayColumn),
+  spring_p90: makeOptional(monthDayColumn),
+  autumn_p50: makeOptional(monthDayColumn),
+  autumn_p10: makeOptional(monthDayColumn),
   winter_min_c: makeOptional(numberColumn),
   heat_days: makeOptional(numberColumn),
 });
@@ -38,19 +31,7 @@ const REGION_BY_COUNTRY: Record<string, string> = {
 const EUROPE_BOUNDS = { minLat: 36, minLon: -25, maxLon: 41 };
 
 export function readStations(csvPath: string): Station[] {
-  const rows: unknown[] = parse(readFileSync(csvPath), {
-    columns: true,
-    bom: true,
-    trim: true,
-    skip_empty_lines: true,
-  });
-  return rows.map((row, rowIndex) => {
-    const result = stationSchema.safeParse(row);
-    if (!result.success) {
-      throw new Error(`${csvPath}, data row ${rowIndex + 1}: ${z.prettifyError(result.error)}`);
-    }
-    return result.data;
-  });
+  return readCsvRows(csvPath, stationSchema);
 }
 
 /** Splits by one-degree square, so that two records of one site fall in the same half. */

@@ -6,6 +6,8 @@ import { icons as notoIconSet } from '@iconify-json/noto';
 import { mkdir, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
+import { sum } from 'simple-statistics';
+import { runCommand } from '../support/runCommand';
 import { NOTO_ICON_NAMES } from './notoIconNames';
 
 const ASSET_DIRECTORY = path.join(__dirname, '../../assets/crops');
@@ -69,8 +71,8 @@ async function buildCropImages(): Promise<void> {
   const byteCounts = await Promise.all(illustrations.map(writePng));
   await writeFile(MODULE_PATH, formatModule(illustrations.map(({ name }) => name).sort()));
 
-  const totalKb = Math.round(byteCounts.reduce((sum, byteCount) => sum + byteCount, 0) / 1000);
+  const totalKb = Math.round(sum(byteCounts) / 1000);
   console.log(`Wrote ${illustrations.length} images, ${totalKb} kB in total.`);
 }
 
-void buildCropImages();
+void runCommand(buildCropImages);

@@ -25,7 +25,7 @@ describe('compareCrop', () => {
     expect(() => listDifferences('Triffid,,,,,,,,')).toThrow('Triffid');
   });
 
-  it('names the row and column of a cell that is not a number', () => {
-    expect(() => listDifferences('Tomato,,soon,90,,,,,')).toThrow(/row 1[^]*dtm_min/);
+  it('names the line and column of a cell that is not a number', () => {
+    expect(() => listDifferences('Tomato,,soon,90,,,,,')).toThrow('Line 2, column dtm_min');
   });
 });

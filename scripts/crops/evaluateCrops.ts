@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { runCommand } from '../support/runCommand';
 import { compareCrop, type Comparison } from './cropComparison';
 import { parsePublishedCrops } from './publishedRanges';
 
@@ -33,9 +34,4 @@ function evaluateCrops(csvPath: string | undefined): boolean {
   return differences.every(({ deliberateReason }) => deliberateReason !== undefined);
 }
 
-try {
-  process.exitCode = evaluateCrops(process.argv[2]) ? 0 : 1;
-} catch (error) {
-  console.error(error instanceof Error ? error.message : error);
-  process.exitCode = 1;
-}
+void runCommand(() => evaluateCrops(process.argv[2]));

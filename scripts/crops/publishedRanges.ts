@@ -1,20 +1,15 @@
-import { parse } from 'csv-parse/sync';
 import { z } from 'zod';
-
-const optionalNumberColumn = z
-  .string()
-  .transform((text) => (text === '' ? null : Number(text)))
-  .pipe(z.number().nullable());
+import { allowBlank, numberColumn, parseCsvRows } from '../support/csvRows';
 
 const publishedCropSchema = z.object({
   name: z.string().min(1),
   family: z.string(),
-  dtm_min: optionalNumberColumn,
-  dtm_max: optionalNumberColumn,
-  germ_days_min: optionalNumberColumn,
-  germ_days_max: optionalNumberColumn,
-  weeks_indoors_min: optionalNumberColumn,
-  weeks_indoors_max: optionalNumberColumn,
+  dtm_min: allowBlank(numberColumn),
+  dtm_max: allowBlank(numberColumn),
+  germ_days_min: allowBlank(numberColumn),
+  germ_days_max: allowBlank(numberColumn),
+  weeks_indoors_min: allowBlank(numberColumn),
+  weeks_indoors_max: allowBlank(numberColumn),
   frost_tender: z.enum(['true', 'false', '']),
 });
 
@@ -22,15 +17,5 @@ const publishedCropSchema = z.object({
 export type PublishedCrop = z.infer<typeof publishedCropSchema>;
 
 export function parsePublishedCrops(csvText: string): PublishedCrop[] {
-  const rows: unknown[] = parse(csvText, { columns: true, bom: true, trim: true, skip_empty_lines: true });
-  if (rows.length === 0) {
-    throw new Error('The CSV file has no data rows');
-  }
-  return rows.map((row, rowIndex) => {
-    const result = publishedCropSchema.safeParse(row);
-    if (!result.success) {
-      throw new Error(`Data row ${rowIndex + 1}: ${z.prettifyError(result.error)}`);
-    }
-    return result.data;
-  });
+  return parseCsvRows(csvText, publishedCropSchema);
 }

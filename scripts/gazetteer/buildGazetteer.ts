@@ -1,3 +1,4 @@
+import { runCommand } from '../support/runCommand';
 import { encodeTable } from './encodeTable';
 import { readTowns } from './geoNames';
 import { GAZETTEER_PATH, writeGazetteerTable } from './tableFile';
@@ -9,4 +10,4 @@ async function buildGazetteer(): Promise<void> {
   console.log(`${GAZETTEER_PATH}: ${towns.length} towns, ${table.length} characters`);
 }
 
-void buildGazetteer();
+void runCommand(buildGazetteer);

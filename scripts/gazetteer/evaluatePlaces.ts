@@ -1,12 +1,14 @@
 import { createGazetteer } from '../../src/services/bundled/gazetteer';
-import { findMisses, readLabelledQueries } from './placeEvaluation';
+import { runCommand } from '../support/runCommand';
+import { findMisses, readLabeledQueries } from './placeEvaluation';
 import { readGazetteerTable } from './tableFile';
 
 const DEFAULT_QUERIES_PATH = 'scripts/gazetteer/queries.csv';
 
-async function evaluatePlaces(csvPath: string): Promise<void> {
-  const labelledQueries = readLabelledQueries(csvPath);
-  const misses = await findMisses(createGazetteer(readGazetteerTable), labelledQueries);
+/** Resolves with true when every query is a hit. */
+async function evaluatePlaces(csvPath: string): Promise<boolean> {
+  const labeledQueries = readLabeledQueries(csvPath);
+  const misses = await findMisses(createGazetteer(readGazetteerTable), labeledQueries);
 
   for (const { query, topPlaces } of misses) {
     const labels = topPlaces.map(({ name, region, country }) =>
@@ -14,8 +16,8 @@ async function evaluatePlaces(csvPath: string): Promise<void> {
     );
     console.log(`miss ${JSON.stringify(query)}: ${labels.join(' | ') || 'no result'}`);
   }
-  console.log(`${labelledQueries.length - misses.length}/${labelledQueries.length}`);
-  process.exitCode = misses.length > 0 ? 1 : 0;
+  console.log(`${labeledQueries.length - misses.length}/${labeledQueries.length}`);
+  return misses.length === 0;
 }
 
-void evaluatePlaces(process.argv[2] ?? DEFAULT_QUERIES_PATH);
+void runCommand(() => evaluatePlaces(process.argv[2] ?? DEFAULT_QUERIES_PATH));

@@ -1,4 +1,5 @@
 import { buildPlaceKey } from '../../src/domain/places/placeKey';
+import { getOrCompute } from '../../src/domain/records/collections';
 import type { Town } from './geoNames';
 import { getCountryLocale } from './regions';
 
@@ -29,12 +30,11 @@ const localScriptPatterns = new Map<string, RegExp | null>();
 
 /** Returns null for a country that writes in the Latin script. */
 function getLocalScriptPattern(countryCode: string): RegExp | null {
-  if (!localScriptPatterns.has(countryCode)) {
+  return getOrCompute(localScriptPatterns, countryCode, () => {
     const { script = 'Latn' } = getCountryLocale(countryCode);
     const letters = (UNICODE_SCRIPTS[script] ?? [script]).map((name) => `\\p{Script=${name}}`).join('');
-    localScriptPatterns.set(countryCode, script === 'Latn' ? null : new RegExp(`^[${letters}]`, 'u'));
-  }
-  return localScriptPatterns.get(countryCode) ?? null;
+    return script === 'Latn' ? null : new RegExp(`^[${letters}]`, 'u');
+  });
 }
 
 function isSearchableAlternate({ population, countryCode }: Town, name: string): boolean {

@@ -1,6 +1,7 @@
 import { mkdir, readFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import sharp from 'sharp';
+import { runCommand } from '../support/runCommand';
 
 const ANDROID_RESOURCES = 'android/app/src/main/res';
 const IOS_ASSETS = 'ios/Sowlight/Images.xcassets';
@@ -61,4 +62,4 @@ async function buildIcons(): Promise<void> {
   }
 }
 
-buildIcons();
+void runCommand(buildIcons);

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { findMisses, readLabelledQueries } from '../../../scripts/gazetteer/placeEvaluation';
+import { findMisses, readLabeledQueries } from '../../../scripts/gazetteer/placeEvaluation';
 import { readGazetteerTable } from '../../../scripts/gazetteer/tableFile';
 import { createBundledPlaceSearch, createGazetteer } from './gazetteer';
 import { MAX_RESULT_COUNT } from './gazetteerRanking';
@@ -32,7 +32,7 @@ describe('searchTowns', () => {
   });
 
   it('finds every labelled query in its first three results', async () => {
-    expect(await findMisses(gazetteer, readLabelledQueries('scripts/gazetteer/queries.csv'))).toEqual([]);
+    expect(await findMisses(gazetteer, readLabeledQueries('scripts/gazetteer/queries.csv'))).toEqual([]);
   });
 
   it('reads a final "st" both as "saint" and as the start of a word', async () => {
