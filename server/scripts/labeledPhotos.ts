@@ -16,8 +16,15 @@ export interface LabeledPhoto {
 
 /** Reads the photos that `labels.csv` lists in the columns `file` and `scientific_name`. */
 export async function readLabeledPhotos(photoDirectory: string): Promise<LabeledPhoto[]> {
-  const csvText = await readFile(join(photoDirectory, 'labels.csv'));
-  const rows = labelRowsSchema.parse(parse(csvText, { columns: true, bom: true }));
+  const labelsPath = join(photoDirectory, 'labels.csv');
+  const { data: rows } = labelRowsSchema.safeParse(
+    parse(await readFile(labelsPath), { columns: true, bom: true, trim: true, skip_empty_lines: true }),
+  );
+  if (!rows) {
+    throw new Error(
+      `${labelsPath} must have the columns file and scientific_name, and at least one data row`,
+    );
+  }
   return Promise.all(
     rows.map(async (row) => ({
       fileName: row.file,

@@ -31,12 +31,17 @@ export function isWrongAnswer({ expectedName, reply }: PhotoResult): boolean {
     : reply.scientificName !== expectedName;
 }
 
-function scoreShare(label: string, matches: unknown[], all: unknown[], minShare: number): Score {
+function computeShareScore(
+  label: string,
+  matches: PhotoResult[],
+  results: PhotoResult[],
+  minShare: number,
+): Score {
   return {
     label,
     count: matches.length,
-    totalCount: all.length,
-    isPassing: matches.length / all.length >= minShare,
+    totalCount: results.length,
+    isPassing: matches.length / results.length >= minShare,
   };
 }
 
@@ -50,9 +55,9 @@ export function computeScores(results: PhotoResult[]): Score[] {
   const answeredNonPlantCount = nonPlants.filter(isAnswered).length;
 
   return [
-    scoreShare('Precision', correctAnswers, answers, MIN_PRECISION),
-    scoreShare('Coverage', plants.filter(isAnswered), plants, MIN_COVERAGE),
-    scoreShare('English names', namedAnswers, answers, MIN_ENGLISH_NAME_SHARE),
+    computeShareScore('Precision', correctAnswers, answers, MIN_PRECISION),
+    computeShareScore('Coverage', plants.filter(isAnswered), plants, MIN_COVERAGE),
+    computeShareScore('English names', namedAnswers, answers, MIN_ENGLISH_NAME_SHARE),
     {
       label: 'Non-plants answered',
       count: answeredNonPlantCount,

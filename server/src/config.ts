@@ -1,5 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { resolve } from 'node:path';
+import proxyAddress from 'proxy-addr';
 import { z } from 'zod';
 
 /** Each worker holds both models in memory, so the default stays low on large hosts. */
@@ -11,6 +12,15 @@ const commaSeparatedList = z
   .default('')
   .transform((text) => text.split(/[\s,]+/).filter((item) => item !== ''));
 
+function isProxyList(addresses: string[]): boolean {
+  try {
+    proxyAddress.compile(addresses);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 const addressSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(8787),
@@ -21,7 +31,7 @@ const environmentSchema = addressSchema.extend({
   RATE_LIMIT_PER_MINUTE: positiveInteger.default(60),
   WORKER_COUNT: positiveInteger.default(Math.min(availableParallelism(), MAX_DEFAULT_WORKER_COUNT)),
   MAX_PENDING_REQUESTS: positiveInteger.default(16),
-  TRUSTED_PROXIES: commaSeparatedList,
+  TRUSTED_PROXIES: commaSeparatedList.refine(isProxyList, 'Expected IP addresses, CIDR ranges or "loopback"'),
   CORS_ORIGINS: commaSeparatedList,
 });
 

@@ -23,11 +23,11 @@ export async function startHttpServer(app: App, { host, port }: ServerAddress): 
     url: formatServerUrl({ host, port: (server.address() as AddressInfo).port }),
     async close() {
       // A keep-alive connection stays open after its last response, and would delay the shutdown.
-      const idleCheck = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
-      const deadline = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+      const idleCheckTimer = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+      const shutdownTimer = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
       await once(server.close(), 'close');
-      clearInterval(idleCheck);
-      clearTimeout(deadline);
+      clearInterval(idleCheckTimer);
+      clearTimeout(shutdownTimer);
     },
   };
 }

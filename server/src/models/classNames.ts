@@ -83,8 +83,8 @@ export function parseQuarryingLabels(text: string, taxa: QuarryingTaxa): ClassNa
     ),
     ...Object.values(taxa.species_taxons).map((taxon) => [taxon.chinese_name, taxon.latin_name] as const),
   ];
-  const byFullName = new Map(namePairs);
-  const byLastSegment = new Map(
+  const latinNamesByFullName = new Map(namePairs);
+  const latinNamesByLastSegment = new Map(
     namePairs.map(([chineseName, latin]) => [getLastSegment(chineseName), latin]),
   );
 
@@ -92,9 +92,9 @@ export function parseQuarryingLabels(text: string, taxa: QuarryingTaxa): ClassNa
     const [, chineseName, ownLatinName] = line.split(',');
     const latinName =
       QUARRYING_INDEX_NAMES[index] ||
-      byFullName.get(chineseName) ||
+      latinNamesByFullName.get(chineseName) ||
       ownLatinName ||
-      byLastSegment.get(getLastSegment(chineseName));
+      latinNamesByLastSegment.get(getLastSegment(chineseName));
     return normalizeClassName(latinName ?? '');
   });
 }
