@@ -22,12 +22,12 @@ export interface FakeReminderScheduler extends ReminderScheduler, FakeControls {
 
 export function createFakeReminderScheduler(clock: Clock, mode: FakeMode = 'working'): FakeReminderScheduler {
   const tapListeners = new Set<() => void>();
-  let registered: ReminderNotification[] = [];
-  let deliveredEarlier: ReminderNotification[] = [];
+  let registeredNotifications: ReminderNotification[] = [];
+  let earlierDeliveries: ReminderNotification[] = [];
 
   function replaceNotifications(notifications: ReminderNotification[]): void {
-    deliveredEarlier = scheduler.getDeliveredNotifications();
-    registered = notifications;
+    earlierDeliveries = scheduler.getDeliveredNotifications();
+    registeredNotifications = notifications;
   }
 
   async function recordCall<Value>(
@@ -48,7 +48,7 @@ export function createFakeReminderScheduler(clock: Clock, mode: FakeMode = 'work
     scheduleReminders(hour, tasks, options) {
       const registerNotifications = () => {
         replaceNotifications(buildReminderNotifications(hour, tasks, options, clock.getNow()));
-        return registered[0]?.fireAt ?? null;
+        return registeredNotifications[0]?.fireAt ?? null;
       };
       return recordCall('scheduleReminders', registerNotifications, null);
     },
@@ -65,10 +65,10 @@ export function createFakeReminderScheduler(clock: Clock, mode: FakeMode = 'work
       tapListeners.add(listener);
       return () => void tapListeners.delete(listener);
     },
-    getPendingNotifications: () => registered.filter(({ fireAt }) => fireAt > clock.getNow()),
+    getPendingNotifications: () => registeredNotifications.filter(({ fireAt }) => fireAt > clock.getNow()),
     getDeliveredNotifications: () => [
-      ...deliveredEarlier,
-      ...registered.filter(({ fireAt }) => fireAt <= clock.getNow()),
+      ...earlierDeliveries,
+      ...registeredNotifications.filter(({ fireAt }) => fireAt <= clock.getNow()),
     ],
     tapReminder: () => tapListeners.forEach((listener) => listener()),
   };

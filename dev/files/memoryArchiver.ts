@@ -1,8 +1,8 @@
 import { unzipSync, zipSync } from 'fflate';
 import type { Archiver } from '../../src/services/archiver';
-import type { MemoryFileStorage } from './memoryFileStorage';
+import { getParentDirectory, type MemoryFileStorage } from './memoryFileStorage';
 
-function assertEntryStaysInside(entryName: string): void {
+function assertRelativeEntryName(entryName: string): void {
   if (entryName.startsWith('/') || entryName.split(/[/\\]/).includes('..')) {
     throw new Error(`Zip entry '${entryName}' points outside outputDirectory`);
   }
@@ -34,9 +34,9 @@ export function createMemoryArchiver(fileStorage: MemoryFileStorage): Archiver {
       const zipEntries = Object.entries(unzipSync(fileStorage.readBinaryFile(archivePath)));
       await fileStorage.createDirectory(outputDirectory);
       for (const [index, [entryName, bytes]] of zipEntries.entries()) {
-        assertEntryStaysInside(entryName);
+        assertRelativeEntryName(entryName);
         const path = `${outputDirectory}/${entryName}`;
-        await fileStorage.createDirectory(path.slice(0, path.lastIndexOf('/')));
+        await fileStorage.createDirectory(getParentDirectory(path));
         if (!entryName.endsWith('/')) {
           await fileStorage.writeBinaryFile(path, bytes);
         }

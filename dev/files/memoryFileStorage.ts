@@ -20,7 +20,7 @@ interface MemoryFileStorageOptions {
   saveEntry?(path: string, content: Uint8Array | null | undefined): Promise<void>;
 }
 
-function getParentDirectory(path: string): string {
+export function getParentDirectory(path: string): string {
   return path.slice(0, path.lastIndexOf('/'));
 }
 

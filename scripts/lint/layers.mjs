@@ -1,7 +1,7 @@
-import { existsSync, readdirSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 
 const FEATURES_DIRECTORY = new URL('../../src/features', import.meta.url);
-const featureNames = existsSync(FEATURES_DIRECTORY) ? readdirSync(FEATURES_DIRECTORY) : [];
+const featureNames = readdirSync(FEATURES_DIRECTORY);
 
 const PHONE_ONLY_LIBRARIES = [
   '@bam.tech/*',

@@ -12,7 +12,7 @@ const HERMESC_PATHS: Record<string, string> = {
   win32: 'win64-bin/hermesc.exe',
 };
 
-function runCommand(executable: string, commandArguments: string[]): void {
+function runExecutable(executable: string, commandArguments: string[]): void {
   execFileSync(executable, commandArguments, { stdio: ['ignore', 'ignore', 'inherit'] });
 }
 
@@ -26,7 +26,7 @@ function bundlePlatform(platform: string): void {
   const bytecodePath = `${OUTPUT_DIRECTORY}/${platform}.hbc`;
 
   // Gradle and Xcode also leave minification to hermesc.
-  runCommand(process.execPath, [
+  runExecutable(process.execPath, [
     REACT_NATIVE_CLI,
     'bundle',
     `--platform=${platform}`,
@@ -44,7 +44,7 @@ function bundlePlatform(platform: string): void {
   }
 
   const hermescPath = `${HERMESC_DIRECTORY}/${HERMESC_PATHS[process.platform]}`;
-  runCommand(hermescPath, ['-w', '-O', '-emit-binary', '-out', bytecodePath, bundlePath]);
+  runExecutable(hermescPath, ['-w', '-O', '-emit-binary', '-out', bytecodePath, bundlePath]);
   console.log(
     `${bytecodePath}: ${formatFileSize(bytecodePath)}, ${sources.length} modules, no development code`,
   );

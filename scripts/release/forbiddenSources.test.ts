@@ -13,8 +13,8 @@ it.each([
 
 it('accepts source and libraries in a project that is itself under a dev directory', () => {
   const sources = ['index.js', 'src/app/App.tsx', 'node_modules/library/dev/log.js'].map(
-    (path) => `/home/dev/project/${path}`,
+    (path) => `/dev/project/${path}`,
   );
 
-  expect(findForbiddenSources(['__prelude__', ...sources], '/home/dev/project')).toEqual([]);
+  expect(findForbiddenSources(['__prelude__', ...sources], '/dev/project')).toEqual([]);
 });

@@ -121,7 +121,7 @@ it.each([
   ['ios/Sowlight/StoreBilling.swift', /public func (\w+)/g],
   ['ios/Sowlight/StoreBillingModule.mm', /^- \(void\)(\w+)/gm],
   [`${ANDROID_MAIN}/java/app/sowlight/billing/StoreBillingModule.kt`, /override fun (\w+)\(.*promise/g],
-])('%s implements every method of the billing spec', (path, methodPattern) => {
+])('%s implements every method of NativeStoreBilling', (path, methodPattern) => {
   const specMethods = listMatches(
     readText('src/services/native/specs/NativeStoreBilling.ts'),
     /^ {2}(\w+)\(/gm,

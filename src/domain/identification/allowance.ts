@@ -1,6 +1,4 @@
-import { addMonths } from 'date-fns/addMonths';
-import { startOfMonth } from 'date-fns/startOfMonth';
-import { parseIsoDate, toIsoDate, type IsoDate } from '../dates/isoDate';
+import { addDays, getMonthBounds, type IsoDate } from '../dates/isoDate';
 import type { Settings } from '../settings/settings';
 
 export const FREE_IDENTIFICATIONS_PER_MONTH = 10;
@@ -27,5 +25,5 @@ export function countIdentification(settings: AllowanceSettings, today: IsoDate)
 }
 
 export function getAllowanceResetDate(today: IsoDate): IsoDate {
-  return toIsoDate(startOfMonth(addMonths(parseIsoDate(today), 1)));
+  return addDays(getMonthBounds(today).endDate, 1);
 }

@@ -64,15 +64,15 @@ function removeSafetyClaims(words: string[]): string[] {
     return dropTrailingWords(words, /^deadly$/i);
   }
 
-  const nameBefore = dropTrailingWords(words.slice(0, claimIndex), CONNECTING_WORD);
-  const after = words.slice(claimIndex + 1);
-  const nextWord = after[0];
-  const qualifiesName =
+  const wordsBefore = dropTrailingWords(words.slice(0, claimIndex), CONNECTING_WORD);
+  const wordsAfter = words.slice(claimIndex + 1);
+  const nextWord = wordsAfter[0];
+  const isNameQualifier =
     SAFETY_ADJECTIVE.test(words[claimIndex]) &&
     nextWord !== undefined &&
     !CONNECTING_WORD.test(nextWord) &&
     !GENERIC_WORD.test(nextWord);
-  return qualifiesName ? removeSafetyClaims([...nameBefore, ...after]) : nameBefore;
+  return isNameQualifier ? removeSafetyClaims([...wordsBefore, ...wordsAfter]) : wordsBefore;
 }
 
 function removeCultivarNames(text: string, cultivarNames: readonly string[]): string {
@@ -97,7 +97,7 @@ export function filterCommonName(text: string, cultivarNames: readonly string[])
   const clauseWords = firstClause.trim().split(/ +/);
 
   const words = removeSafetyClaims(takeWordsBefore(removeVariety(clauseWords), STATEMENT_WORD));
-  const namesPlant = words.some((word) => /\p{L}/u.test(word) && !GENERIC_WORD.test(word));
+  const hasPlantName = words.some((word) => /\p{L}/u.test(word) && !GENERIC_WORD.test(word));
   const name = capitalizeFirstLetter(words.join(' ').replace(/,$/, '')) + getAlternativesSuffix(text);
-  return namesPlant && name.length <= MAX_NAME_LENGTH ? name : null;
+  return hasPlantName && name.length <= MAX_NAME_LENGTH ? name : null;
 }

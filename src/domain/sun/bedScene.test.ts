@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { buildBed, buildObstacle } from '../../../test/recordBuilders';
 import { bedShapeArbitrary, obstacleShapeArbitrary, sunVectorArbitrary } from '../../../test/sunArbitraries';
+import { toEpochDay } from '../dates/isoDate';
 import {
   buildBedScene,
   computeShadeMask,
@@ -9,7 +10,7 @@ import {
   isPointShaded,
 } from './bedScene';
 import { castShadow, getShadowCorners, type GroundVector } from './shadow';
-import { computeSolarDay, toEpochDay } from './solarDay';
+import { computeSolarDay } from './solarDay';
 import { computeSunVector } from './solarPosition';
 
 /** The even-odd rule, which shares no code with the model. */

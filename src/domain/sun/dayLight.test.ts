@@ -1,7 +1,8 @@
 import { buildBed, buildObstacle } from '../../../test/recordBuilders';
+import { toEpochDay } from '../dates/isoDate';
 import { buildBedScene } from './bedScene';
 import { computeDayLight, getDaylightKind, toMinutesFromNoon } from './dayLight';
-import { computeSolarDay, toEpochDay } from './solarDay';
+import { computeSolarDay } from './solarDay';
 
 const TROMSO = { lat: 69.65, lon: 18.96 };
 const openScene = buildBedScene(buildBed(), []);

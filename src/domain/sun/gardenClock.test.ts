@@ -1,5 +1,6 @@
+import { toEpochDay } from '../dates/isoDate';
 import { createGardenClock } from './gardenClock';
-import { computeSolarDay, toEpochDay } from './solarDay';
+import { computeSolarDay } from './solarDay';
 
 function formatSolarNoon(garden: { lat: number; lon: number; tz: string }, date: string): string {
   return createGardenClock(garden)(computeSolarDay(garden, toEpochDay(date)), 0);

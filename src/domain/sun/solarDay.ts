@@ -1,4 +1,4 @@
-import type { IsoDate } from '../dates/isoDate';
+import type { EpochDay } from '../dates/isoDate';
 import type { Coordinates } from '../records/garden';
 import { toDegrees } from './angles';
 import {
@@ -11,6 +11,8 @@ import {
   type SunPath,
 } from './solarPosition';
 
+export { toEpochDay } from '../dates/isoDate';
+
 export const HALF_DAY_MINUTES = MINUTES_PER_DAY / 2;
 
 export interface SolarDay {
@@ -21,11 +23,6 @@ export interface SolarDay {
   halfDaylightMinutes: number;
 }
 
-/** Returns the days since 1970-01-01: a date that a worklet can use and that no time zone affects. */
-export function toEpochDay(date: IsoDate): number {
-  return Date.parse(`${date}T00:00:00Z`) / MS_PER_DAY;
-}
-
 export function computeHalfDaylightMinutes(path: SunPath): number {
   'worklet';
   const cosSunsetHourAngle = -(path.sinLat * path.sinDeclination) / (path.cosLat * path.cosDeclination);
@@ -33,7 +30,7 @@ export function computeHalfDaylightMinutes(path: SunPath): number {
 }
 
 /** The declination of solar noon is used for the whole day; it changes by at most 0.4 degrees a day. */
-export function computeSolarDay({ lat, lon }: Coordinates, epochDay: number): SolarDay {
+export function computeSolarDay({ lat, lon }: Coordinates, epochDay: EpochDay): SolarDay {
   'worklet';
   const meanNoonMs = epochDay * MS_PER_DAY + (HALF_DAY_MINUTES - lon * MINUTES_PER_DEGREE) * MS_PER_MINUTE;
   const { declinationRad, equationOfTimeMinutes } = computeEphemeris(meanNoonMs);

@@ -1,8 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import Papa from 'papaparse';
+import { toEpochDay } from '../dates/isoDate';
 import { toSignedAngle } from './angles';
-import { computeSolarDay, toEpochDay } from './solarDay';
+import { computeSolarDay } from './solarDay';
 import { computeSolarPosition, computeSunVector, toSolarPosition } from './solarPosition';
 
 const fixturePath = join(__dirname, '../../../test/fixtures/sun/solar_positions.csv');

@@ -4,6 +4,7 @@ import { computeSolarDay, type SolarDay } from './solarDay';
 import { computeSunVector, MS_PER_DAY, type SunVector } from './solarPosition';
 
 export const AXIAL_TILT_DEG = 23.44;
+export const ZENITH_DEG = 90;
 export const MONTH_INDEXES = Array.from({ length: 12 }, (_, monthIndex) => monthIndex);
 
 const STEP_MINUTES = 10;
@@ -27,11 +28,15 @@ export function sampleSun(coordinates: Coordinates, monthIndex: number): SunVect
   return samples;
 }
 
+/** The sun's elevation at solar noon on the summer solstice. */
+export function computeMidsummerElevationDeg(lat: number): number {
+  return ZENITH_DEG - Math.abs(Math.abs(lat) - AXIAL_TILT_DEG);
+}
+
 /**
  * Returns the effective hours in one step of full sun, per unit of `SunVector.up`. One effective hour is an
  * hour of the midsummer noon sun at `lat`.
  */
 export function computeStepWeight(lat: number): number {
-  const midsummerElevationDeg = 90 - Math.abs(Math.abs(lat) - AXIAL_TILT_DEG);
-  return STEP_HOURS / Math.sin(toRadians(midsummerElevationDeg));
+  return STEP_HOURS / Math.sin(toRadians(computeMidsummerElevationDeg(lat)));
 }

@@ -1,4 +1,5 @@
 import { parsePlaceQueries, type PlaceQuery } from '../../domain/places/placeQuery';
+import { getOrCompute } from '../../domain/records/collections';
 import { isPrefixWithOneTypo } from '../../domain/text/typoMatch';
 import type { Place } from '../placeSearch';
 import { decodeNumber, escapeText, NAME_FIELDS } from './gazetteerFormat';
@@ -21,7 +22,7 @@ const PARTIAL_ALTERNATE_PENALTY = 1;
 const TYPO_PENALTY = 1;
 const PARTIAL_QUALIFIER_PENALTY = 1.5;
 const UNKNOWN_QUALIFIER_PENALTY = 2.5;
-const EXCLUDED = Infinity;
+const EXCLUDING_PENALTY = Infinity;
 
 /** A shorter name earns a bonus only for a city: "la" offers Los Angeles, but "lo" not the village of Lo. */
 const MIN_FINISHED_KEY_LENGTH = 3;
@@ -48,7 +49,7 @@ export function searchTable(table: GazetteerTable, text: string): Place[] {
   for (const query of queries) {
     // A name that is followed by a qualifier is finished, though it may be short for a longer one.
     const minBonus = query.qualifierWords.length > 0 ? WHOLE_WORDS_BONUS : 0;
-    rankNameMatches(search, query, minBonus, EXCLUDED);
+    rankNameMatches(search, query, minBonus, EXCLUDING_PENALTY);
   }
   if (search.ranking.getTownRows().length === 0) {
     for (const query of queries) {
@@ -67,10 +68,10 @@ function rankNameMatches(search: Search, query: PlaceQuery, minBonus: number, un
   const isFinished = query.nameKey.length >= MIN_FINISHED_KEY_LENGTH || query.qualifierWords.length > 0;
 
   for (const [tierIndex, tier] of table.nameTiers.entries()) {
-    const earnsBonus = isFinished || tierIndex < CITY_TIER_COUNT;
+    const isBonusApplied = isFinished || tierIndex < CITY_TIER_COUNT;
     let remainingRowCount = query.qualifierWords.length > 0 ? MAX_SHORTENED_NAME_COUNT : Infinity;
     scanKeys(table, tier, query.nameKey, (row, key) => {
-      const bonus = earnsBonus ? computeNameBonus(query.nameKey, key) : 0;
+      const bonus = isBonusApplied ? computeNameBonus(query.nameKey, key) : 0;
       if (bonus < minBonus || tier.maxRank + bonus <= ranking.getCutoffScore()) {
         return false;
       }
@@ -86,7 +87,7 @@ function rankTypoMatches(search: Search, { nameKey, qualifierWords }: PlaceQuery
     return;
   }
   const { table } = search;
-  const addMatch = createMatchAdder(search, qualifierWords, EXCLUDED);
+  const addMatch = createMatchAdder(search, qualifierWords, EXCLUDING_PENALTY);
   for (const tier of table.nameTiers) {
     // Trusting more of the text as typed keeps the scan short where many names start alike, as with "san".
     let prefixLength = MIN_TYPO_FREE_LENGTH;
@@ -117,12 +118,9 @@ function createMatchAdder({ table, ranking }: Search, qualifierWords: string[], 
   const penaltiesByRegionRow = new Map<number, number>();
 
   function getQualifierPenalty(townRow: number): number {
-    const regionRow = findRegionRow(table, townRow);
-    const penalty =
-      penaltiesByRegionRow.get(regionRow) ??
-      computeQualifierPenalty(qualifierWords, readRegion(table, regionRow).keywords, unknownPenalty);
-    penaltiesByRegionRow.set(regionRow, penalty);
-    return penalty;
+    return getOrCompute(penaltiesByRegionRow, findRegionRow(table, townRow), (regionRow) =>
+      computeQualifierPenalty(qualifierWords, readRegion(table, regionRow).keywords, unknownPenalty),
+    );
   }
 
   return function addMatch(nameRow: number, bonus: number): void {
