@@ -1,5 +1,5 @@
 import type { Planting, Task } from '../records/planting';
-import { getVarietyKey } from '../tools/learnedDtm';
+import { getVarietyKey } from '../tools/varieties';
 import { isActiveTask, isDeadlineTask } from './taskStatus';
 
 interface PlantingWithTasks {

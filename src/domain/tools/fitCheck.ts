@@ -2,10 +2,8 @@ import { monthsInYear } from 'date-fns/constants';
 import {
   addDays,
   addMonths,
-  formatEpochDay,
   getEarlierDate,
   getMonthBounds,
-  getMonthIndex,
   toEpochDay,
   type IsoDate,
 } from '../dates/isoDate';
@@ -13,10 +11,9 @@ import { getSeasonOfDate } from '../dates/season';
 import type { GardenClimate } from '../frost/gardenClimate';
 import { getSeasonFrostDates } from '../frost/seasonFrostDates';
 import type { Bed } from '../records/bed';
-import { groupBy } from '../records/collections';
 import type { Crop } from '../records/crop';
 import type { NumberRange } from '../records/limits';
-import { computeMeanHours, type GrowingPeriod } from '../sowing/growingPeriod';
+import { buildGrowingPeriod, computeMeanHours, type GrowingPeriod } from '../sowing/growingPeriod';
 import { computeHarvestStartDate } from '../sowing/sowingDates';
 import { getSowingTraits } from '../sowing/sowingTraits';
 import { findOpenOrNextWindow } from '../sowing/upcomingWindow';
@@ -85,17 +82,6 @@ export function computeSeasonEndDate(climate: GardenClimate, crop: Crop | null, 
   return crop.frostTender && frostDate ? getEarlierDate(harvestEndDate, frostDate) : harvestEndDate;
 }
 
-function buildPeriod(startDate: IsoDate, endDate: IsoDate): GrowingPeriod {
-  const startDay = toEpochDay(startDate);
-  const dates = Array.from({ length: toEpochDay(endDate) - startDay + 1 }, (_, offset) =>
-    formatEpochDay(startDay + offset),
-  );
-  return {
-    firstMonthIndex: getMonthIndex(startDate),
-    monthlyDayCounts: [...groupBy(dates, getMonthIndex).values()].map((monthDates) => monthDates.length),
-  };
-}
-
 export function assessLightFit(tagRating: LightClass, meanEffHours: number): LightFit {
   const lightClass = classifyLight(meanEffHours);
   if (lightClass === tagRating) {
@@ -119,7 +105,8 @@ interface FitCheckInput extends FitQuery {
 
 export function checkFit(input: FitCheckInput): FitCheck {
   const { climate, beds, openSkyHours, tagRating, crop, plantingDate } = input;
-  const period = buildPeriod(plantingDate, computeSeasonEndDate(climate, crop, plantingDate));
+  const endDate = computeSeasonEndDate(climate, crop, plantingDate);
+  const period = buildGrowingPeriod({ startDay: toEpochDay(plantingDate), endDay: toEpochDay(endDate) });
   const assessHours = (monthlyHours: readonly number[]) =>
     assessLightFit(tagRating, computeMeanHours(period, monthlyHours));
   const windowDate =

@@ -1,11 +1,11 @@
-import { mean, median } from 'simple-statistics';
-import { computeHarvestTotals } from '../plantings/harvestTotals';
+import { mean } from 'simple-statistics';
 import { groupBy } from '../records/collections';
 import { RANGES } from '../records/limits';
-import type { HarvestUnit } from '../records/planting';
+import { HARVEST_UNITS, type Harvest, type HarvestUnit, type Planting } from '../records/planting';
 import type { Records } from '../records/records';
 import { roundToDecimals } from '../units/measures';
-import { computeActualDtms, getVarietyKey } from './learnedDtm';
+import { computeActualDtms, computeMedianDtm } from './learnedDtm';
+import { groupByVariety } from './varieties';
 
 /** Yields are compared to the gram, so that floating-point error cannot break a tie. */
 const YIELD_DECIMAL_COUNT = 3;
@@ -27,21 +27,28 @@ export interface Leaderboard {
   results: VarietyResult[];
 }
 
-interface YieldSample {
-  cropId: string;
-  variety: string | null;
-  unit: HarvestUnit;
-  quantity: number;
-  dtm: number | undefined;
+/** Returns each planting's total in `unit`, for the plantings that have a harvest in it. */
+function sumYieldsByPlantingId(harvests: readonly Harvest[], unit: HarvestUnit): Map<string, number> {
+  const yields = new Map<string, number>();
+  harvests
+    .filter((harvest) => harvest.unit === unit)
+    .forEach(({ plantingId, quantity }) => yields.set(plantingId, (yields.get(plantingId) ?? 0) + quantity));
+  return yields;
 }
 
-function buildResult(samples: readonly YieldSample[]): VarietyResult {
-  const dtms = samples.flatMap((sample) => sample.dtm ?? []);
+function buildResult(
+  plantings: readonly Planting[],
+  yields: ReadonlyMap<string, number>,
+  actualDtms: ReadonlyMap<string, number>,
+): VarietyResult {
   return {
-    variety: samples[samples.length - 1].variety,
-    yieldPerPlanting: roundToDecimals(mean(samples.map((sample) => sample.quantity)), YIELD_DECIMAL_COUNT),
-    plantingCount: samples.length,
-    dtm: dtms.length > 0 ? Math.round(median(dtms)) : null,
+    variety: plantings[plantings.length - 1].variety,
+    yieldPerPlanting: roundToDecimals(
+      mean(plantings.map(({ id }) => yields.get(id) ?? 0)),
+      YIELD_DECIMAL_COUNT,
+    ),
+    plantingCount: plantings.length,
+    dtm: computeMedianDtm(plantings, actualDtms),
   };
 }
 
@@ -53,20 +60,16 @@ function compareResults(first: VarietyResult, second: VarietyResult): number {
 /** Returns one leaderboard for each crop and harvest unit, those with the most varieties first. */
 export function buildLeaderboards(records: Pick<Records, 'plantings' | 'tasks' | 'harvests'>): Leaderboard[] {
   const actualDtms = computeActualDtms(records);
-  const harvestsByPlantingId = groupBy(records.harvests, (harvest) => harvest.plantingId);
-  const samples = records.plantings.flatMap(({ id, cropId, variety }) =>
-    computeHarvestTotals(harvestsByPlantingId.get(id) ?? []).map((total): YieldSample => ({
-      ...total,
+  const leaderboards = HARVEST_UNITS.flatMap((unit) => {
+    const yields = sumYieldsByPlantingId(records.harvests, unit);
+    const varieties = groupByVariety(records.plantings.filter(({ id }) => yields.has(id)));
+    return [...groupBy(varieties, (plantings) => plantings[0].cropId)].map(([cropId, cropVarieties]) => ({
       cropId,
-      variety,
-      dtm: actualDtms.get(id),
-    })),
-  );
-  return [...groupBy(samples, ({ cropId, unit }) => `${cropId}/${unit}`).values()]
-    .map((cropSamples) => {
-      const { cropId, unit } = cropSamples[0];
-      const varietySamples = groupBy(cropSamples, ({ variety }) => getVarietyKey(cropId, variety));
-      return { cropId, unit, results: [...varietySamples.values()].map(buildResult).sort(compareResults) };
-    })
-    .sort((first, second) => second.results.length - first.results.length);
+      unit,
+      results: cropVarieties
+        .map((plantings) => buildResult(plantings, yields, actualDtms))
+        .sort(compareResults),
+    }));
+  });
+  return leaderboards.sort((first, second) => second.results.length - first.results.length);
 }

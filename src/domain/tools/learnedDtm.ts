@@ -1,11 +1,11 @@
 import { median } from 'simple-statistics';
 import { countDaysBetween, getEarlierDate, type IsoDate } from '../dates/isoDate';
 import { isOutdoorTask } from '../plantings/taskStatus';
-import { groupBy } from '../records/collections';
 import type { Crop } from '../records/crop';
 import { RANGES } from '../records/limits';
+import type { Planting } from '../records/planting';
 import type { Records } from '../records/records';
-import { foldText } from '../text/foldText';
+import { getVarietyKey, groupByVariety } from './varieties';
 
 export interface LearnedDtm {
   cropId: string;
@@ -14,11 +14,6 @@ export interface LearnedDtm {
   /** The median days from the actual outdoor date to the first harvest, rounded. */
   dtm: number;
   sampleCount: number;
-}
-
-/** Equal for two spellings of a variety that differ only in case, accents or spacing. */
-export function getVarietyKey(cropId: string, variety: string | null): string {
-  return `${cropId}/${foldText(variety ?? '')}`;
 }
 
 /**
@@ -44,14 +39,23 @@ export function computeActualDtms({
   }
 
   const actualDtms = new Map<string, number>();
-  for (const [plantingId, firstHarvestDate] of firstHarvestDates) {
+  firstHarvestDates.forEach((firstHarvestDate, plantingId) => {
     const outdoorDate = outdoorDates.get(plantingId);
     const dayCount = outdoorDate ? countDaysBetween(outdoorDate, firstHarvestDate) : 0;
     if (dayCount >= RANGES.dtm.min && dayCount <= RANGES.dtm.max) {
       actualDtms.set(plantingId, dayCount);
     }
-  }
+  });
   return actualDtms;
+}
+
+/** Returns the rounded median of the plantings' `actualDtms`, or null when none has one. */
+export function computeMedianDtm(
+  plantings: readonly Planting[],
+  actualDtms: ReadonlyMap<string, number>,
+): number | null {
+  const dtms = plantings.map(({ id }) => actualDtms.get(id)).filter((dtm) => dtm !== undefined);
+  return dtms.length > 0 ? Math.round(median(dtms)) : null;
 }
 
 /** Overwintered crops are left out: their `dtm` counts from spring, not from the outdoor date. */
@@ -60,20 +64,14 @@ export function computeLearnedDtms(
   cropsById: ReadonlyMap<string, Crop>,
 ): LearnedDtm[] {
   const actualDtms = computeActualDtms(records);
-  const samples = records.plantings.flatMap(({ id, cropId, variety }) => {
-    const dtm = actualDtms.get(id);
-    const isComparable = dtm !== undefined && cropsById.get(cropId)?.lifecycle !== 'overwintered';
-    return isComparable ? [{ cropId, variety, dtm }] : [];
-  });
-  const groups = groupBy(samples, ({ cropId, variety }) => getVarietyKey(cropId, variety));
-  return [...groups.values()].flatMap((group) =>
-    group.slice(-1).map(({ cropId, variety }) => ({
-      cropId,
-      variety,
-      dtm: Math.round(median(group.map((sample) => sample.dtm))),
-      sampleCount: group.length,
-    })),
+  const timedPlantings = records.plantings.filter(
+    ({ id, cropId }) => actualDtms.has(id) && cropsById.get(cropId)?.lifecycle !== 'overwintered',
   );
+  return groupByVariety(timedPlantings).flatMap((plantings) => {
+    const { cropId, variety } = plantings[plantings.length - 1];
+    const dtm = computeMedianDtm(plantings, actualDtms);
+    return dtm === null ? [] : { cropId, variety, dtm, sampleCount: plantings.length };
+  });
 }
 
 export function findLearnedDtm(

@@ -7,7 +7,7 @@ import {
 } from './rotationGuard';
 
 /** One family in one bed and season. A crop without a family is an item of its own. */
-export interface RotationItem extends RotationHistoryEntry {
+export interface RotationItem extends Pick<RotationHistoryEntry, 'plantingId' | 'cropId' | 'season'> {
   /** The latest earlier entry that this item follows too soon. */
   conflict: RotationHistoryEntry | null;
 }
@@ -53,23 +53,26 @@ export function findLatestConflict(
   );
 }
 
-function buildItem(familyHistory: readonly RotationHistoryEntry[], season: number): RotationItem | null {
-  const entries = familyHistory.filter((entry) => entry.season === season);
-  if (entries.length === 0) {
-    return null;
-  }
-  // A perennial that stays in its bed is not a new planting, so it has no conflict.
-  const earlierPlantingIds = new Set(
-    familyHistory.filter((entry) => entry.season < season).map((entry) => entry.plantingId),
+/** A perennial that stays in its bed is not a new planting, so it has no conflict. */
+function buildItem(
+  entries: readonly RotationHistoryEntry[],
+  familyHistory: readonly RotationHistoryEntry[],
+): RotationItem {
+  const newEntry = entries.find(({ plantingId, season }) =>
+    familyHistory.every((entry) => entry.plantingId !== plantingId || entry.season >= season),
   );
-  const newEntry = entries.find((entry) => !earlierPlantingIds.has(entry.plantingId));
-  return newEntry
-    ? { ...newEntry, conflict: findLatestConflict(newEntry, familyHistory) }
-    : { ...entries[0], conflict: null };
+  const { plantingId, cropId, season } = newEntry ?? entries[0];
+  return {
+    plantingId,
+    cropId,
+    season,
+    conflict: newEntry ? findLatestConflict(newEntry, familyHistory) : null,
+  };
 }
 
 function findAvoidedFamily(familyHistory: RotationHistoryEntry[], season: number): AvoidedFamily | null {
-  const entry = findLatestConflict({ ...familyHistory[0], season }, familyHistory);
+  const { bedId, family } = familyHistory[0];
+  const entry = findLatestConflict({ bedId, family, season }, familyHistory);
   return entry?.family
     ? { family: entry.family, cropId: entry.cropId, clearSeason: entry.season + ROTATION_SEASON_COUNT + 1 }
     : null;
@@ -81,10 +84,15 @@ export function buildBedRotation(
   seasons: readonly number[],
   currentSeason: number,
 ): BedRotation {
-  const familyHistories = [...groupBy(bedHistory, getFamilyKey).values()];
+  // Older entries are neither shown nor in conflict with one that is.
+  const recentHistory = bedHistory.filter(({ season }) => season >= seasons[0] - ROTATION_SEASON_COUNT);
+  const familyHistories = [...groupBy(recentHistory, getFamilyKey).values()];
   const cells = seasons.map((season) => ({
     season,
-    items: familyHistories.flatMap((familyHistory) => buildItem(familyHistory, season) ?? []),
+    items: familyHistories.flatMap((familyHistory) => {
+      const entries = familyHistory.filter((entry) => entry.season === season);
+      return entries.length > 0 ? buildItem(entries, familyHistory) : [];
+    }),
   }));
   return {
     cells,

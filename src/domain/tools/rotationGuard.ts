@@ -45,16 +45,17 @@ export function buildRotationHistory(
   hemisphere: Hemisphere,
   currentSeason: number,
 ): RotationHistoryEntry[] {
-  return plantings.flatMap(({ id, bedId, cropId, season, finishedDate }) => {
+  const history: RotationHistoryEntry[] = [];
+  for (const { id, bedId, cropId, season: firstSeason, finishedDate } of plantings) {
     const crop = cropsById.get(cropId);
-    const lastSeason = finishedDate === null ? currentSeason : getSeasonOfDate(hemisphere, finishedDate);
-    const seasonCount = crop?.lifecycle === 'perennial' ? Math.max(1, lastSeason - season + 1) : 1;
-    return Array.from({ length: seasonCount }, (_, seasonIndex) => ({
-      plantingId: id,
-      bedId,
-      cropId,
-      family: crop?.family ?? null,
-      season: season + seasonIndex,
-    }));
-  });
+    let lastSeason = firstSeason;
+    if (crop?.lifecycle === 'perennial') {
+      const endSeason = finishedDate === null ? currentSeason : getSeasonOfDate(hemisphere, finishedDate);
+      lastSeason = Math.max(firstSeason, endSeason);
+    }
+    for (let season = firstSeason; season <= lastSeason; season++) {
+      history.push({ plantingId: id, bedId, cropId, family: crop?.family ?? null, season });
+    }
+  }
+  return history;
 }

@@ -1,11 +1,10 @@
-import { monthsInYear } from 'date-fns/constants';
 import type { HarvestUnit } from '../../domain/records/planting';
 import type { UnitSystem } from '../../domain/settings/settings';
 import type { GrowingPeriod } from '../../domain/sowing/growingPeriod';
 import { roundToDecimals } from '../../domain/units/measures';
 import { i18n } from '../../i18n/i18n';
-import { formatMonth } from '../../shared/format/dateText';
 import { formatHarvestAmount } from '../../shared/plantings/harvestText';
+import { formatMonths } from '../../shared/sowing/suitabilityText';
 
 /** "92%" for 0.917. */
 export function formatPercent(fraction: number): string {
@@ -28,17 +27,7 @@ export function formatYield(quantity: number, unit: HarvestUnit, units: UnitSyst
   return formatHarvestAmount({ quantity: shownQuantity, unit }, units);
 }
 
-export function listMonthIndexes({ firstMonthIndex, monthlyDayCounts }: GrowingPeriod): number[] {
-  return monthlyDayCounts.map((_, offset) => (firstMonthIndex + offset) % monthsInYear);
-}
-
 /** "from Apr to Oct" */
-export function formatPeriodMonths(period: GrowingPeriod): string {
-  const months = listMonthIndexes(period).map((monthIndex) => formatMonth(monthIndex, 'shortMonth'));
-  if (months.length === monthsInYear) {
-    return i18n.t('sowing:months.allYear');
-  }
-  return months.length === 1
-    ? i18n.t('sowing:months.single', { month: months[0] })
-    : i18n.t('sowing:months.range', { first: months[0], last: months[months.length - 1] });
+export function formatPeriodMonths({ firstMonthIndex, monthlyDayCounts }: GrowingPeriod): string {
+  return formatMonths({ firstMonthIndex, monthCount: monthlyDayCounts.length });
 }

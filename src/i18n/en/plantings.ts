@@ -87,6 +87,7 @@ export const plantings = {
     message:
       '{{crop}} grew here in {{season}}. A three-season break from one family keeps pests and disease down.',
     suggestion: 'Clear and bright enough:',
+    open: 'Open Rotation guard',
     noSuggestion: 'No other bed is both clear and bright enough.',
   },
   learnedDtm: {
@@ -100,9 +101,13 @@ export const plantings = {
   seedLot: {
     label: 'Seed lot',
     none: 'None',
-    locked: 'Part of the paid tier',
-    empty: 'Add this crop’s packets under Tools, Seed lots.',
+    empty: 'Add a packet',
     germination: '{{germinated}} of {{sown}} germinated',
+  },
+  tools: {
+    locked: 'Part of Pro',
+    successionLadder: { title: 'Sow in succession', hint: 'Spread the harvest over the season' },
+    leaderboard: { title: 'Compare varieties', hint: 'See how this one ranks' },
   },
   page: {
     title: 'Planting',

@@ -41,7 +41,7 @@ export type PageParams = {
   SuccessionLadder: { bedId?: string; cropId?: string } | undefined;
   LearnedDtm: undefined;
   Leaderboard: undefined;
-  FitCheck: undefined;
+  FitCheck: { cropId?: string } | undefined;
   SeedLots: undefined;
 
   Settings: undefined;

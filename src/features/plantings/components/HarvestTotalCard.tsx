@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Harvest } from '../../../domain/records/planting';
 import { useAppState } from '../../../shared/hooks/useAppContext';
@@ -6,9 +7,11 @@ import { AppText } from '../../../shared/ui/AppText';
 import { Button } from '../../../shared/ui/Button';
 import { Card } from '../../../shared/ui/Card';
 import { Column } from '../../../shared/ui/Stack';
+import { ToolLinkRow } from './ToolLinkRow';
 
 export function HarvestTotalCard({ harvests, onAdd }: { harvests: readonly Harvest[]; onAdd(): void }) {
   const { t } = useTranslation('plantings');
+  const navigation = useNavigation();
   const units = useAppState((state) => state.settings.units);
   return (
     <Card>
@@ -23,6 +26,9 @@ export function HarvestTotalCard({ harvests, onAdd }: { harvests: readonly Harve
         </Column>
       )}
       <Button icon="plus" label={t('harvest.add')} onPress={onAdd} />
+      {harvests.length > 0 && (
+        <ToolLinkRow feature="leaderboard" onPress={() => navigation.navigate('Leaderboard')} />
+      )}
     </Card>
   );
 }

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { PlantingPlan } from '../../../domain/plantings/plantingPlan';
+import { hasStarted, type PlantingPlan } from '../../../domain/plantings/plantingPlan';
 import {
   getTaskDate,
   isApplicableTask,
@@ -45,7 +45,8 @@ export function PlanPreviewCard({ plan }: { plan: PlantingPlan }) {
   const { planting, tasks, traits, schedule } = plan;
   const applicableTasks = tasks.filter((task) => isApplicableTask(task, tasks));
   const deadline = applicableTasks.find(isDeadlineTask);
-  const lastIndoorDate = deadline && computeIndoorStartDate(traits, deadline.plannedDate);
+  const lastIndoorDate =
+    deadline && !hasStarted(tasks) && computeIndoorStartDate(traits, deadline.plannedDate);
   const outdoorTask = applicableTasks.find(isOutdoorTask);
   const { warmNightsDate } = schedule;
   const footnotes = [

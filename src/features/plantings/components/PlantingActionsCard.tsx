@@ -7,6 +7,7 @@ import { ListRow } from '../../../shared/ui/ListRow';
 import { deletePlanting, finishPlanting, reopenPlanting } from '../../../store/plantingActions';
 import type { PlantingDetails } from '../../../store/plantingSelectors';
 import { formatPlantingName } from '../../../store/plantingText';
+import { ToolLinkRow } from './ToolLinkRow';
 
 export function PlantingActionsCard({
   harvestCount,
@@ -51,6 +52,12 @@ export function PlantingActionsCard({
         subtitle={t('actions.repeatHint')}
         onPress={() => navigation.navigate('PlantingEditor', { repeatPlantingId: planting.id })}
       />
+      {crop.lifecycle === 'annual' && (
+        <ToolLinkRow
+          feature="successionLadder"
+          onPress={() => navigation.navigate('SuccessionLadder', { bedId: bed.id, cropId: crop.id })}
+        />
+      )}
       {planting.finishedDate === null ? (
         <ListRow
           icon="flag-checkered"

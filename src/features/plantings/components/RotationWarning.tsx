@@ -1,12 +1,14 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { formatSeason } from '../../../domain/dates/season';
 import type { Bed } from '../../../domain/records/bed';
 import type { Crop } from '../../../domain/records/crop';
 import type { Planting } from '../../../domain/records/planting';
-import { findRotationConflicts } from '../../../domain/tools/rotationGuard';
+import { findLatestConflict } from '../../../domain/tools/rotationGrid';
 import { formatFamily } from '../../../shared/crops/familyText';
 import { useAppState } from '../../../shared/hooks/useAppContext';
 import { AppText } from '../../../shared/ui/AppText';
+import { Button } from '../../../shared/ui/Button';
 import { Chip } from '../../../shared/ui/Chip';
 import { Notice } from '../../../shared/ui/Notice';
 import { Row } from '../../../shared/ui/Stack';
@@ -27,21 +29,22 @@ interface RotationWarningProps {
 
 export function RotationWarning({ crop, planting, bed, brightBeds, onChooseBed }: RotationWarningProps) {
   const { t } = useTranslation('plantings');
+  const navigation = useNavigation();
   const historyByBedId = useAppState(selectRotationHistoryByBedId);
   const cropsById = useAppState(selectCropsById);
   const hemisphere = useAppState(selectHemisphere);
-  const findConflicts = ({ id: bedId }: Bed) =>
-    findRotationConflicts(
+  const findConflict = ({ id: bedId }: Bed) =>
+    findLatestConflict(
       { bedId, family: crop.family, season: planting.season },
-      historyByBedId.get(bedId) ?? [],
-    ).filter((entry) => entry.plantingId !== planting.id);
+      (historyByBedId.get(bedId) ?? []).filter((entry) => entry.plantingId !== planting.id),
+    );
 
-  const [latestConflict] = findConflicts(bed).sort((first, second) => second.season - first.season);
+  const latestConflict = findConflict(bed);
   if (!latestConflict || crop.family === null) {
     return null;
   }
   const clearBeds = brightBeds
-    .filter((other) => findConflicts(other).length === 0)
+    .filter((other) => findConflict(other) === null)
     .slice(0, MAX_SUGGESTED_BED_COUNT);
   const message = t('rotation.message', {
     crop: cropsById.get(latestConflict.cropId)?.name ?? crop.name,
@@ -64,6 +67,11 @@ export function RotationWarning({ crop, planting, bed, brightBeds, onChooseBed }
           ))}
         </Row>
       )}
+      <Button
+        variant="text"
+        label={t('rotation.open')}
+        onPress={() => navigation.navigate('RotationGuard')}
+      />
     </Notice>
   );
 }

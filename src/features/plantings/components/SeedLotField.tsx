@@ -18,9 +18,20 @@ export function SeedLotField({ form, cropId }: { form: PlantingForm; cropId: str
       <PickerField
         label={t('seedLot.label')}
         valueText={seedLots.find((lot) => lot.id === field.value)?.label ?? null}
-        placeholder={t('seedLot.locked')}
+        placeholder={t('tools.locked')}
         icon="lock-outline"
         onPress={() => navigation.navigate('Paywall')}
+      />
+    );
+  }
+  if (seedLots.length === 0) {
+    return (
+      <PickerField
+        label={t('seedLot.label')}
+        valueText={null}
+        placeholder={t('seedLot.empty')}
+        icon="plus"
+        onPress={() => navigation.navigate('SeedLots')}
       />
     );
   }
@@ -32,7 +43,6 @@ export function SeedLotField({ form, cropId }: { form: PlantingForm; cropId: str
   return (
     <SelectField<string | null>
       label={t('seedLot.label')}
-      hint={seedLots.length === 0 ? t('seedLot.empty') : undefined}
       choices={[{ value: null, label: t('seedLot.none') }, ...choices]}
       value={field.value}
       onChange={field.onChange}

@@ -211,6 +211,22 @@ describe('with a planting from last season', () => {
     expect(screen.queryByText(/grew here/)).toBeNull();
   });
 
+  it('opens Rotation guard from the warning', async () => {
+    await renderEditor({ bedId: 'bed', cropId: 'potato' }, paidOptions);
+
+    await pressButton('Open Rotation guard');
+
+    expect(screen.getByText('Beds in the clear')).toBeOnTheScreen();
+  });
+
+  it('opens Seed lots for a crop without a lot', async () => {
+    await renderEditor({ bedId: 'bed', cropId: 'potato' }, paidOptions);
+
+    await pressButton(/^Seed lot:/);
+
+    expect(screen.getByRole('button', { name: 'Add a seed lot' })).toBeOnTheScreen();
+  });
+
   it("offers the variety's learned days to maturity", async () => {
     await renderEditor(TOMATO, paidOptions);
 

@@ -187,6 +187,38 @@ describe('harvests', () => {
   });
 });
 
+describe('links to tools', () => {
+  const settings = { isPro: true };
+
+  it('opens the succession ladder with the crop of the planting', async () => {
+    await renderPlanting({ settings });
+
+    await pressButton(/^Sow in succession/);
+
+    expect(screen.getByRole('button', { name: /^Crop: Tomato/ })).toBeOnTheScreen();
+  });
+
+  it('offers no ladder for a perennial and no leaderboard without a harvest', async () => {
+    await renderPlanting({ settings, records: { plantings: [buildPlanting({ cropId: 'asparagus' })] } });
+
+    expect(screen.queryByRole('button', { name: /^(Sow in succession|Compare varieties)/ })).toBeNull();
+  });
+
+  it('opens the leaderboard from the harvest total', async () => {
+    await renderPlanting({ settings, records: { harvests: [buildHarvest()] } });
+
+    await pressButton(/^Compare varieties/);
+
+    expect(screen.getByText('Weight per planting')).toBeOnTheScreen();
+  });
+
+  it('marks them as paid on the free tier', async () => {
+    await renderPlanting({ records: { harvests: [buildHarvest()] } });
+
+    expect(screen.getAllByRole('button', { name: /Part of Pro$/ })).toHaveLength(2);
+  });
+});
+
 describe('the planting', () => {
   it('can be finished', async () => {
     await renderPlanting();

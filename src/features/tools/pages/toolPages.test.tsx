@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildBed, buildHarvest, buildPlanting, buildTask } from '../../../../test/recordBuilders';
 import { fillField, pressButton, pressControl, renderPage } from '../../../../test/renderApp';
+import { saveSeedLot } from '../../../store/seedLotActions';
 import { TOOL_NAMES, TOOLS } from '../toolDefinitions';
 
 const settings = { isPro: true };
@@ -39,6 +40,14 @@ describe('the Tools tab', () => {
     }
   });
 
+  it('updates a figure after a write', async () => {
+    const context = await renderPage('Tools', undefined, { settings, records });
+
+    await act(() => saveSeedLot(context, { ...seedLot, germinated: 10 }));
+
+    expect(screen.getByText('50%')).toBeOnTheScreen();
+  });
+
   it('locks every tool and shows no figure when isPro is false', async () => {
     await renderPage('Tools', undefined, { records });
 
@@ -74,6 +83,12 @@ it('answers a fit check after one press', async () => {
 
   expect(screen.getByText('Try Shady bed')).toBeOnTheScreen();
   expect(screen.getByText('Too sunny')).toBeOnTheScreen();
+});
+
+it('opens a fit check on the crop of its route parameter', async () => {
+  await renderPage('FitCheck', { cropId: 'lettuce' }, { settings, records });
+
+  expect(screen.getByRole('button', { name: /^Plant: Lettuce/ })).toBeOnTheScreen();
 });
 
 it.each(['FitCheck', 'SuccessionLadder'] as const)(

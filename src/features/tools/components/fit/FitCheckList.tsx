@@ -5,18 +5,20 @@ import { MissingClimateCard } from '../../../../shared/climate/MissingClimateCar
 import { useAppState } from '../../../../shared/hooks/useAppContext';
 import { ScreenList, ScreenScrollView } from '../../../../shared/ui/Screen';
 import { Column } from '../../../../shared/ui/Stack';
+import { selectCropsById } from '../../../../store/cropSelectors';
 import { selectFitCheck } from '../../../../store/toolSelectors';
 import { ToolEmptyState } from '../ToolEmptyState';
 import { BedFitCard } from './BedFitCard';
 import { FitAnswer } from './FitAnswer';
 import { FitQueryFields } from './FitQueryFields';
 
-export function FitCheckList() {
+export function FitCheckList({ initialCropId }: { initialCropId?: string }) {
   const { t } = useTranslation('tools');
   const today = useAppState((state) => state.today);
   const hasBeds = useAppState((state) => state.records.beds.length > 0);
+  const initialCrop = useAppState((state) => selectCropsById(state).get(initialCropId ?? '') ?? null);
   const [choices, setChoices] = useState<Partial<FitQuery>>({});
-  const query: FitQuery = { tagRating: 'full', crop: null, plantingDate: today, ...choices };
+  const query: FitQuery = { tagRating: 'full', crop: initialCrop, plantingDate: today, ...choices };
   const fitCheck = useAppState((state) => selectFitCheck(state, query));
 
   if (!hasBeds) {

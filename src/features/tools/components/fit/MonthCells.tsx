@@ -1,3 +1,4 @@
+import { monthsInYear } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { GrowingPeriod } from '../../../../domain/sowing/growingPeriod';
@@ -8,7 +9,6 @@ import { LIGHT_ACCENTS } from '../../../../shared/theme/accents';
 import { fontScaleLimits, radii, spacing } from '../../../../shared/theme/metrics';
 import { useTheme } from '../../../../shared/theme/theme';
 import { AppText } from '../../../../shared/ui/AppText';
-import { listMonthIndexes } from '../../toolText';
 
 /** More months than fit in one row of a narrow phone are drawn in two. */
 const MAX_COLUMN_COUNT = 8;
@@ -22,7 +22,9 @@ interface MonthCellsProps {
 export function MonthCells({ period, monthlyHours }: MonthCellsProps) {
   const { t } = useTranslation('tools');
   const { colors } = useTheme();
-  const monthIndexes = listMonthIndexes(period);
+  const monthIndexes = period.monthlyDayCounts.map(
+    (_, offset) => (period.firstMonthIndex + offset) % monthsInYear,
+  );
   const columnCount = Math.ceil(monthIndexes.length / Math.ceil(monthIndexes.length / MAX_COLUMN_COUNT));
   const summaries = monthIndexes.map((monthIndex) =>
     t('fit.monthSummary', { month: formatMonth(monthIndex), hours: formatHours(monthlyHours[monthIndex]) }),

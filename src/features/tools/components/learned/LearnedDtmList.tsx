@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { computeMedianDifferenceDays, type DtmComparison } from '../../../../domain/tools/dtmComparison';
-import { getVarietyKey } from '../../../../domain/tools/learnedDtm';
+import { getVarietyKey } from '../../../../domain/tools/varieties';
 import { PAID_FEATURES } from '../../../../shared/billing/paidFeatures';
 import { useAppState } from '../../../../shared/hooks/useAppContext';
 import { EntryAnimation } from '../../../../shared/ui/EntryAnimation';
