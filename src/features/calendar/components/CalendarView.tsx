@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import type { IsoDate } from '../../../domain/dates/isoDate';
 import { useAppState } from '../../../shared/hooks/useAppContext';
 import { ReminderPermissionBanner } from '../../../shared/tasks/ReminderPermissionBanner';
@@ -18,11 +17,7 @@ interface CalendarViewProps {
   onChooseDate(date: IsoDate): void;
 }
 
-export const CalendarView = memo(function CalendarView({
-  view,
-  chosenDate,
-  onChooseDate,
-}: CalendarViewProps) {
+export function CalendarView({ view, chosenDate, onChooseDate }: CalendarViewProps) {
   const today = useAppState((state) => state.today);
   const selectedDate = chosenDate ?? today;
   if (view === 'season') {
@@ -35,5 +30,5 @@ export const CalendarView = memo(function CalendarView({
       <FirstPlantingPrompt />
     </Column>
   );
-  return <TaskList key={view} date={view === 'month' ? selectedDate : today} header={listHeader} />;
-});
+  return <TaskList date={view === 'month' ? selectedDate : today} header={listHeader} />;
+}

@@ -12,8 +12,8 @@ export function CalendarPage({ navigation, route: { params } }: PageProps<'Calen
   const { t } = useTranslation('calendar');
   const hasBeds = useAppState((state) => state.records.beds.length > 0);
   const [view, setView] = useState<ViewName>('month');
-  // The segment moves at once, and its view follows in a transition.
-  const shownView = useDeferredValue(view);
+  // The segment moves and the old view leaves at once; the new view follows in a transition.
+  const isViewReady = useDeferredValue(view) === view;
   const [chosenDate, setChosenDate] = useState<IsoDate | null>(params?.date ?? null);
 
   useEffect(() => {
@@ -45,7 +45,7 @@ export function CalendarPage({ navigation, route: { params } }: PageProps<'Calen
         />
       }
     >
-      <CalendarView view={shownView} chosenDate={chosenDate} onChooseDate={setChosenDate} />
+      {isViewReady && <CalendarView view={view} chosenDate={chosenDate} onChooseDate={setChosenDate} />}
     </Screen>
   );
 }
