@@ -1,9 +1,14 @@
 import type { Page } from '@playwright/test';
-import { buildBed, buildGarden, buildPlanting, buildTask } from '../../test/recordBuilders';
+import {
+  buildBed,
+  buildClimateSummary,
+  buildGarden,
+  buildPlanting,
+  buildTask,
+} from '../../test/recordBuilders';
+import { LONG_NAME } from '../support/longText';
 import { pressButton, selectTab } from '../support/preview';
 import { defineScreenshot } from '../support/screenshots';
-
-const LONG_NAME = 'The long raised bed behind the greenhouse, between the compost bays and the old plum tree';
 
 const plantings = [
   buildPlanting({ id: 'tomato-2027', bedId: 'kitchen-bed', variety: 'Sungold' }),
@@ -29,13 +34,20 @@ const tasks = [
 ];
 const plantedGarden = { sample: 'leeds', records: { plantings, tasks } } as const;
 const gardenWithoutClimate = { records: { gardens: [buildGarden()], beds: [buildBed()] } };
+const gardenWithLongNames = {
+  records: {
+    gardens: [buildGarden({ name: LONG_NAME })],
+    climateSummaries: [buildClimateSummary()],
+    beds: [buildBed({ name: LONG_NAME })],
+  },
+};
 
 function openBed(page: Page, bedName = 'Kitchen bed') {
   return pressButton(page, new RegExp(`^${bedName}`));
 }
 
-async function openCrops(page: Page, bedName?: string) {
-  await openBed(page, bedName);
+async function openCrops(page: Page) {
+  await openBed(page);
   await pressButton(page, 'See all');
 }
 
@@ -56,11 +68,10 @@ function openSowNow(page: Page) {
 defineScreenshot('garden-empty', { records: { gardens: [buildGarden()] } });
 defineScreenshot('garden-filled', plantedGarden);
 defineScreenshot('garden-south', { sample: 'melbourne' });
-defineScreenshot('garden-long-text', {
-  records: { gardens: [buildGarden({ name: LONG_NAME })], beds: [buildBed({ name: LONG_NAME })] },
-});
+defineScreenshot('garden-long-text', gardenWithLongNames);
 
 defineScreenshot('bed-light', plantedGarden, openBed);
+defineScreenshot('bed-long-text', gardenWithLongNames, (page) => openBed(page, LONG_NAME));
 defineScreenshot('bed-no-climate', gardenWithoutClimate, openBed);
 for (const segment of ['Plantings', 'History']) {
   const openSegment = async (page: Page) => {
@@ -80,10 +91,15 @@ defineScreenshot('bed-crops-search', { sample: 'phoenix' }, (page) => searchCrop
 defineScreenshot('bed-crops-no-match', { sample: 'leeds' }, (page) => searchCrops(page, 'yacon'));
 
 defineScreenshot('crop-tomato', { sample: 'leeds' }, (page) => openCrop(page, 'Tomato'));
+defineScreenshot('crop-ladder-link', { sample: 'leeds' }, async (page) => {
+  await openCrop(page, 'Lettuce');
+  await page.getByRole('button', { name: /^Succession ladder/ }).scrollIntoViewIfNeeded();
+});
 defineScreenshot('crop-overwintered', { sample: 'canberra' }, (page) => openCrop(page, 'Garlic'));
 defineScreenshot('crop-two-windows', { sample: 'phoenix' }, (page) => openCrop(page, 'Basil'));
 defineScreenshot('crop-partial-harvest', { sample: 'tromso' }, (page) => openCrop(page, 'Basil'));
 
 defineScreenshot('sow-now-open', { sample: 'leeds' }, openSowNow);
+defineScreenshot('sow-now-long-text', gardenWithLongNames, openSowNow);
 defineScreenshot('sow-now-nothing-open', { sample: 'minneapolis', today: '2027-12-10' }, openSowNow);
 defineScreenshot('sow-now-no-climate', gardenWithoutClimate, openSowNow);

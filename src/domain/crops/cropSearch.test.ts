@@ -49,7 +49,7 @@ describe('searchCrops', () => {
     expect(searchIds('berries')).toEqual(expect.arrayContaining(['strawberry', 'gooseberry']));
   });
 
-  it('leaves out near misses when a name matches as typed', () => {
+  it('omits typo matches when a name matches as typed', () => {
     expect(searchIds('parsn')).toEqual(['parsnip']);
   });
 

@@ -90,7 +90,7 @@ describe('logged frosts', () => {
     expect(buildReport([log]).logs[0]?.status).toBe(status);
   });
 
-  it('leave the spring dates alone after an unconfirmed February frost', () => {
+  it('leave the spring dates unchanged after an unconfirmed February frost', () => {
     const { climate } = buildReport([{ date: '2027-02-03', loggedDate: '2027-02-03' }]);
 
     expect(climate.frostDates).toMatchObject({ springMedian: '04-20', springSafe: '05-04' });

@@ -90,7 +90,7 @@ describe('assessBedSuitability', () => {
     });
   });
 
-  it('blames the climate, not the bed, when there is no window', () => {
+  it('gives the climate as the reason when there is no window', () => {
     expect(assessBed(fillMonths(0), GARLIC_TRAITS, EQUATORIAL_CLIMATE)).toEqual({
       verdict: 'unsuited',
       reason: 'tooWarm',

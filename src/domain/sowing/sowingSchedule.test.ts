@@ -89,7 +89,7 @@ describe('computeSowingSchedule for any climate and crop', () => {
     );
   });
 
-  it('never sends a tender annual outside uncovered before the safe date', () => {
+  it('opens no uncovered window for a tender annual before the safe date', () => {
     fc.assert(
       fc.property(caseArbitrary, ({ climate, traits, season }) => {
         const tenderTraits = { ...traits, lifecycle: 'annual' as const, frostTender: true };

@@ -73,7 +73,7 @@ describe('computeSowingSchedule on the temperature basis', () => {
     expect(listWindowDates(SOUTHERN_MARITIME_CLIMATE, TOMATO_TRAITS)).toEqual([['2026-09-24', '2027-01-27']]);
   });
 
-  it('finds it too cold for a tender crop where nights never reach 10 C', () => {
+  it('returns tooCold for a tender crop where nights never reach 10 C', () => {
     const climate = buildFrostlessClimate({ monthlyMeanMinC: Array<number>(12).fill(9.4) });
 
     expect(computeSowingSchedule(climate, TOMATO_TRAITS, 2026).noWindowReason).toBe('tooCold');

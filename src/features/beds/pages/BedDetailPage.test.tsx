@@ -65,7 +65,7 @@ describe('BedDetailPage', () => {
     expect(screen.getByText('Rotation guard is part of Pro')).toBeOnTheScreen();
   });
 
-  it('says so when the bed has been deleted', async () => {
+  it('shows the not-found state for a deleted bed', async () => {
     await renderPage('BedDetail', { bedId: 'deleted' });
 
     expect(screen.getByText('This is no longer in your garden')).toBeOnTheScreen();

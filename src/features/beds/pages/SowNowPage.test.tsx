@@ -30,7 +30,7 @@ describe('SowNowPage', () => {
     expect(screen.getByRole('heading', { name: 'Opens next' })).toBeOnTheScreen();
   });
 
-  it('says so when no bed has the light for any crop', async () => {
+  it('shows the empty state when no bed has the light for any crop', async () => {
     await renderPage('SowNow', undefined, { records: { beds: [darkBed] } });
 
     expect(screen.getByText('No crop suits your beds yet')).toBeOnTheScreen();

@@ -168,7 +168,7 @@ describe('a logged frost', () => {
     expectSpringDates('30 April', '14 May');
   });
 
-  it('can be deleted and brought back', async () => {
+  it('can be deleted and restored with Undo', async () => {
     await renderFrostPage(records);
 
     await pressButton(/^2 May 2026/);

@@ -38,7 +38,7 @@ describe('GardenPage', () => {
     expect(getBedHours('East bed')).toBeLessThan(getBedHours('South bed'));
   });
 
-  it('leads with December in the southern hemisphere', async () => {
+  it('shows December hours in the southern hemisphere', async () => {
     const garden = buildGarden({ lat: -37.81, lon: 144.96, tz: 'Australia/Melbourne' });
     const beds = [buildBed({ monthlyEffHours: computeOpenSkyHours(garden) })];
 

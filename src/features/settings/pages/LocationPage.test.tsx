@@ -76,7 +76,7 @@ describe('the town search', () => {
 });
 
 describe('the coordinates form', () => {
-  it('spreads a pasted pair over both fields and stores every decimal', async () => {
+  it('splits a pasted pair between both fields and stores every decimal', async () => {
     const { store } = await renderFreshInstall();
     await pressControl('tab', 'Coordinates');
 

@@ -39,7 +39,7 @@ describe('SettingsPage', () => {
     expect(screen.getByRole('heading', { name: 'We collect nothing about you' })).toBeOnTheScreen();
   });
 
-  it('says so when the licence of a credit cannot be opened', async () => {
+  it('shows an error when the license of a credit cannot be opened', async () => {
     jest.spyOn(Linking, 'openURL').mockRejectedValue(new Error('No browser'));
     await renderPage('Settings');
     await pressButton(/^Credits/);
