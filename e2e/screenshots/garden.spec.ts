@@ -91,13 +91,12 @@ defineScreenshot('bed-crops-search', { sample: 'phoenix' }, (page) => searchCrop
 defineScreenshot('bed-crops-no-match', { sample: 'leeds' }, (page) => searchCrops(page, 'yacon'));
 
 defineScreenshot('crop-tomato', { sample: 'leeds' }, (page) => openCrop(page, 'Tomato'));
-defineScreenshot('crop-ladder-link', { sample: 'leeds' }, async (page) => {
-  await openCrop(page, 'Lettuce');
-  await page.getByRole('button', { name: /^Succession ladder/ }).scrollIntoViewIfNeeded();
-});
 defineScreenshot('crop-overwintered', { sample: 'canberra' }, (page) => openCrop(page, 'Garlic'));
-defineScreenshot('crop-two-windows', { sample: 'phoenix' }, (page) => openCrop(page, 'Basil'));
-defineScreenshot('crop-partial-harvest', { sample: 'tromso' }, (page) => openCrop(page, 'Basil'));
+defineScreenshot('crop-two-windows', { sample: 'phoenix', subscription: 'subscribed' }, (page) =>
+  openCrop(page, 'Tomato'),
+);
+defineScreenshot('crop-partial-harvest', { sample: 'tromso' }, (page) => openCrop(page, 'Cabbage'));
+defineScreenshot('crop-needs-greenhouse', { sample: 'tromso' }, (page) => openCrop(page, 'Basil'));
 
 defineScreenshot('sow-now-open', { sample: 'leeds' }, openSowNow);
 defineScreenshot('sow-now-long-text', gardenWithLongNames, openSowNow);

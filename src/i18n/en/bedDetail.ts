@@ -27,10 +27,10 @@ export const bedDetail = {
     emptyMessage: 'Finished plantings and earlier seasons are kept here, ready to repeat.',
   },
   tools: {
-    successionLadder: 'Sow a little at a time for a longer harvest',
-    rotationGuard: 'See which families this bed needs a rest from',
+    successionLadder: 'Sow little and often',
+    rotationGuard: 'Plant families to avoid here',
     lockedBadge: 'Pro',
     spoken: '{{title}}, {{subtitle}}',
-    spokenLocked: '{{title}}, {{subtitle}}, Part of Pro',
+    spokenLocked: '{{title}}, {{subtitle}}, Pro, Locked',
   },
 } as const;

@@ -71,7 +71,7 @@ export const crops = {
     },
     timingTitle: 'From the seed packet',
     timingEditHint: 'Plantings you have already made keep their own figures.',
-    dtm: 'Days to first harvest',
+    dtm: 'Days to maturity',
     dtmHint: 'From sowing or planting outside',
     overwinteredDtmHint: 'From the last spring frost',
     harvestWindowDays: 'Days of picking',

@@ -1,7 +1,7 @@
 export const location = {
   title: 'Where is your garden?',
   changeTitle: 'Change location',
-  currentLocation: 'Now {{name}}',
+  currentLocation: 'Currently {{name}}',
   method: { label: 'How to find your garden', town: 'Town', coordinates: 'Coordinates' },
   search: {
     label: 'Town or city',

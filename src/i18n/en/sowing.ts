@@ -99,7 +99,7 @@ export const sowing = {
       dtm: 'Days to maturity',
       germDays: 'Days to germinate',
       weeksIndoors: 'Weeks indoors',
-      harvestWindowDays: 'Days of harvest',
+      harvestWindowDays: 'Days of picking',
       frost: 'Frost',
       tender: 'Killed by frost',
       hardy: 'Stands a light frost',

@@ -59,7 +59,7 @@ describe('CropPickerField', () => {
 
   it.each([
     ['Crop name', ' TOMATO ', /already a crop called Tomato/],
-    ['Days to first harvest', '400', 'Enter a number from 1 to 365.'],
+    ['Days to maturity', '400', 'Enter a number from 1 to 365.'],
   ])('refuses %s "%s" with the cause', async (label, text, expectedMessage) => {
     await renderComponent(<ControlledField initialCustomCrop={OCA} />);
 

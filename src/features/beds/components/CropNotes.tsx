@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import type { Crop } from '../../../domain/records/crop';
-import { getCropRequirements, type SowingContext } from '../../../domain/sowing/cropOutlook';
+import { getCropRequirements, type CropFit, type SowingContext } from '../../../domain/sowing/cropOutlook';
 import { MIN_GROWING_TEMPERATURE_C } from '../../../domain/sowing/monthlyTemperatures';
 import { formatDay } from '../../../shared/format/dateText';
 import { formatTemperature } from '../../../shared/format/measureText';
@@ -8,11 +7,15 @@ import { useAppState } from '../../../shared/hooks/useAppContext';
 import { ClimateLimitNotice } from '../../../shared/sowing/ClimateLimitNotice';
 import { Notice } from '../../../shared/ui/Notice';
 
-export function CropNotes({ context, crop }: { context: SowingContext; crop: Crop }) {
+export function CropNotes({ context, fit: { crop, reason } }: { context: SowingContext; fit: CropFit }) {
   const { t } = useTranslation('sowing', { keyPrefix: 'crop.notes' });
   const units = useAppState((state) => state.settings.units);
   const { schedule } = getCropRequirements(context.climate, crop, context.season);
   const { partialHarvest, warmNightsDate, windows } = schedule;
+  // The other notes are about growing the crop outside, which this limit rules out.
+  if (reason === 'coldSummer') {
+    return <ClimateLimitNotice crop={crop} schedule={schedule} />;
+  }
   return (
     <>
       {partialHarvest && (

@@ -17,14 +17,18 @@ interface OtherBedsCardProps {
 }
 
 /** Renders nothing when there is no other bed, or when the climate rules the crop out in all of them. */
-export function OtherBedsCard({ context, fit: { crop, bed, light }, onSelectBed }: OtherBedsCardProps) {
+export function OtherBedsCard({
+  context,
+  fit: { crop, bed, light, reason },
+  onSelectBed,
+}: OtherBedsCardProps) {
   const { t } = useTranslation('sowing');
   const beds = useAppState((state) => state.records.beds);
   const otherFits = useMemo(
     () => rankBedsForCrop(context, crop, beds).filter((fit) => fit.bed !== bed),
     [bed, beds, context, crop],
   );
-  if (!light || otherFits.length === 0) {
+  if (!light || reason === 'coldSummer' || otherFits.length === 0) {
     return null;
   }
   return (

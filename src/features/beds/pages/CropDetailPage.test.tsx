@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildBed } from '../../../../test/recordBuilders';
+import { buildBed, buildClimateSummary } from '../../../../test/recordBuilders';
 import { pressButton, renderPage } from '../../../../test/renderApp';
 
 const beds = [
@@ -25,7 +25,7 @@ describe('CropDetailPage', () => {
   it('marks the succession ladder as paid on the free tier', async () => {
     await renderCrop('bed', 'lettuce');
 
-    expect(screen.getByRole('button', { name: /^Succession ladder.*Part of Pro$/ })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: /^Succession ladder.*Pro, Locked$/ })).toBeOnTheScreen();
   });
 
   it.each([
@@ -36,5 +36,19 @@ describe('CropDetailPage', () => {
 
     expect(screen.getByText('About this crop')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Succession ladder/ })).toBeNull();
+  });
+
+  it('gives no outdoor advice for a crop that needs a greenhouse', async () => {
+    const climateSummaries = [buildClimateSummary({ monthlyMeanC: Array<number>(12).fill(11) })];
+
+    await renderPage(
+      'CropDetail',
+      { bedId: 'bed', cropId: 'tomato' },
+      { records: { beds, climateSummaries } },
+    );
+
+    expect(screen.getByText('Needs a greenhouse here')).toBeOnTheScreen();
+    expect(screen.queryByText('Worth waiting for warm nights')).toBeNull();
+    expect(screen.queryByText('In your other beds')).toBeNull();
   });
 });

@@ -35,7 +35,7 @@ export function CropDetailPage({ navigation, route }: PageProps<'CropDetail'>) {
           <CropVerdictCard fit={fit} />
         </EntryAnimation>
         <CropDatesCard context={context} crop={crop} />
-        <CropNotes context={context} crop={crop} />
+        <CropNotes context={context} fit={fit} />
         {canSowInSuccession(context, fit) && (
           <PaidToolLink
             feature="successionLadder"

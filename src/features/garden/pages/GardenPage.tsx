@@ -4,7 +4,7 @@ import type { Bed } from '../../../domain/records/bed';
 import { useAppState } from '../../../shared/hooks/useAppContext';
 import type { PageProps } from '../../../shared/navigation/routes';
 import { EntryAnimation } from '../../../shared/ui/EntryAnimation';
-import { Screen, ScreenList } from '../../../shared/ui/Screen';
+import { Screen, ScreenList, ScreenScrollView } from '../../../shared/ui/Screen';
 import { SectionHeading } from '../../../shared/ui/SectionHeading';
 import { Column } from '../../../shared/ui/Stack';
 import { StateCard } from '../../../shared/ui/StateCard';
@@ -28,25 +28,19 @@ export function GardenPage({ navigation }: PageProps<'Garden'>) {
   const { t } = useTranslation('garden');
   const garden = useAppState(selectGarden);
   const beds = useAppState((state) => state.records.beds);
-  const hasBeds = beds.length > 0;
   const addAction = { label: t('addBed'), onPress: () => navigation.navigate('BedEditor') };
+  const tiles = (
+    <TileGrid>
+      <TodayTile />
+      <ZoneTile />
+    </TileGrid>
+  );
 
-  return (
-    <Screen title={t('title')} subtitle={garden.name} addAction={hasBeds ? addAction : undefined}>
-      <ScreenList
-        data={beds}
-        renderItem={renderBed}
-        ListHeaderComponent={
-          <Column gap="md">
-            <TileGrid>
-              <TodayTile />
-              <ZoneTile />
-            </TileGrid>
-            {hasBeds && <SowNowCard />}
-            {hasBeds && <SectionHeading title={t('beds.title')} detail={t('beds.unit')} />}
-          </Column>
-        }
-        ListEmptyComponent={
+  if (beds.length === 0) {
+    return (
+      <Screen title={t('title')} subtitle={garden.name}>
+        <ScreenScrollView>
+          {/* Above the tiles, so that a small phone shows the button without scrolling. */}
           <EntryAnimation>
             <StateCard
               illustration={<EmptyBedDrawing />}
@@ -55,6 +49,22 @@ export function GardenPage({ navigation }: PageProps<'Garden'>) {
               action={{ ...addAction, icon: 'plus' }}
             />
           </EntryAnimation>
+          {tiles}
+        </ScreenScrollView>
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={t('title')} subtitle={garden.name} addAction={addAction}>
+      <ScreenList
+        data={beds}
+        renderItem={renderBed}
+        ListHeaderComponent={
+          <Column gap="md">
+            {tiles}
+            <SowNowCard />
+            <SectionHeading title={t('beds.title')} detail={t('beds.unit')} />
+          </Column>
         }
       />
     </Screen>
