@@ -111,3 +111,15 @@ test('closing the editor with a typed variety asks first', async ({ page }) => {
 
   await expect(page.getByRole('textbox', { name: 'Variety' })).toHaveValue('Alderman');
 });
+
+test('the editor keeps its contents while Seed lots is open', async ({ page }) => {
+  await openPlantings(page, { subscription: 'subscribed' });
+  await openNewPlanting(page, 'Pea');
+  await fillField(page, 'Variety', 'Alderman');
+
+  await pressButton(page, /^Seed lot:/);
+  await expectText(page, 'No seed lots yet');
+  await pressButton(page, 'Back');
+
+  await expect(page.getByRole('textbox', { name: 'Variety' })).toHaveValue('Alderman');
+});

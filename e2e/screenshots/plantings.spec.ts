@@ -7,8 +7,9 @@ import { defineScreenshot } from '../support/screenshots';
 const LONG_VARIETY = 'Cœur de bœuf, "rosé", saved from the allotment open day and grown on every year since';
 
 function buildSetup(today: string, variety = 'Sungold', season = 2027): PreviewSetup {
-  const getDone = (monthDay: string) => (`${season}-${monthDay}` <= today ? `${season}-${monthDay}` : null);
-  const harvestDates = ['07-26', '08-02', '08-09'].flatMap((monthDay) => getDone(monthDay) ?? []);
+  const getPastDate = (monthDay: string) =>
+    `${season}-${monthDay}` <= today ? `${season}-${monthDay}` : null;
+  const harvestDates = ['07-26', '08-02', '08-09'].flatMap((monthDay) => getPastDate(monthDay) ?? []);
   const records = {
     gardens: [GARDEN_WITH_OWN_DATES],
     plantings: [buildPlanting({ bedId: 'kitchen-bed', variety, season })],
@@ -16,12 +17,12 @@ function buildSetup(today: string, variety = 'Sungold', season = 2027): PreviewS
       buildTask({
         kind: 'startIndoors',
         plannedDate: `${season}-03-16`,
-        actualDate: getDone('03-19'),
+        actualDate: getPastDate('03-19'),
         notes: 'On the heat mat',
       }),
-      buildTask({ plannedDate: `${season}-05-07`, actualDate: getDone('05-12') }),
+      buildTask({ plannedDate: `${season}-05-07`, actualDate: getPastDate('05-12') }),
       buildTask({ kind: 'lastSow', plannedDate: `${season}-06-23` }),
-      buildTask({ kind: 'harvestStart', plannedDate: `${season}-07-31`, actualDate: getDone('07-26') }),
+      buildTask({ kind: 'harvestStart', plannedDate: `${season}-07-31`, actualDate: getPastDate('07-26') }),
     ],
     harvests: harvestDates.map((date, index) => buildHarvest({ date, quantity: 0.6 * (index + 1) })),
   };
@@ -52,6 +53,12 @@ defineScreenshot('planting-task-options', buildSetup('2027-05-09'), async (page)
   await openTomato(page);
   await pressButton(page, /^Options for Transplant/);
 });
+defineScreenshot('planting-task-superseded', buildSetup('2027-05-09'), async (page) => {
+  await openTomato(page);
+  await pressButton(page, /^Options for Transplant/);
+  await pressButton(page, 'Skip this task');
+  await pressButton(page, /^Options for First harvest/);
+});
 defineScreenshot('planting-harvest-error', buildSetup('2027-08-10'), async (page) => {
   await openTomato(page);
   await pressButton(page, 'Log a harvest');
@@ -59,6 +66,16 @@ defineScreenshot('planting-harvest-error', buildSetup('2027-08-10'), async (page
   await pressButton(page, 'Save');
 });
 
+defineScreenshot('planting-editor-empty', buildSetup('2027-03-01'), async (page) => {
+  await openBedView(page, 'Plantings');
+  await pressButton(page, 'Add a planting');
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+});
+defineScreenshot('planting-editor-error', buildSetup('2027-03-01'), async (page) => {
+  await openEditor(page);
+  await fillField(page, 'Days to maturity', '0');
+  await pressButton(page, 'Save');
+});
 defineScreenshot('planting-editor-filled', buildSetup('2027-03-01'), openEditor);
 defineScreenshot('planting-editor-late', buildSetup('2027-05-15'), async (page) => {
   await openEditor(page);

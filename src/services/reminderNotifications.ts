@@ -1,5 +1,5 @@
 import { toIsoDate, type IsoDate } from '../domain/dates/isoDate';
-import { indexById } from '../domain/records/collections';
+import { getOrCompute, indexById } from '../domain/records/collections';
 import type { Task } from '../domain/records/planting';
 import { buildReminderPlan } from '../domain/reminders/reminderPlan';
 import { i18n } from '../i18n/i18n';
@@ -32,9 +32,9 @@ export function buildReminderNotifications(
     if (task.plannedDate === date) {
       return describeTask(task);
     }
-    const line = overdueLines.get(task) ?? i18n.t('reminders:overdueLine', { task: describeTask(task) });
-    overdueLines.set(task, line);
-    return line;
+    return getOrCompute(overdueLines, task, () =>
+      i18n.t('reminders:overdueLine', { task: describeTask(task) }),
+    );
   }
 
   return buildReminderPlan({ tasks, reminderHour: hour, now, lastReminderDate }).map(

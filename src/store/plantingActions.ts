@@ -1,7 +1,7 @@
 import { buildPlantingDeletion } from '../domain/plantings/deletions';
 import type { PlantingDraft } from '../domain/plantings/plantingDraft';
 import type { PlantingPlan } from '../domain/plantings/plantingPlan';
-import { omitDuplicateDeadlines } from '../domain/plantings/sharedDeadlines';
+import { omitDuplicateDeadlines } from '../domain/plantings/duplicateDeadlines';
 import { plantingSchema, type Planting, type Task } from '../domain/records/planting';
 import type { AppContext, AppState } from './appContext';
 import { commitChanges, type Commit } from './commitChanges';

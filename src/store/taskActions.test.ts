@@ -206,7 +206,7 @@ describe('replanTasks', () => {
     return { ...setup, replanWithSafeDate };
   }
 
-  it('returns nothing while the dates that the planting uses stand', async () => {
+  it('returns nothing while the dates that the planting uses are unchanged', async () => {
     const { replanWithSafeDate } = await createReplanSetup();
 
     expect(replanWithSafeDate('05-04', '2027-06-01')).toEqual({});

@@ -68,7 +68,7 @@ function isNewTaskNeeded(stage: TaskStage, date: IsoDate, dates: TaskDates, inpu
 }
 
 /** A task that is no longer needed is dropped, unless that would lose its actual date or its notes. */
-function retireTask(task: Task): Task[] {
+function removeOrSkipTask(task: Task): Task[] {
   if (task.actualDate !== null) {
     return [task];
   }
@@ -83,7 +83,7 @@ export function planTasks(input: TaskPlanInput): Task[] {
     const date = dates[stage];
     const task = findStageTask(tasks, stage);
     if (date === null) {
-      return task ? retireTask(task) : [];
+      return task ? removeOrSkipTask(task) : [];
     }
     if (task) {
       return [{ ...moveTask(task, dates, input), kind: getTaskKind(planting, stage) }];

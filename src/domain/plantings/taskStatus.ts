@@ -1,15 +1,15 @@
 import { addDays, type IsoDate } from '../dates/isoDate';
 import { TASK_KINDS, type Planting, type Task, type TaskKind } from '../records/planting';
 
-/** How long a crop with no harvest window, such as leek, is assumed to stand in its bed once mature. */
-const STANDING_DAYS = 120;
+/** Used when `harvestWindowDays` is 0, as for leek, which stays in its bed once mature. */
+const DEFAULT_HARVEST_WINDOW_DAYS = 120;
 
 /** A harvest can run this late in a cool year, so undone tasks stay overdue for as long after its planned end. */
-const LAPSE_DELAY_DAYS = 30;
+const EXPIRY_DELAY_DAYS = 30;
 
 /**
  * `obsolete` is an undone task that no longer applies: a superseded task, a passed deadline, or any task of a
- * planting that is finished or whose harvest ended more than `LAPSE_DELAY_DAYS` ago.
+ * planting that is finished or whose harvest ended more than `EXPIRY_DELAY_DAYS` ago.
  */
 export type TaskStatus = 'done' | 'skipped' | 'obsolete' | 'overdue' | 'due' | 'upcoming';
 
@@ -110,7 +110,9 @@ export function compareTasks(first: SchedulableTask, second: SchedulableTask): n
 /** Null without a `harvestStart` task. */
 export function getHarvestEndDate(planting: Planting, plantingTasks: readonly Task[]): IsoDate | null {
   const harvestTask = plantingTasks.find((task) => task.kind === 'harvestStart');
-  return harvestTask ? addDays(getTaskDate(harvestTask), planting.harvestWindowDays || STANDING_DAYS) : null;
+  return harvestTask
+    ? addDays(getTaskDate(harvestTask), planting.harvestWindowDays || DEFAULT_HARVEST_WINDOW_DAYS)
+    : null;
 }
 
 export function getTaskStatus(
@@ -136,7 +138,7 @@ export function getTaskStatus(
     return 'upcoming';
   }
   const harvestEndDate = getHarvestEndDate(planting, plantingTasks);
-  return harvestEndDate !== null && addDays(harvestEndDate, LAPSE_DELAY_DAYS) < today
+  return harvestEndDate !== null && addDays(harvestEndDate, EXPIRY_DELAY_DAYS) < today
     ? 'obsolete'
     : 'overdue';
 }

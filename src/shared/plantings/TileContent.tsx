@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { useIsNarrowLayout } from '../hooks/useIsNarrowLayout';
 import { AppText, type Tone } from '../ui/AppText';
 import { Column, Row } from '../ui/Stack';
-
-/** Below this width, measured at 100% text, the status goes under the title instead of beside it. */
-const MIN_TWO_COLUMN_WIDTH = 360;
 
 export interface TileContentProps {
   leading: ReactNode;
@@ -32,8 +30,7 @@ export function TileContent(props: TileContentProps) {
     statusTone = 'secondary',
     trailing,
   } = props;
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_TWO_COLUMN_WIDTH;
+  const isStacked = useIsNarrowLayout();
   const align = isStacked ? undefined : 'right';
   const status = (
     <>

@@ -39,7 +39,7 @@ export function TaskSheet({ task, title, canOpenPlanting, onClose }: TaskSheetPr
   const actualDateBounds = getActualDateBounds(task, plantingTasks, today);
   const plannedDateBounds = getPlannedDateBounds(task, plantingTasks, today);
 
-  async function closeOnceSaved(isSaved: Promise<boolean>) {
+  async function closeAfterSave(isSaved: Promise<boolean>) {
     if (await isSaved) {
       onClose();
     }
@@ -69,13 +69,17 @@ export function TaskSheet({ task, title, canOpenPlanting, onClose }: TaskSheetPr
         />
       )}
       {!isDone && isWithinBounds(today, actualDateBounds) && (
-        <Button icon="check" label={t('sheet.complete')} onPress={() => closeOnceSaved(actions.complete())} />
+        <Button
+          icon="check"
+          label={t('sheet.complete')}
+          onPress={() => closeAfterSave(actions.completeTask())}
+        />
       )}
       <DateField
         label={t('sheet.actualDate')}
         placeholder={t('sheet.actualDatePlaceholder')}
         value={task.actualDate}
-        onChange={(date) => closeOnceSaved(actions.completeOn(date))}
+        onChange={(date) => closeAfterSave(actions.completeTaskOn(date))}
         {...actualDateBounds}
       />
       {!isDone && plannedDateBounds && (
@@ -84,7 +88,7 @@ export function TaskSheet({ task, title, canOpenPlanting, onClose }: TaskSheetPr
           hint={t('sheet.plannedDateHint')}
           placeholder={t('sheet.plannedDatePlaceholder')}
           value={task.plannedDate < today ? null : task.plannedDate}
-          onChange={(date) => closeOnceSaved(actions.reschedule(date))}
+          onChange={(date) => closeAfterSave(actions.rescheduleTask(date))}
           {...plannedDateBounds}
         />
       )}
@@ -95,7 +99,7 @@ export function TaskSheet({ task, title, canOpenPlanting, onClose }: TaskSheetPr
             accent="orange"
             title={t('sheet.skip')}
             trailing={null}
-            onPress={() => closeOnceSaved(actions.skip())}
+            onPress={() => closeAfterSave(actions.skipTask())}
           />
         ) : (
           <ListRow
@@ -103,7 +107,7 @@ export function TaskSheet({ task, title, canOpenPlanting, onClose }: TaskSheetPr
             accent="orange"
             title={t('sheet.reopen')}
             trailing={null}
-            onPress={() => closeOnceSaved(actions.reopen())}
+            onPress={() => closeAfterSave(actions.reopenTask())}
           />
         )}
         <ListRow

@@ -81,7 +81,7 @@ function LoadedTaskTile({ task, isOnPlantingPage, details }: TaskTileProps & { d
   /** When a later stage was done before today, the sheet asks for an earlier actual date. */
   function completeOrAskForDate() {
     const bounds = getActualDateBounds(task, selectPlantingTasks(store.getState(), task.plantingId), today);
-    return isWithinBounds(today, bounds) ? actions.complete() : setIsSheetOpen(true);
+    return isWithinBounds(today, bounds) ? actions.completeTask() : setIsSheetOpen(true);
   }
 
   return (
@@ -90,7 +90,7 @@ function LoadedTaskTile({ task, isOnPlantingPage, details }: TaskTileProps & { d
         role="checkbox"
         aria-checked={isDone}
         label={[title, bed.name, statusText, plannedText, task.notes].filter(Boolean).join(', ')}
-        onPress={isDone ? actions.reopen : completeOrAskForDate}
+        onPress={isDone ? actions.reopenTask : completeOrAskForDate}
         style={styles.checkbox}
       >
         <TileContent

@@ -10,18 +10,19 @@ export function useTaskActions(task: Task, title: string) {
   const { t } = useTranslation('tasks');
   const runUndoable = useUndoableAction();
   return {
-    complete: () => runUndoable((context) => completeTask(context, task), t('messages.completed', { title })),
-    completeOn: (date: IsoDate) =>
+    completeTask: () =>
+      runUndoable((context) => completeTask(context, task), t('messages.completed', { title })),
+    completeTaskOn: (date: IsoDate) =>
       runUndoable(
         (context) => completeTask(context, task, date),
         t('messages.dated', { date: formatFullDate(date) }),
       ),
-    reschedule: (date: IsoDate) =>
+    rescheduleTask: (date: IsoDate) =>
       runUndoable(
         (context) => rescheduleTask(context, task, date),
         t('messages.rescheduled', { date: formatFullDate(date) }),
       ),
-    skip: () => runUndoable((context) => skipTask(context, task), t('messages.skipped', { title })),
-    reopen: () => runUndoable((context) => reopenTask(context, task), t('messages.reopened', { title })),
+    skipTask: () => runUndoable((context) => skipTask(context, task), t('messages.skipped', { title })),
+    reopenTask: () => runUndoable((context) => reopenTask(context, task), t('messages.reopened', { title })),
   };
 }

@@ -21,7 +21,7 @@ export function CropField({ form, params }: { form: PlantingForm; params: Planti
         ...buildCropValues(crop),
         start: keepsStart ? values.start : selectDefaultStartMethod(store.getState(), crop),
         seedLotId: isSameCrop ? values.seedLotId : null,
-        // Another crop has other windows, so a new planting's season is chosen afresh.
+        // Another crop has other windows, so a new planting's season is resolved again.
         season: isSameCrop || params.plantingId ? values.season : null,
       },
       { keepDefaultValues: true },

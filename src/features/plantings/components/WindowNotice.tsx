@@ -67,7 +67,7 @@ export function WindowNotice({ form, crop, plan }: WindowNoticeProps) {
       </Notice>
     ) : null;
   }
-  // A planting that is already in hand needs no advice about when to start it.
+  // A started planting needs no advice about when to start it.
   if (isStarted && windowFit.type !== 'partial') {
     return null;
   }

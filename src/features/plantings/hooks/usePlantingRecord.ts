@@ -9,14 +9,14 @@ import {
   selectPlantingTasks,
 } from '../../../store/plantingSelectors';
 
-/** A planting with its tasks in working order and its harvests, latest first. */
+/** A planting with its tasks in stage order and its harvests, latest first. */
 export function usePlantingRecord(plantingId: string) {
   const details = useAppState(useShallow((state) => selectPlantingDetails(state, plantingId)));
   const storedTasks = useAppState((state) => selectPlantingTasks(state, plantingId));
   const storedHarvests = useAppState((state) => selectHarvestsByPlantingId(state).get(plantingId));
   const outdoorDate = storedTasks.find(isDoneOutdoorTask)?.actualDate ?? undefined;
 
-  // The deadline for going outside is of no interest once the planting is outside.
+  // An undone deadline is hidden once the outdoor task is done.
   const tasks = storedTasks
     .filter((task) => !(isDeadlineTask(task) && task.actualDate === null && outdoorDate))
     .sort((first, second) => TASK_KINDS.indexOf(first.kind) - TASK_KINDS.indexOf(second.kind));

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { CropIllustration } from '../../../shared/crops/CropIllustration';
-import { useIsLargeText } from '../../../shared/hooks/useIsLargeText';
+import { useIsNarrowLayout } from '../../../shared/hooks/useIsNarrowLayout';
 import { ListRow } from '../../../shared/ui/ListRow';
 import { Column, Row } from '../../../shared/ui/Stack';
 
@@ -10,12 +10,12 @@ interface CropHeadingProps {
   cropId: string;
   title: string;
   subtitle: string;
-  /** Moves below the title when the text is large. */
+  /** Moves below the title in a narrow layout. */
   trailing?: ReactNode;
 }
 
 export function CropHeading({ cropId, title, subtitle, trailing }: CropHeadingProps) {
-  const isStacked = useIsLargeText();
+  const isStacked = useIsNarrowLayout();
   return (
     <Column gap="sm">
       <ListRow

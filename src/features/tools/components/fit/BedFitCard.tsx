@@ -6,8 +6,9 @@ import { LIGHT_ACCENTS } from '../../../../shared/theme/accents';
 import { AppText } from '../../../../shared/ui/AppText';
 import { Badge } from '../../../../shared/ui/Badge';
 import { Card } from '../../../../shared/ui/Card';
-import { Column, Row } from '../../../../shared/ui/Stack';
+import { Column } from '../../../../shared/ui/Stack';
 import { formatPeriodMonths } from '../../toolText';
+import { BedHeading } from '../BedHeading';
 import { ValueBar } from '../ValueBar';
 import { MonthCells } from './MonthCells';
 import { FIT_APPEARANCES } from './verdictAppearances';
@@ -28,12 +29,10 @@ export function BedFitCard({ fit, fitCheck: { period, openSkyFit }, tagRating }:
   });
   return (
     <Card>
-      <Row isSpread isWrapping>
-        <AppText variant="title" role="heading">
-          {bed.name}
-        </AppText>
-        <Badge label={t(`fit.verdicts.${verdict}`)} {...FIT_APPEARANCES[verdict]} />
-      </Row>
+      <BedHeading
+        name={bed.name}
+        badge={<Badge label={t(`fit.verdicts.${verdict}`)} {...FIT_APPEARANCES[verdict]} />}
+      />
       <Column gap="xs">
         <ValueBar
           label={t('fit.hoursLabel', { months: formatPeriodMonths(period) })}

@@ -14,6 +14,7 @@ import { Column, Row } from '../../../../shared/ui/Stack';
 import { selectCurrentSeason } from '../../../../store/gardenSelectors';
 import type { RotationRow } from '../../../../store/toolSelectors';
 import { useRecordText } from '../../hooks/useRecordText';
+import { BedHeading } from '../BedHeading';
 import { SeasonCells } from './SeasonCells';
 
 function AvoidedFamilyRow({ family, cropId, clearSeason }: AvoidedFamily) {
@@ -45,16 +46,16 @@ export const BedRotationCard = memo(function BedRotationCard({ row }: { row: Rot
 
   return (
     <Card>
-      <Row isSpread isWrapping>
-        <AppText variant="title" role="heading">
-          {bed.name}
-        </AppText>
-        <Badge
-          label={t('rotation.repeatCount', { count: conflictTexts.length })}
-          accent={hasConflicts ? 'orange' : 'green'}
-          icon={hasConflicts ? 'alert-outline' : 'check-circle-outline'}
-        />
-      </Row>
+      <BedHeading
+        name={bed.name}
+        badge={
+          <Badge
+            label={t('rotation.repeatCount', { count: conflictTexts.length })}
+            accent={hasConflicts ? 'orange' : 'green'}
+            icon={hasConflicts ? 'alert-outline' : 'check-circle-outline'}
+          />
+        }
+      />
       <SeasonCells cells={cells} currentSeason={currentSeason} />
       {hasConflicts && <Notice kind="warning" message={conflictTexts.join('\n')} />}
       <Column gap="xs">
