@@ -35,7 +35,12 @@ export const tasks = {
     plannedDate: 'Reschedule to',
     plannedDatePlaceholder: 'Choose a new day',
     plannedDateHint: 'A day you choose stays put when your frost dates change.',
-    superseded: 'No longer due, because a later task is done or it never went outside.',
+    superseded: {
+      indoor: 'No longer due, because a later task is done.',
+      outdoor: 'No longer due, because the first harvest is done.',
+      deadline: 'No longer due, because there is nothing left to go outside.',
+      harvest: 'No longer due, because you skipped sowing or planting it outside.',
+    },
     noPlannedDate: 'To reschedule this, first move the later task that you rescheduled.',
     skip: 'Skip this task',
     reopen: 'Put back on my list',

@@ -6,7 +6,7 @@ import {
   getPlannedDateBounds,
   isWithinBounds,
 } from '../../domain/plantings/taskDateBounds';
-import { isPendingTask, isSupersededTask } from '../../domain/plantings/taskStatus';
+import { getTaskStage, isPendingTask, isSupersededTask } from '../../domain/plantings/taskStatus';
 import type { Task } from '../../domain/records/planting';
 import { selectPlantingTasks } from '../../store/plantingSelectors';
 import { saveTaskNotes } from '../../store/taskActions';
@@ -65,7 +65,11 @@ export function TaskSheet({ task, title, canOpenPlanting, onClose }: TaskSheetPr
     <Sheet title={title} subtitle={formatPlannedDate(task, today)} onClose={onClose}>
       {!isDone && !plannedDateBounds && (
         <Notice
-          message={t(isSupersededTask(task, plantingTasks) ? 'sheet.superseded' : 'sheet.noPlannedDate')}
+          message={t(
+            isSupersededTask(task, plantingTasks)
+              ? `sheet.superseded.${getTaskStage(task)}`
+              : 'sheet.noPlannedDate',
+          )}
         />
       )}
       {!isDone && isWithinBounds(today, actualDateBounds) && (
