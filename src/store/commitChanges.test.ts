@@ -80,6 +80,17 @@ describe('commitChanges', () => {
     expect(context.store.getState().records.beds[0].widthM).toBe(3);
   });
 
+  it('rejects an undo that would erase a later edit', async () => {
+    const context = await createTestContext({ records: { beds: [buildBed()] } });
+    const renameBed = (name) => commitChanges(context, () => ({ saved: { beds: [buildBed({ name })] } }));
+    const commit = await renameBed('First');
+    await renameBed('Second');
+
+    await expect(commit.undoChanges()).rejects.toThrow('changed after');
+
+    expect(context.store.getState().records.beds[0].name).toBe('Second');
+  });
+
   it('restores the earlier records on undo', async () => {
     const context = await createTestContext({ records: plantedBed });
     const earlierRecords = context.store.getState().records;

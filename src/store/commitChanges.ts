@@ -5,7 +5,7 @@ import type { AppContext, AppState } from './appContext';
 
 export interface Commit {
   changes: RecordChanges;
-  /** Reverts `changes` in a transaction of its own. */
+  /** Reverts `changes` in a transaction of its own. Rejects when one of its records has changed since. */
   undoChanges(): Promise<Commit>;
 }
 
@@ -21,8 +21,10 @@ export function commitChanges(
     await writeDiffs(context.services.database, diffs);
     context.store.setState({ records: applyDiffs(state.records, diffs) });
 
-    const undo = buildUndoChanges(diffs);
-    return { changes, undoChanges: () => commitChanges(context, () => undo) };
+    return {
+      changes,
+      undoChanges: () => commitChanges(context, ({ records }) => buildUndoChanges(records, diffs)),
+    };
   });
 }
 

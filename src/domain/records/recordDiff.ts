@@ -49,7 +49,22 @@ export function applyDiffs(records: Records, diffs: TableDiff[]): Records {
   return { ...records, ...collectTables(diffs, (diff) => diff.nextRecords) };
 }
 
-export function buildUndoChanges(diffs: TableDiff[]): RecordChanges {
+function hasSameValues(record: StoredRecord, other: StoredRecord | undefined): boolean {
+  const fieldNames = Object.keys(record);
+  return JSON.stringify(record, fieldNames) === JSON.stringify(other, fieldNames);
+}
+
+/** Throws when a record that `diffs` saved has changed since, because an undo would erase that change. */
+export function buildUndoChanges(records: Records, diffs: TableDiff[]): RecordChanges {
+  for (const { tableName, inserted, updated } of diffs) {
+    const recordsById = indexById<StoredRecord>(records[tableName]);
+    const changedRecord = [...inserted, ...updated].find(
+      (record) => !hasSameValues(record, recordsById.get(record.id)),
+    );
+    if (changedRecord) {
+      throw new Error(`Record ${changedRecord.id} of ${tableName} changed after the commit to undo`);
+    }
+  }
   return {
     saved: collectTables(diffs, (diff) => [...diff.replaced, ...diff.deleted]),
     deleted: collectTables(diffs, (diff) => diff.inserted),
