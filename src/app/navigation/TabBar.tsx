@@ -1,8 +1,8 @@
-import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
-import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { getTabBarHeight } from '../../shared/navigation/tabBarHeight';
 import { fontScaleLimits, radii, sizes, spacing } from '../../shared/theme/metrics';
 import { createStyles, useTheme } from '../../shared/theme/theme';
 import { AppText } from '../../shared/ui/AppText';
@@ -17,7 +17,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const styles = useStyles();
-  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
 
   const focusedPageName = getFocusedRouteNameFromRoute(state.routes[state.index]);
   if (focusedPageName && MODAL_PAGE_NAMES.has(focusedPageName)) {
@@ -34,10 +33,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   }
 
   return (
-    <View
-      style={[styles.bar, { paddingBottom: Math.max(insets.bottom, spacing.sm) }]}
-      onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
-    >
+    <View style={[styles.bar, { height: getTabBarHeight(insets.bottom) }]}>
       <GradientFill colors={colors.barGradient} />
       <View role="tablist" style={styles.tabs}>
         <SlidingPill selectedIndex={state.index} itemCount={TABS.length} style={styles.pill} />
@@ -86,5 +82,5 @@ const useStyles = createStyles(({ colors }) => ({
   },
   tabs: { flexDirection: 'row' },
   pill: { borderRadius: radii.tile, backgroundColor: colors.control },
-  tab: { flex: 1, alignItems: 'center', gap: spacing.xxs, paddingVertical: spacing.sm },
+  tab: { flex: 1, alignItems: 'center', gap: spacing.xxs, justifyContent: 'center', height: sizes.tab },
 }));

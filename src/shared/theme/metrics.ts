@@ -12,6 +12,7 @@ export const sizes = {
   iconLarge: 26,
   iconDisc: 40,
   addButton: 56,
+  tab: 60,
   maxContentWidth: 568,
 };
 

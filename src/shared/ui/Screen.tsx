@@ -18,6 +18,7 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { getTabBarHeight } from '../navigation/tabBarHeight';
 import { radii, sizes, spacing } from '../theme/metrics';
 import { createStyles } from '../theme/theme';
 import { Icon } from './Icon';
@@ -49,7 +50,8 @@ export function Screen({ addAction, children, ...headerProps }: ScreenProps) {
   const styles = useStyles();
   const isBodyMounted = useIsBodyMounted();
   const insets = useSafeAreaInsets();
-  const bottomBarHeight = useContext(BottomTabBarHeightContext) ?? insets.bottom;
+  const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomBarHeight = isInTab ? getTabBarHeight(insets.bottom) : insets.bottom;
   const coveredHeight = bottomBarHeight + (addAction ? sizes.addButton + spacing.sm : 0);
 
   return (
