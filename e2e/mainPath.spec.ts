@@ -38,7 +38,7 @@ test('a typed town leads to a bed, a sowing and a journal entry, which survive a
 
   await expect(page.getByRole('button', { name: /^Top bed, Full sun.*1 planting/ })).toBeVisible();
   await selectTab(page, 'Journal');
-  await expect(page.getByRole('button', { name: 'Started indoors, Tomato, Top bed' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Tomato, Top bed, Started indoors' })).toBeVisible();
 });
 
 test('the developer panel loads a sample into the phone frame', async ({ page }) => {

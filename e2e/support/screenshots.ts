@@ -1,10 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 import axe from 'axe-core';
 import { openPreview, setPreviewOptions, test, type PreviewSetup } from './preview';
+import { waitForStablePage } from './stablePage';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
-/** The safe area and the charts are measured again after a resize, and no event marks the end. */
-const RELAYOUT_DELAY_MS = 300;
 const PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 568 };
 /** Shows a scrolling page whole. */
@@ -26,7 +25,7 @@ async function applyVariant(page: Page, variantName: string) {
   await page.emulateMedia({ colorScheme });
   await page.setViewportSize(viewport);
   await setPreviewOptions(page, { textScale });
-  await page.waitForTimeout(RELAYOUT_DELAY_MS);
+  await waitForStablePage(page);
   await page.evaluate(() => document.fonts.ready);
 }
 

@@ -48,7 +48,7 @@ export function addMonths(date: IsoDate, monthCount: number): IsoDate {
 }
 
 export function getMonthBounds(date: IsoDate): { startDate: IsoDate; endDate: IsoDate } {
-  return { startDate: `${date.slice(0, 7)}-01`, endDate: toIsoDate(lastDayOfMonth(parseIsoDate(date))) };
+  return { startDate: `${getYearMonth(date)}-01`, endDate: toIsoDate(lastDayOfMonth(parseIsoDate(date))) };
 }
 
 /** The result is negative when `endDate` is before `startDate`. */
@@ -66,6 +66,11 @@ export function getEarlierDate(first: IsoDate, second: IsoDate): IsoDate {
 
 export function getYear(date: IsoDate): number {
   return Number(date.slice(0, 4));
+}
+
+/** Returns `YYYY-MM`. */
+export function getYearMonth(date: IsoDate): string {
+  return date.slice(0, 7);
 }
 
 /** Returns 0 for January to 11 for December. */

@@ -1,14 +1,10 @@
-import { addDays, getMonthBounds, type IsoDate } from '../dates/isoDate';
+import { addDays, getMonthBounds, getYearMonth, type IsoDate } from '../dates/isoDate';
 import type { Settings } from '../settings/settings';
 
 export const FREE_IDENTIFICATIONS_PER_MONTH = 10;
 
 type IdentificationUsage = Pick<Settings, 'idMonth' | 'idCount'>;
 type AllowanceSettings = IdentificationUsage & Pick<Settings, 'isPro'>;
-
-function getYearMonth(date: IsoDate): string {
-  return date.slice(0, 'YYYY-MM'.length);
-}
 
 function getUsedCount({ idMonth, idCount }: IdentificationUsage, today: IsoDate): number {
   return idMonth === getYearMonth(today) ? idCount : 0;

@@ -6,6 +6,7 @@ import { createEditDraft } from '../plantings/plantingDraft';
 import { hasStarted, planPlanting, type PlantingPlan } from '../plantings/plantingPlan';
 import { replanTasks } from '../plantings/replanTasks';
 import { isMovableTask } from '../plantings/taskDates';
+import { getTaskStatus, isOpenStatus } from '../plantings/taskStatus';
 import { groupBy, indexById } from '../records/collections';
 import type { ClimateSummary, Garden } from '../records/garden';
 import type { Task } from '../records/planting';
@@ -23,12 +24,15 @@ export interface Relocation extends RelocationChoices {
   climateSummary: ClimateSummary;
 }
 
-/** Returns the undone tasks whose dates follow the frost dates. */
-export function listMovableTasks({ tasks, plantings }: Pick<Records, 'tasks' | 'plantings'>): Task[] {
-  const finishedIds = new Set(
-    plantings.filter((planting) => planting.finishedDate !== null).map(({ id }) => id),
-  );
-  return tasks.filter((task) => isMovableTask(task) && !finishedIds.has(task.plantingId));
+/** Returns the open tasks whose dates follow the frost dates. */
+export function listMovableTasks({ tasks, plantings }: Records, today: IsoDate): Task[] {
+  const tasksByPlantingId = groupBy(tasks, (task) => task.plantingId);
+  return plantings.flatMap((planting) => {
+    const plantingTasks = tasksByPlantingId.get(planting.id) ?? [];
+    return plantingTasks.filter(
+      (task) => isMovableTask(task) && isOpenStatus(getTaskStatus(task, planting, plantingTasks, today)),
+    );
+  });
 }
 
 /** A season of the other hemisphere covers other months, so a planting not yet started takes its next window. */
@@ -81,7 +85,7 @@ export function buildRelocationChanges(
   // Without `isRescheduled`, the next change of frost dates would move the tasks after all.
   const taskChanges = shouldMoveTasks
     ? buildTaskMoves({ ...records, ...relocated, frostLogs }, isHemisphereChanged, today)
-    : { tasks: listMovableTasks(records).map((task) => ({ ...task, isRescheduled: true })) };
+    : { tasks: listMovableTasks(records, today).map((task) => ({ ...task, isRescheduled: true })) };
 
   return {
     saved: { ...relocated, frostLogs, ...taskChanges },

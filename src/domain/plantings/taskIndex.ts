@@ -1,8 +1,8 @@
-import type { IsoDate } from '../dates/isoDate';
+import { getYearMonth, type IsoDate } from '../dates/isoDate';
 import { getOrCompute, groupBy, insertSorted } from '../records/collections';
 import type { Task } from '../records/planting';
 import { findUpdatedIndexes } from '../records/rowUpdates';
-import { compareTasks, getTaskDate, isDeadlineTask, isDoneOutdoorTask, isPendingTask } from './taskStatus';
+import { compareTasks, getTaskDate, isPendingTask, isSupersededTask } from './taskStatus';
 
 /** Each patch copies its groups, so a rebuild is faster for a bulk change such as new frost dates. */
 const MAX_PATCHED_TASK_COUNT = 32;
@@ -22,12 +22,11 @@ export interface TaskIndex {
   tasksByPlantingId: LayeredTaskGroups;
   /** Keyed by the `YYYY-MM` of `getTaskDate`. */
   tasksByMonth: TaskGroups;
-  /** The pending tasks, except the deadlines that were met, in `compareTasks` order. */
+  /** The pending tasks, except the superseded ones, in `compareTasks` order. */
   outstandingTasks: readonly Task[];
 }
 
-const getMonthKey = (date: IsoDate) => date.slice(0, 'YYYY-MM'.length);
-const getTaskMonthKey = (task: Task) => getMonthKey(getTaskDate(task));
+const getTaskMonth = (task: Task) => getYearMonth(getTaskDate(task));
 const getPlantingId = (task: Task) => task.plantingId;
 
 function layerGroups(builtGroups: TaskGroups, patchedGroups: TaskGroups): LayeredTaskGroups {
@@ -35,10 +34,7 @@ function layerGroups(builtGroups: TaskGroups, patchedGroups: TaskGroups): Layere
 }
 
 function isOutstandingTask(task: Task, tasksByPlantingId: TaskLookup): boolean {
-  return (
-    isPendingTask(task) &&
-    !(isDeadlineTask(task) && tasksByPlantingId.get(task.plantingId)?.some(isDoneOutdoorTask))
-  );
+  return isPendingTask(task) && !isSupersededTask(task, tasksByPlantingId.get(task.plantingId) ?? []);
 }
 
 export function buildTaskIndex(tasks: readonly Task[]): TaskIndex {
@@ -46,7 +42,7 @@ export function buildTaskIndex(tasks: readonly Task[]): TaskIndex {
   return {
     tasks,
     tasksByPlantingId: layerGroups(tasksByPlantingId, new Map()),
-    tasksByMonth: groupBy(tasks, getTaskMonthKey),
+    tasksByMonth: groupBy(tasks, getTaskMonth),
     outstandingTasks: tasks.filter((task) => isOutstandingTask(task, tasksByPlantingId)).sort(compareTasks),
   };
 }
@@ -96,7 +92,7 @@ export function updateTaskIndex(previous: TaskIndex, tasks: readonly Task[]): Ta
   }
   const replacements = updatedIndexes.map((index): [Task, Task] => [previous.tasks[index], tasks[index]]);
   const plantingGroups = regroupTasks(previous.tasksByPlantingId, getPlantingId, replacements);
-  const monthGroups = regroupTasks(previous.tasksByMonth, getTaskMonthKey, replacements);
+  const monthGroups = regroupTasks(previous.tasksByMonth, getTaskMonth, replacements);
   const { builtGroups, patchedGroups } = previous.tasksByPlantingId;
   return {
     tasks,
@@ -108,7 +104,7 @@ export function updateTaskIndex(previous: TaskIndex, tasks: readonly Task[]): Ta
 
 /** Returns, in no particular order, the tasks whose `getTaskDate` is in the inclusive range. */
 export function listTasksBetween({ tasksByMonth }: TaskIndex, startDate: IsoDate, endDate: IsoDate): Task[] {
-  const [startMonth, endMonth] = [getMonthKey(startDate), getMonthKey(endDate)];
+  const [startMonth, endMonth] = [getYearMonth(startDate), getYearMonth(endDate)];
   return [...tasksByMonth.keys()]
     .filter((month) => month >= startMonth && month <= endMonth)
     .flatMap((month) => tasksByMonth.get(month) ?? [])

@@ -11,8 +11,6 @@ import {
   type SunPath,
 } from './solarPosition';
 
-export { toEpochDay } from '../dates/isoDate';
-
 export const HALF_DAY_MINUTES = MINUTES_PER_DAY / 2;
 
 export interface SolarDay {

@@ -9,6 +9,7 @@ export const journal = {
   note: 'Note',
   photoCount_one: '1 photo',
   photoCount_other: '{{count}} photos',
+  plantedOut: 'Planted out',
   harvested: 'Harvested',
   frost: { spring: 'Spring frost', autumn: 'Autumn frost' },
   doneKinds: {

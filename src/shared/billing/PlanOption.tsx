@@ -3,7 +3,7 @@ import { radii, spacing } from '../theme/metrics';
 import { createStyles } from '../theme/theme';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
-import { Row } from '../ui/Stack';
+import { Column, Row } from '../ui/Stack';
 import { Touchable } from '../ui/Touchable';
 import { formatInterval, formatPlanName, formatPlanSummary, formatTrialLength } from './planText';
 
@@ -31,12 +31,12 @@ export function PlanOption({ product, isSelected, onSelect }: PlanOptionProps) {
           tone={isSelected ? 'green' : 'secondary'}
         />
       </Row>
-      <Row isWrapping gap="xs" style={styles.price}>
+      <Column>
         <AppText variant="figure">{product.displayPrice}</AppText>
         <AppText variant="caption" tone="secondary">
           {formatInterval(product.period)}
         </AppText>
-      </Row>
+      </Column>
       {product.trialPeriod && (
         <AppText variant="label" tone="green">
           {formatTrialLength(product.trialPeriod)}
@@ -56,5 +56,4 @@ const useStyles = createStyles(({ colors }) => ({
     borderColor: colors.border,
   },
   selected: { borderColor: colors.accents.green.fill, backgroundColor: colors.accents.green.tint },
-  price: { alignItems: 'baseline' },
 }));

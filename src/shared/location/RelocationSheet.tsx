@@ -18,7 +18,7 @@ export function RelocationSheet({ candidate, onClose }: CandidateProps) {
   const navigation = useNavigation();
   const { showMessage } = useSnackbar();
   const garden = useAppState(selectGarden);
-  const taskCount = useAppState((state) => listMovableTasks(state.records).length);
+  const taskCount = useAppState((state) => listMovableTasks(state.records, state.today).length);
   const frostLogCount = useAppState((state) => state.records.frostLogs.length);
   const { location } = candidate;
   const [shouldMoveTasks, setShouldMoveTasks] = useState(true);

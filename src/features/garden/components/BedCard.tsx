@@ -32,7 +32,7 @@ export const BedCard = memo(function BedCard({ bed }: { bed: Bed }) {
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
   const isCompact = useWindowDimensions().width <= COMPACT_MAX_WINDOW_WIDTH || isLargeText;
-  const obstacles = useAppState((state) => selectBedObstacles(state, bed.id));
+  const obstacles = useAppState(useShallow((state) => selectBedObstacles(state, bed.id)));
   const cropIds = useAppState(
     useShallow((state) => selectBedPlantings(state, bed.id).current.map((planting) => planting.cropId)),
   );

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import type { FrostLog } from '../../../domain/records/garden';
 import type { Harvest, Task } from '../../../domain/records/planting';
+import { isGrownFromSeed } from '../../../domain/sowing/sowingOpportunity';
 import { CropIllustration } from '../../../shared/crops/CropIllustration';
 import { useAppState } from '../../../shared/hooks/useAppContext';
 import { formatHarvestAmount } from '../../../shared/plantings/harvestText';
@@ -27,7 +28,7 @@ interface EventTileProps extends Omit<TileContentProps, 'trailing'> {
 }
 
 function EventTile({ accent, notes, onPress, ...content }: EventTileProps) {
-  const label = [content.overline, content.title, content.subtitle, content.statusText, notes]
+  const label = [content.title, content.subtitle, content.overline, content.statusText, notes]
     .filter(Boolean)
     .join(', ');
   return (
@@ -70,7 +71,11 @@ export function DoneTaskTile({ task }: { task: Task }) {
       <EventTile
         {...buildPlantingHeading(details)}
         accent={TASK_ACCENTS[task.kind]}
-        overline={t(`doneKinds.${task.kind}`)}
+        overline={
+          task.kind === 'directSow' && !isGrownFromSeed(details.planting)
+            ? t('plantedOut')
+            : t(`doneKinds.${task.kind}`)
+        }
         notes={task.notes}
         onPress={() => setIsSheetOpen(true)}
       />

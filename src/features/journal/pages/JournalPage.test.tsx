@@ -27,11 +27,11 @@ const records = {
 const renderJournal = (options = {}) =>
   renderPage('Journal', undefined, { today: '2027-08-10', records, ...options });
 
+const ITEM_KIND = /\b(Note|Harvested|Transplanted|First harvest|Last safe sow|Spring frost)(?=,|$)/;
+
 function listItemKinds() {
-  const items = screen.queryAllByRole('button', {
-    name: /^(Note|Harvested|Transplanted|First harvest|Last safe sow|Spring frost),/,
-  });
-  return items.map((item) => item.props.accessibilityLabel.split(',')[0]);
+  const items = screen.queryAllByRole('button', { name: ITEM_KIND });
+  return items.map((item) => ITEM_KIND.exec(item.props.accessibilityLabel)[1]);
 }
 
 describe('JournalPage', () => {

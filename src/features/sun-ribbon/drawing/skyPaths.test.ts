@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { buildBed } from '../../../../test/recordBuilders';
 import { coordinatesArbitrary } from '../../../../test/sunArbitraries';
 import { buildBedScene } from '../../../domain/sun/bedScene';
-import { computeSolarDay, toEpochDay } from '../../../domain/sun/solarDay';
+import { toEpochDay } from '../../../domain/dates/isoDate';
+import { computeSolarDay } from '../../../domain/sun/solarDay';
 import { buildDayArcPaths, buildSolsticeBandPaths } from './skyPaths';
 
 const openScene = buildBedScene(buildBed(), []);

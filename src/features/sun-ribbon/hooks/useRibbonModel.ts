@@ -1,10 +1,9 @@
 import { useMemo } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
-import { countDaysBetween, getYear, type IsoDate } from '../../../domain/dates/isoDate';
+import { countDaysBetween, getYear, toEpochDay, type IsoDate } from '../../../domain/dates/isoDate';
 import type { Bed, ObstacleShape } from '../../../domain/records/bed';
 import type { Garden } from '../../../domain/records/garden';
 import { buildBedScene, type BedScene } from '../../../domain/sun/bedScene';
-import { toEpochDay } from '../../../domain/sun/solarDay';
 import { selectGarden } from '../../../store/gardenSelectors';
 import { useAppState } from '../../../shared/hooks/useAppContext';
 

@@ -1,0 +1,19 @@
+import type { Page } from '@playwright/test';
+
+/** Longer than the delay of a list's next batch and of the reminder refill. */
+const QUIET_PERIOD_MS = 350;
+
+/** Runs in the page. It resolves when no element has been added or removed for `quietPeriodMs`. */
+function waitUntilQuiet(quietPeriodMs: number): Promise<void> {
+  return new Promise((resolve) => {
+    let timer = setTimeout(resolve, quietPeriodMs);
+    new MutationObserver(() => {
+      clearTimeout(timer);
+      timer = setTimeout(resolve, quietPeriodMs);
+    }).observe(document.body, { childList: true, subtree: true });
+  });
+}
+
+export function waitForStablePage(page: Page): Promise<void> {
+  return page.evaluate(waitUntilQuiet, QUIET_PERIOD_MS);
+}
