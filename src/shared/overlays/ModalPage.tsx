@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsAfterFirstRender } from '../hooks/useIsAfterFirstRender';
 import { spacing } from '../theme/metrics';
 import { createStyles } from '../theme/theme';
 import { ScreenBackground } from '../ui/ScreenBackground';
 import { ModalFrame, type ModalFrameProps } from './ModalFrame';
 
-/** The modal frame as a whole page, for the routes that hide the tab bar. */
-export function ModalPage(frameProps: Omit<ModalFrameProps, 'onClose' | 'isFullHeight'>) {
+/** The modal frame as a whole page, for the routes that hide the tab bar. Like `Screen`, it draws its body second. */
+export function ModalPage({ children, ...frameProps }: Omit<ModalFrameProps, 'onClose' | 'isFullHeight'>) {
   const styles = useStyles();
+  const isBodyMounted = useIsAfterFirstRender();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
   return (
@@ -19,7 +21,9 @@ export function ModalPage(frameProps: Omit<ModalFrameProps, 'onClose' | 'isFullH
       style={[styles.page, { paddingTop: insets.top + spacing.xs }]}
     >
       <ScreenBackground />
-      <ModalFrame isFullHeight onClose={navigation.goBack} {...frameProps} />
+      <ModalFrame isFullHeight onClose={navigation.goBack} {...frameProps}>
+        {isBodyMounted && children}
+      </ModalFrame>
     </KeyboardAvoidingView>
   );
 }

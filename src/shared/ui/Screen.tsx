@@ -1,14 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import {
-  createContext,
-  memo,
-  startTransition,
-  useContext,
-  useEffect,
-  useState,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import { createContext, memo, useContext, type ReactNode, type Ref } from 'react';
 import {
   FlatList,
   KeyboardAvoidingView,
@@ -18,6 +9,7 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsAfterFirstRender } from '../hooks/useIsAfterFirstRender';
 import { getTabBarHeight } from '../navigation/tabBarHeight';
 import { radii, sizes, spacing } from '../theme/metrics';
 import { createStyles } from '../theme/theme';
@@ -38,17 +30,10 @@ interface ScreenProps extends ScreenHeaderProps {
   children: ReactNode;
 }
 
-/** False on the first render, then true in a transition, which React renders in slices between frames. */
-function useIsBodyMounted(): boolean {
-  const [isBodyMounted, setIsBodyMounted] = useState(false);
-  useEffect(() => startTransition(() => setIsBodyMounted(true)), []);
-  return isBodyMounted;
-}
-
 /** The header is drawn before the body, so that the touch that opens a page is answered at once. */
 export function Screen({ addAction, children, ...headerProps }: ScreenProps) {
   const styles = useStyles();
-  const isBodyMounted = useIsBodyMounted();
+  const isBodyMounted = useIsAfterFirstRender();
   const insets = useSafeAreaInsets();
   const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomBarHeight = isInTab ? getTabBarHeight(insets.bottom) : insets.bottom;

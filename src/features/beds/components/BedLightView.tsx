@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Bed } from '../../../domain/records/bed';
+import type { Bed, Obstacle } from '../../../domain/records/bed';
 import type { Task } from '../../../domain/records/planting';
 import { computeMonthlyLight } from '../../../domain/sun/effectiveHours';
 import { useAppState } from '../../../shared/hooks/useAppContext';
+import { useIsAfterFirstRender } from '../../../shared/hooks/useIsAfterFirstRender';
 import { LightCostCard } from '../../../shared/light/LightCostCard';
 import { LightMapCard } from '../../../shared/light/LightMapCard';
 import { TaskTile } from '../../../shared/tasks/TaskTile';
@@ -25,16 +26,21 @@ function selectNextBedTask(state: AppState, bedId: string): Task | undefined {
   return selectOpenTasks(state).find((task) => plantingsById.get(task.plantingId)?.bedId === bedId);
 }
 
-export function BedLightView({ bed }: { bed: Bed }) {
+const LightCards = memo(function LightCards({
+  bed,
+  obstacles,
+}: {
+  bed: Bed;
+  obstacles: readonly Obstacle[];
+}) {
   const { t } = useTranslation('bedDetail');
   const navigation = useNavigation();
   const garden = useAppState(selectGarden);
-  const obstacles = useAppState((state) => selectBedObstacles(state, bed.id));
   const { plainHours } = useMemo(() => computeMonthlyLight(garden, bed, obstacles), [garden, bed, obstacles]);
   const nextTask = useAppState((state) => selectNextBedTask(state, bed.id));
   const hours = { effectiveHours: bed.monthlyEffHours, plainHours };
   // The cards below the fold must not delay the transition to this page.
-  const isAfterFirstRender = useDeferredValue(true, false);
+  const isAfterFirstRender = useIsAfterFirstRender();
 
   return (
     <ScreenScrollView>
@@ -61,4 +67,10 @@ export function BedLightView({ bed }: { bed: Bed }) {
       )}
     </ScreenScrollView>
   );
+});
+
+/** After an edit the cards recompute in a transition, so that the editor closes first. */
+export function BedLightView({ bed }: { bed: Bed }) {
+  const obstacles = useAppState((state) => selectBedObstacles(state, bed.id));
+  return <LightCards bed={useDeferredValue(bed)} obstacles={useDeferredValue(obstacles)} />;
 }

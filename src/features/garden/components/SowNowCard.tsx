@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatShortDay } from '../../../shared/format/dateText';
 import { useAppState } from '../../../shared/hooks/useAppContext';
+import { useIsAfterFirstRender } from '../../../shared/hooks/useIsAfterFirstRender';
 import { useIsLargeText } from '../../../shared/hooks/useIsLargeText';
 import { sizes, spacing } from '../../../shared/theme/metrics';
 import { AppText } from '../../../shared/ui/AppText';
@@ -19,7 +19,7 @@ export function SowNowCard() {
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
   // The plan dates the whole catalogue, which must not delay the app's first frame.
-  const isAfterFirstRender = useDeferredValue(true, false);
+  const isAfterFirstRender = useIsAfterFirstRender();
   const plan = useAppState((state) => (isAfterFirstRender ? selectSowNowPlan(state, 'all') : null));
   const { open = [], upcoming = [] } = plan ?? {};
 

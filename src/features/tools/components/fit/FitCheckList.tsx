@@ -36,7 +36,7 @@ export function FitCheckList({ initialCropId }: { initialCropId?: string }) {
       data={fitCheck.bedFits}
       keyExtractor={(fit) => fit.bed.id}
       renderItem={({ item }) => <BedFitCard fit={item} fitCheck={fitCheck} tagRating={query.tagRating} />}
-      initialNumToRender={3}
+      initialNumToRender={2}
       ListHeaderComponent={
         <Column gap="md">
           <FitQueryFields query={query} onChange={(changes) => setChoices({ ...choices, ...changes })} />

@@ -33,7 +33,7 @@ export function LeaderboardList() {
       data={leaderboards}
       keyExtractor={({ cropId, unit }) => `${cropId}/${unit}`}
       renderItem={renderLeaderboard}
-      initialNumToRender={4}
+      initialNumToRender={3}
       ListFooterComponent={<Footnote text={t('leaderboard.footnote')} />}
     />
   );

@@ -35,6 +35,7 @@ export function LearnedDtmList() {
   const plantingCount = comparisons.reduce((total, { sampleCount }) => total + sampleCount, 0);
   return (
     <ScreenList
+      initialNumToRender={4}
       data={comparisons}
       keyExtractor={({ cropId, variety }) => getVarietyKey(cropId, variety)}
       renderItem={renderComparison}

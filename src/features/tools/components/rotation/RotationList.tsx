@@ -39,7 +39,7 @@ export function RotationList() {
       data={rows}
       keyExtractor={(row) => row.bed.id}
       renderItem={renderRow}
-      initialNumToRender={3}
+      initialNumToRender={2}
       ListHeaderComponent={
         <TileGrid>
           <StatTile

@@ -33,6 +33,7 @@ export function SeedLotList({ onOpenEditor }: { onOpenEditor(seedLot?: SeedLot):
   }
   return (
     <ScreenList
+      initialNumToRender={4}
       data={seedLots}
       extraData={plantCount}
       keyExtractor={(seedLot) => seedLot.id}
