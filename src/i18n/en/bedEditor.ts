@@ -8,7 +8,7 @@ export const bedEditor = {
   size: {
     heading: 'Name it and measure it',
     name: 'Name',
-    namePlaceholder: 'Kitchen bed',
+    namePlaceholder: 'e.g. Kitchen bed',
     width: 'Width',
     widthHint: 'Across the front',
     length: 'Length',

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { UnitSystem } from '../../../domain/settings/settings';
@@ -37,7 +37,7 @@ interface PlanFrameProps {
 }
 
 /** The live plan, with its north arrow and the position of the bed's front. */
-export function PlanFrame({ layout, units, scale, renderOverlay }: PlanFrameProps) {
+export const PlanFrame = memo(function PlanFrame({ layout, units, scale, renderOverlay }: PlanFrameProps) {
   const { t } = useTranslation(['bedEditor', 'light']);
   const { width, onLayout } = useElementWidth(PLAN_HEIGHT);
   const size = formatBedSize(layout, units);
@@ -71,7 +71,7 @@ export function PlanFrame({ layout, units, scale, renderOverlay }: PlanFrameProp
       {renderOverlay?.(width)}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   frame: {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, useWindowDimensions } from 'react-native';
 import type { Bed } from '../../../domain/records/bed';
@@ -23,7 +24,7 @@ const VISIBLE_TILE_COUNT = 5;
 const TILE_WIDTH = 96;
 const ILLUSTRATION_SIZE = 44;
 
-function CropTile({ fit }: { fit: CropFit }) {
+const CropTile = memo(function CropTile({ fit }: { fit: CropFit }) {
   const { t } = useTranslation('sowing');
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
@@ -44,13 +45,13 @@ function CropTile({ fit }: { fit: CropFit }) {
       </Touchable>
     </Card>
   );
-}
+});
 
 export function GrowsWellStrip({ bed }: { bed: Bed }) {
   const { t } = useTranslation('sowing');
   const styles = useStyles();
   const navigation = useNavigation();
-  const fits = useAppState((state) => selectBedCropFits(state, bed.id));
+  const fits = useDeferredValue(useAppState((state) => selectBedCropFits(state, bed.id)));
   if (!fits) {
     return <MissingClimateCard />;
   }

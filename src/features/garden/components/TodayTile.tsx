@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatShortDay } from '../../../shared/format/dateText';
 import { useAppState } from '../../../shared/hooks/useAppContext';
 import { StatTile } from '../../../shared/ui/StatTile';
 import { selectOpenTasks, selectTaskCounts } from '../../../store/taskSelectors';
 
-export function TodayTile() {
+export const TodayTile = memo(function TodayTile() {
   const { t } = useTranslation('garden');
   const navigation = useNavigation();
   const today = useAppState((state) => state.today);
@@ -32,4 +33,4 @@ export function TodayTile() {
       }
     />
   );
-}
+});

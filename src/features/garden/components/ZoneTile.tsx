@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IsoDate } from '../../../domain/dates/isoDate';
 import { findFrostCountdown } from '../../../domain/frost/frostCountdown';
@@ -36,7 +37,7 @@ function formatZoneText(climate: GardenClimate | null, today: IsoDate): { value:
     : { value: i18n.t('dayCount', { count: dayCount }), caption: i18n.t(`garden:zone.${milestone}`) };
 }
 
-export function ZoneTile() {
+export const ZoneTile = memo(function ZoneTile() {
   const { t } = useTranslation('garden');
   const navigation = useNavigation();
   const climate = useAppState(selectGardenClimate);
@@ -50,4 +51,4 @@ export function ZoneTile() {
       onPress={() => navigation.navigate('ZoneCard')}
     />
   );
-}
+});
