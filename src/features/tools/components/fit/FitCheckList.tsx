@@ -37,6 +37,7 @@ export function FitCheckList({ initialCropId }: { initialCropId?: string }) {
       keyExtractor={(fit) => fit.bed.id}
       renderItem={({ item }) => <BedFitCard fit={item} fitCheck={fitCheck} tagRating={query.tagRating} />}
       initialNumToRender={2}
+      maxToRenderPerBatch={1}
       ListHeaderComponent={
         <Column gap="md">
           <FitQueryFields query={query} onChange={(changes) => setChoices({ ...choices, ...changes })} />

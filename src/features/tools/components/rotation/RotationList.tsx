@@ -40,6 +40,7 @@ export function RotationList() {
       keyExtractor={(row) => row.bed.id}
       renderItem={renderRow}
       initialNumToRender={2}
+      maxToRenderPerBatch={1}
       ListHeaderComponent={
         <TileGrid>
           <StatTile
