@@ -27,7 +27,7 @@ const selectHarvests = (state: AppState) => state.records.harvests;
 
 export const selectPlantingsById = createSelector([selectPlantings], indexById<Planting>);
 
-export const selectPlantingsByBedId = createSelector([selectPlantings], (plantings) =>
+const selectPlantingsByBedId = createSelector([selectPlantings], (plantings) =>
   groupBy(plantings, (planting) => planting.bedId),
 );
 

@@ -15,6 +15,12 @@ function buildEntry(season: number, overrides: Partial<RotationHistoryEntry> = {
   };
 }
 
+it('counts a family’s break from a planting planned for next season', () => {
+  const { avoidedFamilies } = buildBedRotation([buildEntry(2027), buildEntry(2028)], SEASONS, 2027);
+
+  expect(avoidedFamilies).toMatchObject([{ family: 'Solanaceae', clearSeason: 2032 }]);
+});
+
 it('lists the next season only when it has a planting', () => {
   expect(listRotationSeasons([buildEntry(2027)], 2027)).toEqual(SEASONS);
   expect(listRotationSeasons([buildEntry(2028)], 2027)).toEqual([...SEASONS, 2028]);

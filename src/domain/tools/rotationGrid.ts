@@ -73,8 +73,10 @@ function buildItem(
 function findAvoidedFamily(familyHistory: RotationHistoryEntry[], season: number): AvoidedFamily | null {
   const { bedId, family } = familyHistory[0];
   const entry = findLatestConflict({ bedId, family, season }, familyHistory);
+  // A planting that is already planned for `season` restarts the break.
+  const lastSeason = Math.max(...familyHistory.map((other) => other.season));
   return entry?.family
-    ? { family: entry.family, cropId: entry.cropId, clearSeason: entry.season + ROTATION_SEASON_COUNT + 1 }
+    ? { family: entry.family, cropId: entry.cropId, clearSeason: lastSeason + ROTATION_SEASON_COUNT + 1 }
     : null;
 }
 

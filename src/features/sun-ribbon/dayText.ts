@@ -19,7 +19,11 @@ export function describeDayLight(day: SolarDay, { periods }: DayLight, formatTim
   };
   if (periods.length > 2) return i18n.t('sunRibbon:inSunOnAndOff', getTimes(wholeSpan));
 
-  const [first, second] = periods.map((period) => i18n.t('sunRibbon:period', getTimes(period)));
+  const [first, second] = periods
+    .map(getTimes)
+    .map((times) =>
+      i18n.t(times.end < times.start ? 'sunRibbon:overnightPeriod' : 'sunRibbon:period', times),
+    );
   if (second)
     return i18n.t('sunRibbon:inSun', { periods: i18n.t('sunRibbon:twoPeriods', { first, second }) });
   const isWholeDay = Math.round(wholeSpan.endMinutes - wholeSpan.startMinutes) === MINUTES_PER_DAY;

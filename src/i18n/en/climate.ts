@@ -25,7 +25,7 @@ export const climate = {
     heatDays: 'Heat days',
     heatDaysCaption: 'a year above {{temperature}}',
     season: 'Season length',
-    seasonCaption: 'between frosts',
+    seasonCaption: 'between even-money frosts',
     hardFrostSeasonCaption: 'between hard frosts',
     allYear: 'All year',
     frostIsRare: 'frost is rare here',
@@ -140,7 +140,7 @@ export const climate = {
     kinds: { spring: 'Spring', autumn: 'Autumn' },
     question: {
       spring:
-        'Frost often comes later than this. So that tender crops don’t go out too soon, it only moves your dates if it was the last of that spring. You can confirm that later.',
+        'Frost often comes later than this, so it only moves your dates if it was the last of that spring. You can confirm that later.',
       autumn:
         'Frost usually comes well before this. It only moves your dates if it was the first of that autumn. You can confirm that later.',
     },
@@ -161,7 +161,7 @@ export const climate = {
     errors: {
       pairRequired: 'Choose both dates: there is no estimate here to pair one with.',
       springBeforeAutumn:
-        'The first frost must come after midsummer, and the last one before the next midsummer. Check that the dates are the right way round.',
+        'The spring frost must be before midsummer and the autumn frost after it. Check that the dates are the right way round.',
     },
   },
   help: {

@@ -46,7 +46,7 @@ export const sowing = {
   },
   months: { allYear: 'over the year', single: 'in {{month}}', range: 'from {{first}} to {{last}}' },
   basis: {
-    frost: 'Dates follow your frosts: even money on {{spring}} for the last and {{autumn}} for the first.',
+    frost: 'Dates follow your even-money frosts: {{spring}} in spring and {{autumn}} in autumn.',
     yearRound:
       'Frost can come in any month here, so hardy crops are dated from the nights of {{temperature}}.',
     temperature: 'Dates follow each month’s temperature, which matters more than frost here.',
@@ -114,9 +114,10 @@ export const sowing = {
       },
       partialHarvest: {
         title: 'No window this year for a full harvest',
-        message_one: 'Outside on {{date}}, it still leaves about {{count}} day of harvest before the cold.',
+        message_one:
+          'Sown or planted out on {{date}}, it still gives about {{count}} day of harvest before the cold.',
         message_other:
-          'Outside on {{date}}, it still leaves about {{count}} days of harvest before the cold.',
+          'Sown or planted out on {{date}}, it still gives about {{count}} days of harvest before the cold.',
       },
       overwintered: {
         title: 'Stays in over winter',

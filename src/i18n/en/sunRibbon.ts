@@ -21,6 +21,7 @@ export const sunRibbon = {
   inSunAllDay: 'In sun all day and all night',
   inSun: 'In sun from {{periods}}',
   period: '{{start}} to {{end}}',
+  overnightPeriod: '{{start}} to {{end}} the next day',
   twoPeriods: '{{first}} and {{second}}',
   inSunOnAndOff: 'In and out of sun from {{start}} to {{end}}',
   play: { day: 'Play the day', year: 'Play the year' },

@@ -10,15 +10,14 @@ import { selectHemisphere } from '../../store/gardenSelectors';
 import { selectHarvestsByPlantingId, selectPlantingDetails } from '../../store/plantingSelectors';
 import { formatTaskKind } from '../../store/plantingText';
 import { selectNextTask, selectTaskStatus } from '../../store/taskSelectors';
-import { CropIllustration } from '../crops/CropIllustration';
+import { CropDisc } from '../crops/CropDisc';
 import { useAppState } from '../hooks/useAppContext';
 import { formatTaskDate, formatTaskStatus } from '../tasks/taskText';
 import { TASK_ACCENTS } from '../theme/accents';
 import type { AccentName } from '../theme/colors';
-import { sizes, spacing } from '../theme/metrics';
+import { spacing } from '../theme/metrics';
 import { PressableCard } from '../ui/Card';
 import { Icon } from '../ui/Icon';
-import { IconDisc } from '../ui/IconDisc';
 import { formatHarvestTotals } from './harvestText';
 import { TileContent } from './TileContent';
 
@@ -75,11 +74,7 @@ export const PlantingTile = memo(function PlantingTile({ planting }: { planting:
       style={styles.card}
     >
       <TileContent
-        leading={
-          <IconDisc>
-            <CropIllustration cropId={crop.id} size={sizes.iconLarge} />
-          </IconDisc>
-        }
+        leading={<CropDisc cropId={crop.id} />}
         title={crop.name}
         subtitle={subtitle}
         overline={overline}

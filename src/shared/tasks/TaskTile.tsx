@@ -9,7 +9,7 @@ import type { Task } from '../../domain/records/planting';
 import { selectPlantingTasks } from '../../store/plantingSelectors';
 import { formatTaskKind, formatTaskTitle } from '../../store/plantingText';
 import { selectTaskDetails, type TaskDetails } from '../../store/taskSelectors';
-import { CropIllustration } from '../crops/CropIllustration';
+import { CropDisc } from '../crops/CropDisc';
 import { useAppContext, useAppState } from '../hooks/useAppContext';
 import { TileContent } from '../plantings/TileContent';
 import { TASK_ACCENTS } from '../theme/accents';
@@ -42,11 +42,7 @@ interface TaskTileProps {
 function buildCropHeading(task: Task, { planting, crop, bed }: TaskDetails, today: IsoDate) {
   const isOffPlan = task.actualDate !== null && task.actualDate !== task.plannedDate;
   return {
-    leading: (
-      <IconDisc>
-        <CropIllustration cropId={crop.id} size={sizes.iconLarge} />
-      </IconDisc>
-    ),
+    leading: <CropDisc cropId={crop.id} />,
     title: crop.name,
     subtitle: isOffPlan
       ? formatPlannedDate(task, today)

@@ -105,7 +105,9 @@ export function CropFitsScreen({ context, bed, fits }: CropFitsScreenProps) {
               value={filter.searchText}
               onChangeText={filter.setSearchText}
             />
-            {!isSearching && <ListExplanation climate={context.climate} />}
+            {!isSearching && filter.visibleFits.some((fit) => fit.light) && (
+              <ListExplanation climate={context.climate} />
+            )}
           </Column>
         }
         ListEmptyComponent={

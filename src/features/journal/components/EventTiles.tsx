@@ -6,7 +6,7 @@ import { useShallow } from 'zustand/react/shallow';
 import type { FrostLog } from '../../../domain/records/garden';
 import type { Harvest, Task } from '../../../domain/records/planting';
 import { isGrownFromSeed } from '../../../domain/sowing/sowingOpportunity';
-import { CropIllustration } from '../../../shared/crops/CropIllustration';
+import { CropDisc } from '../../../shared/crops/CropDisc';
 import { useAppState } from '../../../shared/hooks/useAppContext';
 import { formatHarvestAmount } from '../../../shared/plantings/harvestText';
 import { TileContent, type TileContentProps } from '../../../shared/plantings/TileContent';
@@ -49,11 +49,7 @@ function EventTile({ accent, notes, onPress, ...content }: EventTileProps) {
 
 function buildPlantingHeading({ planting, crop, bed }: PlantingDetails) {
   return {
-    leading: (
-      <IconDisc>
-        <CropIllustration cropId={crop.id} size={sizes.iconLarge} />
-      </IconDisc>
-    ),
+    leading: <CropDisc cropId={crop.id} />,
     title: crop.name,
     subtitle: [planting.variety, bed.name].filter(Boolean).join(' · '),
   };

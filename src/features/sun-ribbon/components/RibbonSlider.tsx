@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { clampValue } from '../../../domain/units/measures';
-import { radii, sizes, spacing, typography } from '../../../shared/theme/metrics';
+import { fontScaleLimits, radii, sizes, spacing, typography } from '../../../shared/theme/metrics';
 import { usePlanColors } from '../../../shared/theme/planColors';
 import { useTheme } from '../../../shared/theme/theme';
 import { AppText } from '../../../shared/ui/AppText';
@@ -80,7 +80,12 @@ export function RibbonSlider(props: RibbonSliderProps) {
         />
         <Row isSpread gap="xxs" style={styles.captions}>
           {captions.map((caption, index) => (
-            <AppText key={index} variant="micro" tone="secondary">
+            <AppText
+              key={index}
+              variant="micro"
+              tone="secondary"
+              maxFontSizeMultiplier={fontScaleLimits.fixedWidth}
+            >
               {caption}
             </AppText>
           ))}
