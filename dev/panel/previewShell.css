@@ -3,21 +3,28 @@
   flex: 1;
   align-items: center;
   justify-content: center;
-  gap: 32px;
+  gap: 48px;
   background: #dde6e1;
   color: #103d32;
   font: 14px system-ui;
 }
 
 .phone {
+  position: relative;
   flex: none;
   width: 390px;
   height: min(844px, calc(100vh - 48px));
-  border: 10px solid #101514;
-  border-radius: 52px;
-  overflow: hidden;
-  background: #05261f;
+}
+
+/* The bezel is drawn over the frame, because Chromium's software renderer leaves gaps at a clipped corner. */
+.phone::after {
+  content: '';
+  position: absolute;
+  inset: -14px;
+  border: 14px solid #101514;
+  border-radius: 46px;
   box-shadow: 0 24px 60px rgb(5 38 31 / 35%);
+  pointer-events: none;
 }
 
 .phone iframe {
