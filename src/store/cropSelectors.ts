@@ -1,5 +1,5 @@
 import { createSelector } from 'reselect';
-import { CROP_CATALOG } from '../domain/crops/cropCatalog';
+import { listAllCrops } from '../domain/crops/cropCatalog';
 import { indexById } from '../domain/records/collections';
 import type { Crop } from '../domain/records/crop';
 import type { AppState } from './appContext';
@@ -8,10 +8,6 @@ export function selectCustomCrops(state: AppState): readonly Crop[] {
   return state.records.customCrops;
 }
 
-/** The catalogue, then the gardener's own crops. */
-export const selectCrops = createSelector([selectCustomCrops], (customCrops): readonly Crop[] => [
-  ...CROP_CATALOG,
-  ...customCrops,
-]);
+export const selectCrops = createSelector([selectCustomCrops], listAllCrops);
 
 export const selectCropsById = createSelector([selectCrops], indexById<Crop>);

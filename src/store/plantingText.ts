@@ -13,9 +13,12 @@ export function formatPlantingName({ planting, crop }: NamedPlanting): string {
 }
 
 /** Cloves, tubers and plants are not sown, so their `directSow` and `lastSow` tasks speak of planting. */
+export function isPlantedNotSown(planting: Planting): boolean {
+  return !isGrownFromSeed(planting) || planting.startMethod === 'boughtPlants';
+}
+
 export function formatTaskKind({ kind }: Pick<Task, 'kind'>, planting: Planting): string {
-  const isPlanted = !isGrownFromSeed(planting) || planting.startMethod === 'boughtPlants';
-  return isPlanted && (kind === 'directSow' || kind === 'lastSow')
+  return isPlantedNotSown(planting) && (kind === 'directSow' || kind === 'lastSow')
     ? i18n.t(`tasks:plantedKinds.${kind}`)
     : i18n.t(`tasks:kinds.${kind}`);
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { CROP_CATALOG } from '../crops/cropCatalog';
+import { listAllCrops } from '../crops/cropCatalog';
 import { groupBy } from '../records/collections';
 import { MAX_BED_COUNT, MAX_OBSTACLES_PER_BED } from '../records/limits';
 import { TABLE_NAMES, TABLE_SCHEMAS, type Records } from '../records/records';
@@ -17,7 +17,7 @@ function findBrokenReference(records: Records): string | undefined {
   const idsByField = {
     gardenId: collectIds(records.gardens),
     bedId: collectIds(records.beds),
-    cropId: collectIds([...CROP_CATALOG, ...records.customCrops]),
+    cropId: collectIds(listAllCrops(records.customCrops)),
     seedLotId: collectIds(records.seedLots),
     plantingId: collectIds(records.plantings),
   };

@@ -12,3 +12,8 @@ export const CROP_CATALOG: readonly Crop[] = [
   ...FRUIT_ROWS.map((row) => convertRowToCrop(row, 'fruit')),
   ...FLOWER_ROWS.map((row) => convertRowToCrop(row, 'flower')),
 ];
+
+/** The catalogue, then the gardener's own crops. */
+export function listAllCrops(customCrops: readonly Crop[]): readonly Crop[] {
+  return [...CROP_CATALOG, ...customCrops];
+}

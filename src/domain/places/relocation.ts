@@ -1,4 +1,4 @@
-import { CROP_CATALOG } from '../crops/cropCatalog';
+import { listAllCrops } from '../crops/cropCatalog';
 import type { IsoDate } from '../dates/isoDate';
 import { getHemisphere } from '../dates/season';
 import { resolveGardenClimate } from '../frost/resolveGardenClimate';
@@ -38,7 +38,7 @@ export function listMovableTasks({ tasks, plantings }: Records, today: IsoDate):
 /** A season of the other hemisphere covers other months, so a planting not yet started takes its next window. */
 function replanUnstartedPlantings(records: Records, today: IsoDate): PlantingPlan[] {
   const climate = resolveGardenClimate(records);
-  const cropsById = indexById([...CROP_CATALOG, ...records.customCrops]);
+  const cropsById = indexById(listAllCrops(records.customCrops));
   const tasksByPlantingId = groupBy(records.tasks, (task) => task.plantingId);
   return records.plantings.flatMap((planting) => {
     const crop = cropsById.get(planting.cropId);

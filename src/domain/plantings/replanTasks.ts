@@ -1,4 +1,4 @@
-import { CROP_CATALOG } from '../crops/cropCatalog';
+import { listAllCrops } from '../crops/cropCatalog';
 import type { IsoDate } from '../dates/isoDate';
 import { getSeasonOfDate } from '../dates/season';
 import { resolveGardenClimate } from '../frost/resolveGardenClimate';
@@ -17,7 +17,7 @@ export function replanTasks(records: Records, today: IsoDate): Task[] {
     return [];
   }
   const currentSeason = getSeasonOfDate(climate.hemisphere, today);
-  const cropsById = indexById([...CROP_CATALOG, ...records.customCrops]);
+  const cropsById = indexById(listAllCrops(records.customCrops));
   const tasksByPlantingId = groupBy(records.tasks, (task) => task.plantingId);
 
   return records.plantings.flatMap((planting) => {

@@ -2,7 +2,7 @@ import { getYearMonth, type IsoDate } from '../dates/isoDate';
 import { getOrCompute, groupBy, insertSorted } from '../records/collections';
 import type { Task } from '../records/planting';
 import { findUpdatedIndexes } from '../records/rowUpdates';
-import { compareTasks, getTaskDate, isPendingTask, isSupersededTask } from './taskStatus';
+import { compareTasks, getTaskDate, isActiveTask } from './taskStatus';
 
 /** Each patch copies its groups, so a rebuild is faster for a bulk change such as new frost dates. */
 const MAX_PATCHED_TASK_COUNT = 32;
@@ -34,7 +34,7 @@ function layerGroups(builtGroups: TaskGroups, patchedGroups: TaskGroups): Layere
 }
 
 function isOutstandingTask(task: Task, tasksByPlantingId: TaskLookup): boolean {
-  return isPendingTask(task) && !isSupersededTask(task, tasksByPlantingId.get(task.plantingId) ?? []);
+  return isActiveTask(task, tasksByPlantingId.get(task.plantingId) ?? []);
 }
 
 export function buildTaskIndex(tasks: readonly Task[]): TaskIndex {

@@ -1,5 +1,6 @@
 import type { EpochDay } from '../dates/isoDate';
 import type { Coordinates } from '../records/garden';
+import { clampValue } from '../units/measures';
 import { toDegrees } from './angles';
 import {
   buildSunPath,
@@ -24,7 +25,7 @@ export interface SolarDay {
 export function computeHalfDaylightMinutes(path: SunPath): number {
   'worklet';
   const cosSunsetHourAngle = -(path.sinLat * path.sinDeclination) / (path.cosLat * path.cosDeclination);
-  return toDegrees(Math.acos(Math.min(1, Math.max(-1, cosSunsetHourAngle)))) * MINUTES_PER_DEGREE;
+  return toDegrees(Math.acos(clampValue(cosSunsetHourAngle, -1, 1))) * MINUTES_PER_DEGREE;
 }
 
 /** The declination of solar noon is used for the whole day; it changes by at most 0.4 degrees a day. */

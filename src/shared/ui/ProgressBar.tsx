@@ -1,7 +1,6 @@
 import { View } from 'react-native';
-import type { AccentName } from '../theme/colors';
 import { radii } from '../theme/metrics';
-import { createStyles, useTheme } from '../theme/theme';
+import { createStyles } from '../theme/theme';
 
 const BAR_HEIGHT = 10;
 
@@ -9,11 +8,9 @@ interface ProgressBarProps {
   label: string;
   /** From 0 to 1. */
   fraction: number;
-  accent?: AccentName;
 }
 
-export function ProgressBar({ label, fraction, accent = 'green' }: ProgressBarProps) {
-  const { colors } = useTheme();
+export function ProgressBar({ label, fraction }: ProgressBarProps) {
   const styles = useStyles();
   const percent = Math.round(fraction * 100);
   return (
@@ -26,12 +23,17 @@ export function ProgressBar({ label, fraction, accent = 'green' }: ProgressBarPr
       aria-valuenow={percent}
       style={styles.track}
     >
-      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors.accents[accent].fill }]} />
+      <View style={[styles.fill, { width: `${percent}%` }]} />
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   track: { height: BAR_HEIGHT, borderRadius: radii.round, backgroundColor: colors.control },
-  fill: { height: BAR_HEIGHT, minWidth: BAR_HEIGHT, borderRadius: radii.round },
+  fill: {
+    height: BAR_HEIGHT,
+    minWidth: BAR_HEIGHT,
+    borderRadius: radii.round,
+    backgroundColor: colors.accents.green.fill,
+  },
 }));

@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { useShallow } from 'zustand/react/shallow';
 import type { FrostLog } from '../../../domain/records/garden';
 import type { Harvest, Task } from '../../../domain/records/planting';
-import { isGrownFromSeed } from '../../../domain/sowing/sowingOpportunity';
 import { CropDisc } from '../../../shared/crops/CropDisc';
 import { useAppState } from '../../../shared/hooks/useAppContext';
 import { formatHarvestAmount } from '../../../shared/plantings/harvestText';
@@ -19,7 +18,7 @@ import { PressableCard } from '../../../shared/ui/Card';
 import { Icon } from '../../../shared/ui/Icon';
 import { IconDisc } from '../../../shared/ui/IconDisc';
 import { selectPlantingDetails, type PlantingDetails } from '../../../store/plantingSelectors';
-import { formatTaskTitle } from '../../../store/plantingText';
+import { formatTaskTitle, isPlantedNotSown } from '../../../store/plantingText';
 
 interface EventTileProps extends Omit<TileContentProps, 'trailing'> {
   accent: AccentName;
@@ -68,7 +67,7 @@ export function DoneTaskTile({ task }: { task: Task }) {
         {...buildPlantingHeading(details)}
         accent={TASK_ACCENTS[task.kind]}
         overline={
-          task.kind === 'directSow' && !isGrownFromSeed(details.planting)
+          task.kind === 'directSow' && isPlantedNotSown(details.planting)
             ? t('plantedOut')
             : t(`doneKinds.${task.kind}`)
         }
