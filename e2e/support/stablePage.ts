@@ -4,14 +4,18 @@ import type { Page } from '@playwright/test';
 const QUIET_PERIOD_MS = 350;
 
 /** Runs in the page. It resolves when no element has been added or removed for `quietPeriodMs`. */
-function waitUntilQuiet(quietPeriodMs: number): Promise<void> {
-  return new Promise((resolve) => {
+async function waitUntilQuiet(quietPeriodMs: number): Promise<void> {
+  let observer: MutationObserver | undefined;
+  await new Promise((resolve) => {
     let timer = setTimeout(resolve, quietPeriodMs);
-    new MutationObserver(() => {
+    observer = new MutationObserver(() => {
       clearTimeout(timer);
       timer = setTimeout(resolve, quietPeriodMs);
-    }).observe(document.body, { childList: true, subtree: true });
+    });
+    observer.observe(document.body, { childList: true, subtree: true });
   });
+  // An observer that stays connected slows every later change to the page.
+  observer?.disconnect();
 }
 
 export function waitForStablePage(page: Page): Promise<void> {
