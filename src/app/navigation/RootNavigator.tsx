@@ -5,7 +5,8 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { useEffect, useMemo } from 'react';
-import { useAppContext, useAppState } from '../../shared/hooks/useAppContext';
+import { useStore } from 'zustand';
+import { useAppContext } from '../../shared/hooks/useAppContext';
 import { useTheme } from '../../shared/theme/theme';
 import { refreshToday } from '../../store/loadActions';
 import { PageStack } from './PageStack';
@@ -22,7 +23,8 @@ function useNavigationTheme() {
 export function RootNavigator() {
   const context = useAppContext();
   // Onboarding, a restore and deleting all data each change it; no open page outlives them.
-  const photoDirectory = useAppState((state) => state.records.gardens[0]?.photoDirectory);
+  // `useStore` unmounts the pages at once, before one can render without its garden.
+  const photoDirectory = useStore(context.store, (state) => state.records.gardens[0]?.photoDirectory);
   const hasGarden = photoDirectory !== undefined;
   const navigation = useNavigationContainerRef();
 

@@ -7,6 +7,7 @@ import { SearchField } from '../forms/SearchField';
 import { Sheet } from '../overlays/Sheet';
 import { sizes, spacing } from '../theme/metrics';
 import { Button, type ButtonProps } from '../ui/Button';
+import { DeferredContent } from '../ui/DeferredContent';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { StateCard } from '../ui/StateCard';
 import { CropPickerTile } from './CropPickerTile';
@@ -15,6 +16,7 @@ import { useCropPicker } from './useCropPicker';
 /** Fits the longest word in a catalogue name at the normal text size. */
 const MIN_TILE_WIDTH = 96;
 const INITIAL_ROW_COUNT = 6;
+const BATCH_ROW_COUNT = 2;
 const RENDERED_SCREEN_COUNT = 5;
 
 interface CropPickerSheetProps {
@@ -79,40 +81,43 @@ export function CropPickerSheet({ selectedCrop, cropIds, onChoose, onEdit, onClo
         </>
       }
     >
-      <FlatList
-        // FlatList cannot change numColumns while mounted, and another category starts from the top.
-        key={`${columnCount}-${category}`}
-        data={crops}
-        numColumns={columnCount}
-        keyExtractor={(crop) => crop.id}
-        initialNumToRender={INITIAL_ROW_COUNT}
-        windowSize={RENDERED_SCREEN_COUNT}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        style={styles.grid}
-        renderItem={({ item: crop }) => (
-          <CropPickerTile
-            crop={crop}
-            otherName={findMatchingOtherName(crop, searchText)}
-            columnCount={columnCount}
-            isSelected={crop.id === selectedCrop?.id}
-            onChoose={onChoose}
-            onEdit={customCrops.includes(crop) ? onEdit : undefined}
-          />
-        )}
-        ListEmptyComponent={
-          <View style={styles.gridItem}>
-            <StateCard
-              icon="magnify"
-              title={t('picker.noMatchTitle')}
-              message={t(canAddCrop ? 'picker.noMatchMessage' : 'picker.noMatchRestrictedMessage')}
+      <DeferredContent>
+        <FlatList
+          // FlatList cannot change numColumns while mounted, and another category starts from the top.
+          key={`${columnCount}-${category}`}
+          data={crops}
+          numColumns={columnCount}
+          keyExtractor={(crop) => crop.id}
+          initialNumToRender={INITIAL_ROW_COUNT}
+          maxToRenderPerBatch={BATCH_ROW_COUNT}
+          windowSize={RENDERED_SCREEN_COUNT}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          style={styles.grid}
+          renderItem={({ item: crop }) => (
+            <CropPickerTile
+              crop={crop}
+              otherName={findMatchingOtherName(crop, searchText)}
+              columnCount={columnCount}
+              isSelected={crop.id === selectedCrop?.id}
+              onChoose={onChoose}
+              onEdit={customCrops.includes(crop) ? onEdit : undefined}
             />
-          </View>
-        }
-        ListFooterComponent={
-          canAddCrop && isAddActionInList ? <Button {...addAction} style={styles.gridItem} /> : undefined
-        }
-      />
+          )}
+          ListEmptyComponent={
+            <View style={styles.gridItem}>
+              <StateCard
+                icon="magnify"
+                title={t('picker.noMatchTitle')}
+                message={t(canAddCrop ? 'picker.noMatchMessage' : 'picker.noMatchRestrictedMessage')}
+              />
+            </View>
+          }
+          ListFooterComponent={
+            canAddCrop && isAddActionInList ? <Button {...addAction} style={styles.gridItem} /> : undefined
+          }
+        />
+      </DeferredContent>
     </Sheet>
   );
 }

@@ -1,5 +1,4 @@
-import { createContext, useContext } from 'react';
-import { useStore } from 'zustand';
+import { createContext, startTransition, useContext, useEffect, useReducer } from 'react';
 import type { AppContext, AppState } from '../../store/appContext';
 
 export const AppReactContext = createContext<AppContext | null>(null);
@@ -12,7 +11,40 @@ export function useAppContext(): AppContext {
   return context;
 }
 
-/** `selector` must return the same reference for the same state: a stored value or a memoised selector's. */
+function hasSelectionChanged<Selected>(
+  selector: (state: AppState) => Selected,
+  state: AppState,
+  selected: Selected,
+): boolean {
+  try {
+    return !Object.is(selector(state), selected);
+  } catch {
+    // The record that `selector` requires was deleted, and a parent is about to unmount this component.
+    return true;
+  }
+}
+
+/**
+ * Reads the current state, and renders a change to it in a transition. zustand's `useStore` would render
+ * every subscriber in one task, because `useSyncExternalStore` never yields.
+ *
+ * `selector` must return the same reference for the same state: a stored value or a memoised selector's.
+ */
 export function useAppState<Selected>(selector: (state: AppState) => Selected): Selected {
-  return useStore(useAppContext().store, selector);
+  const { store } = useAppContext();
+  const [, requestRender] = useReducer((renderCount: number) => renderCount + 1, 0);
+  const selected = selector(store.getState());
+
+  useEffect(() => {
+    function renderIfChanged(state: AppState) {
+      if (hasSelectionChanged(selector, state, selected)) {
+        startTransition(requestRender);
+      }
+    }
+    // The state can change between the render and this effect.
+    renderIfChanged(store.getState());
+    return store.subscribe(renderIfChanged);
+  }, [selected, selector, store]);
+
+  return selected;
 }

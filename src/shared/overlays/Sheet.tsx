@@ -3,6 +3,7 @@ import { useContext, useEffect } from 'react';
 import { Keyboard, KeyboardAvoidingView, Pressable } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsAfterFirstRender } from '../hooks/useIsAfterFirstRender';
 import { spacing } from '../theme/metrics';
 import { createStyles } from '../theme/theme';
 import { EntryAnimation } from '../ui/EntryAnimation';
@@ -13,6 +14,18 @@ import { useSheetRegistration } from './sheetStack';
 export interface SheetProps extends ModalFrameProps {
   /** When true, closing asks first. */
   hasEdits?: boolean;
+}
+
+/** A portal mounts its children synchronously, so the transition that follows the scrim starts inside it. */
+function SheetPanel(frameProps: ModalFrameProps) {
+  const styles = useStyles();
+  return (
+    useIsAfterFirstRender() && (
+      <EntryAnimation style={frameProps.isFullHeight ? styles.fullHeight : styles.fitted}>
+        <ModalFrame {...frameProps} />
+      </EntryAnimation>
+    )
+  );
 }
 
 /**
@@ -49,9 +62,7 @@ export function Sheet({ hasEdits, onClose, ...frameProps }: SheetProps) {
           style={[styles.overlay, { paddingTop: insets.top + spacing.lg }]}
         >
           <Pressable aria-hidden tabIndex={-1} onPress={requestClose} style={styles.scrim} />
-          <EntryAnimation style={frameProps.isFullHeight ? styles.fullHeight : styles.fitted}>
-            <ModalFrame onClose={requestClose} {...frameProps} />
-          </EntryAnimation>
+          <SheetPanel onClose={requestClose} {...frameProps} />
         </KeyboardAvoidingView>
       </NavigationContext>
     </Portal>

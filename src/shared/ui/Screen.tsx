@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { createContext, memo, useContext, type ReactNode, type Ref } from 'react';
+import { createContext, memo, useContext, useDeferredValue, type ReactNode, type Ref } from 'react';
 import {
   FlatList,
   KeyboardAvoidingView,
@@ -75,7 +75,7 @@ export function ScreenScrollView(props: ScrollViewProps) {
 /** Small, frequent batches keep each render short. `strictMode` stops a batch from rendering earlier rows. */
 const LIST_BATCHING = {
   initialNumToRender: 8,
-  maxToRenderPerBatch: 3,
+  maxToRenderPerBatch: 2,
   updateCellsBatchingPeriod: 16,
   windowSize: 5,
   strictMode: true,
@@ -85,10 +85,14 @@ const RowSeparator = memo(function RowSeparator() {
   return <View style={useStyles().separator} />;
 });
 
-/** A virtualised list. Put the content above the rows in `ListHeaderComponent`. */
+/**
+ * A virtualised list whose rows update in a transition. Put the content above the rows in
+ * `ListHeaderComponent`, which updates at once and so can hold a text input.
+ */
 export function ScreenList<Item>(props: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> }) {
   const styles = useStyles();
-  const hasBody = Boolean(props.data?.length || props.ListEmptyComponent);
+  const deferredProps = useDeferredValue(props);
+  const hasBody = Boolean(deferredProps.data?.length || deferredProps.ListEmptyComponent);
   return (
     <FlatList
       {...LIST_BATCHING}
@@ -97,7 +101,8 @@ export function ScreenList<Item>(props: FlatListProps<Item> & { ref?: Ref<FlatLi
       ItemSeparatorComponent={RowSeparator}
       ListHeaderComponentStyle={hasBody ? styles.listHeader : undefined}
       ListFooterComponentStyle={styles.listFooter}
-      {...props}
+      {...deferredProps}
+      ListHeaderComponent={props.ListHeaderComponent}
     />
   );
 }

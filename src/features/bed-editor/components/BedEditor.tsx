@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBackButton } from '../../../shared/hooks/useBackButton';
 import { ModalPage } from '../../../shared/overlays/ModalPage';
@@ -24,7 +25,9 @@ export function BedEditor({ bedId, isNewBed }: { bedId: string; isNewBed: boolea
     bedForm.form.formState.isDirty,
   );
   useBackButton(steps.openPreviousStep, isNewBed && steps.stepIndex > 0);
-  const StepComponent = STEP_COMPONENTS[steps.step];
+  // The tabs or the progress bar move first, and the step follows in a transition.
+  const visibleStep = useDeferredValue(steps.step);
+  const StepComponent = STEP_COMPONENTS[visibleStep];
 
   const saveAction: ButtonProps = {
     label: t('save'),
@@ -50,7 +53,7 @@ export function BedEditor({ bedId, isNewBed }: { bedId: string; isNewBed: boolea
         actions={[saveAction]}
       >
         <StepComponent bedForm={bedForm} />
-        {steps.step === 'size' && (
+        {visibleStep === 'size' && (
           <Button
             variant="danger"
             icon="trash-can-outline"

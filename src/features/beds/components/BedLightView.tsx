@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Bed, Obstacle } from '../../../domain/records/bed';
+import type { Bed } from '../../../domain/records/bed';
 import type { Task } from '../../../domain/records/planting';
 import { computeMonthlyLight } from '../../../domain/sun/effectiveHours';
 import { useAppState } from '../../../shared/hooks/useAppContext';
@@ -26,16 +26,11 @@ function selectNextBedTask(state: AppState, bedId: string): Task | undefined {
   return selectOpenTasks(state).find((task) => plantingsById.get(task.plantingId)?.bedId === bedId);
 }
 
-const LightCards = memo(function LightCards({
-  bed,
-  obstacles,
-}: {
-  bed: Bed;
-  obstacles: readonly Obstacle[];
-}) {
+export function BedLightView({ bed }: { bed: Bed }) {
   const { t } = useTranslation('bedDetail');
   const navigation = useNavigation();
   const garden = useAppState(selectGarden);
+  const obstacles = useAppState((state) => selectBedObstacles(state, bed.id));
   const { plainHours } = useMemo(() => computeMonthlyLight(garden, bed, obstacles), [garden, bed, obstacles]);
   const nextTask = useAppState((state) => selectNextBedTask(state, bed.id));
   const hours = { effectiveHours: bed.monthlyEffHours, plainHours };
@@ -67,10 +62,4 @@ const LightCards = memo(function LightCards({
       )}
     </ScreenScrollView>
   );
-});
-
-/** After an edit the cards recompute in a transition, so that the editor closes first. */
-export function BedLightView({ bed }: { bed: Bed }) {
-  const obstacles = useAppState((state) => selectBedObstacles(state, bed.id));
-  return <LightCards bed={useDeferredValue(bed)} obstacles={useDeferredValue(obstacles)} />;
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, useWindowDimensions } from 'react-native';
 import type { Bed } from '../../../domain/records/bed';
@@ -51,7 +51,7 @@ export function GrowsWellStrip({ bed }: { bed: Bed }) {
   const { t } = useTranslation('sowing');
   const styles = useStyles();
   const navigation = useNavigation();
-  const fits = useDeferredValue(useAppState((state) => selectBedCropFits(state, bed.id)));
+  const fits = useAppState((state) => selectBedCropFits(state, bed.id));
   if (!fits) {
     return <MissingClimateCard />;
   }

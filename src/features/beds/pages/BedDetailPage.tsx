@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { formatBedSize, formatCompassPoint } from '../../../shared/format/measureText';
 import { useAppState } from '../../../shared/hooks/useAppContext';
 import type { PageProps } from '../../../shared/navigation/routes';
+import { DeferredContent } from '../../../shared/ui/DeferredContent';
 import { MissingRecordScreen } from '../../../shared/ui/MissingRecordScreen';
 import { Screen } from '../../../shared/ui/Screen';
 import { SegmentedControl } from '../../../shared/ui/SegmentedControl';
@@ -52,7 +53,9 @@ export function BedDetailPage({ navigation, route }: PageProps<'BedDetail'>) {
       }
       addAction={segment === 'plantings' ? addAction : undefined}
     >
-      <SegmentView bed={bed} />
+      <DeferredContent>
+        <SegmentView bed={bed} />
+      </DeferredContent>
     </Screen>
   );
 }

@@ -12,10 +12,20 @@ import { FrostRangeCard } from './FrostRangeCard';
 import { FrostSourceNotice } from './FrostSourceNotice';
 import { LoggingProgressCard } from './LoggingProgressCard';
 
+function LogFrostButton({ baseline }: Pick<ClimateReport, 'baseline'>) {
+  const { t } = useTranslation('climate');
+  const [isFormOpen, setIsFormOpen] = useState(false);
+  return (
+    <>
+      <Button icon="plus" label={t('logs.add')} onPress={() => setIsFormOpen(true)} />
+      {isFormOpen && <FrostLogSheet baseline={baseline} onClose={() => setIsFormOpen(false)} />}
+    </>
+  );
+}
+
 /** Everything above the list of logged frosts. */
 export function FrostOverview({ garden, report }: { garden: Garden; report: ClimateReport }) {
   const { t } = useTranslation('climate');
-  const [isFormOpen, setIsFormOpen] = useState(false);
   const { climate, outlooks, baseline, logs } = report;
   // Without any frost, estimated or logged, there is no progress to report.
   const hasProgress =
@@ -40,9 +50,8 @@ export function FrostOverview({ garden, report }: { garden: Garden; report: Clim
           <LoggingProgressCard report={report} />
         </EntryAnimation>
       )}
-      <Button icon="plus" label={t('logs.add')} onPress={() => setIsFormOpen(true)} />
+      <LogFrostButton baseline={baseline} />
       {logs.length > 0 && <SectionHeading title={t('logs.title')} />}
-      {isFormOpen && <FrostLogSheet baseline={baseline} onClose={() => setIsFormOpen(false)} />}
     </Column>
   );
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useDeferredValue } from 'react';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { mean } from 'simple-statistics';
@@ -32,7 +32,7 @@ export const BedCard = memo(function BedCard({ bed }: { bed: Bed }) {
   const navigation = useNavigation();
   const isLargeText = useIsLargeText();
   const isCompact = useWindowDimensions().width <= COMPACT_MAX_WINDOW_WIDTH || isLargeText;
-  const obstacles = useDeferredValue(useAppState(useShallow((state) => selectBedObstacles(state, bed.id))));
+  const obstacles = useAppState(useShallow((state) => selectBedObstacles(state, bed.id)));
   const cropIds = useAppState(
     useShallow((state) => selectBedPlantings(state, bed.id).current.map((planting) => planting.cropId)),
   );

@@ -1,4 +1,3 @@
-import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ListRenderItemInfo } from 'react-native';
 import type { Bed } from '../../../domain/records/bed';
@@ -28,8 +27,7 @@ function renderBed({ item, index }: ListRenderItemInfo<Bed>) {
 export function GardenPage({ navigation }: PageProps<'Garden'>) {
   const { t } = useTranslation('garden');
   const garden = useAppState(selectGarden);
-  // A saved bed's card is redrawn in a transition, so that the editor closes first.
-  const beds = useDeferredValue(useAppState((state) => state.records.beds));
+  const beds = useAppState((state) => state.records.beds);
   const addAction = { label: t('addBed'), onPress: () => navigation.navigate('BedEditor') };
   const tiles = (
     <TileGrid>

@@ -1,12 +1,10 @@
-import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { PlantingPlan } from '../../../domain/plantings/plantingPlan';
+import type { Crop } from '../../../domain/records/crop';
 import { FormTextField } from '../../../shared/forms/FormTextField';
-import { useAppState } from '../../../shared/hooks/useAppContext';
 import type { PlantingEditorParams } from '../../../shared/navigation/routes';
 import { ClimateLimitNotice } from '../../../shared/sowing/ClimateLimitNotice';
 import { Notice } from '../../../shared/ui/Notice';
-import { selectCropsById } from '../../../store/cropSelectors';
 import type { PlantingForm } from '../hooks/usePlantingForm';
 import { BedField } from './BedField';
 import { CropField } from './CropField';
@@ -19,13 +17,13 @@ import { WindowNotice } from './WindowNotice';
 interface PlantingFieldsProps {
   form: PlantingForm;
   params: PlantingEditorParams;
+  crop: Crop | undefined;
   plan: PlantingPlan | null;
 }
 
-export function PlantingFields({ form, params, plan }: PlantingFieldsProps) {
+export function PlantingFields({ form, params, crop, plan }: PlantingFieldsProps) {
   const { t } = useTranslation('plantings');
   const { control } = form;
-  const crop = useAppState(selectCropsById).get(useWatch({ control, name: 'cropId' }));
   return (
     <>
       <CropField form={form} params={params} />

@@ -1,10 +1,13 @@
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { MissingClimateCard } from '../../../shared/climate/MissingClimateCard';
 import { useAppState } from '../../../shared/hooks/useAppContext';
 import type { PageProps, PlantingEditorParams } from '../../../shared/navigation/routes';
 import { ModalPage } from '../../../shared/overlays/ModalPage';
+import { DeferredContent } from '../../../shared/ui/DeferredContent';
 import { StateCard } from '../../../shared/ui/StateCard';
 import { selectGardenClimate } from '../../../store/climateSelectors';
+import { selectCropsById } from '../../../store/cropSelectors';
 import { selectPlantingsById } from '../../../store/plantingSelectors';
 import { MissingPlantingCard } from '../components/MissingPlantingCard';
 import { PlantingFields } from '../components/PlantingFields';
@@ -16,6 +19,7 @@ function PlantingFormPage({ title, params }: { title: string; params: PlantingEd
   const { t } = useTranslation();
   const { form, submitForm, isSaving } = usePlantingForm(params);
   const plan = usePlanPreview(form, params.plantingId);
+  const crop = useAppState(selectCropsById).get(useWatch({ control: form.control, name: 'cropId' }));
   const today = useAppState((state) => state.today);
   return (
     <ModalPage
@@ -23,7 +27,9 @@ function PlantingFormPage({ title, params }: { title: string; params: PlantingEd
       subtitle={plan ? formatPlanSummary(plan, today) : undefined}
       actions={[{ label: t('save'), onPress: submitForm, isBusy: isSaving }]}
     >
-      <PlantingFields form={form} params={params} plan={plan} />
+      <DeferredContent>
+        <PlantingFields form={form} params={params} crop={crop} plan={plan} />
+      </DeferredContent>
     </ModalPage>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Harvest } from '../../../domain/records/planting';
 import type { PageProps } from '../../../shared/navigation/routes';
 import { TaskTile } from '../../../shared/tasks/TaskTile';
+import { DeferredContent } from '../../../shared/ui/DeferredContent';
 import { Screen, ScreenList, ScreenScrollView } from '../../../shared/ui/Screen';
 import { SectionHeading } from '../../../shared/ui/SectionHeading';
 import { Column } from '../../../shared/ui/Stack';
@@ -39,33 +40,35 @@ export function PlantingPage({ route, navigation }: PageProps<'Planting'>) {
       subtitle={details.bed.name}
       headerAction={{ icon: 'pencil-outline', label: t('editor.editTitle'), onPress: openEditor }}
     >
-      <ScreenList
-        data={harvests}
-        keyExtractor={(harvest) => harvest.id}
-        renderItem={({ item }) => (
-          <HarvestRow harvest={item} onPress={() => setHarvestSheet({ harvest: item })} />
-        )}
-        ListHeaderComponent={
-          <Column gap="md">
-            <PlantingSummaryCard {...details} tasks={tasks} />
-            <LateStartNotice {...details} tasks={tasks} />
-            <SectionHeading title={t('page.tasks')} />
-            <Column gap="sm">
-              {tasks.map((task) => (
-                <TaskTile key={task.id} task={task} isOnPlantingPage />
-              ))}
+      <DeferredContent>
+        <ScreenList
+          data={harvests}
+          keyExtractor={(harvest) => harvest.id}
+          renderItem={({ item }) => (
+            <HarvestRow harvest={item} onPress={() => setHarvestSheet({ harvest: item })} />
+          )}
+          ListHeaderComponent={
+            <Column gap="md">
+              <PlantingSummaryCard {...details} tasks={tasks} />
+              <LateStartNotice {...details} tasks={tasks} />
+              <SectionHeading title={t('page.tasks')} />
+              <Column gap="sm">
+                {tasks.map((task) => (
+                  <TaskTile key={task.id} task={task} isOnPlantingPage />
+                ))}
+              </Column>
+              <SectionHeading title={t('page.harvests')} />
+              <HarvestTotalCard harvests={harvests} onAdd={() => setHarvestSheet({})} />
             </Column>
-            <SectionHeading title={t('page.harvests')} />
-            <HarvestTotalCard harvests={harvests} onAdd={() => setHarvestSheet({})} />
-          </Column>
-        }
-        ListFooterComponent={
-          <Column gap="md">
-            <PlantingNotesCard planting={details.planting} />
-            <PlantingActionsCard {...details} harvestCount={harvests.length} />
-          </Column>
-        }
-      />
+          }
+          ListFooterComponent={
+            <Column gap="md">
+              <PlantingNotesCard planting={details.planting} />
+              <PlantingActionsCard {...details} harvestCount={harvests.length} />
+            </Column>
+          }
+        />
+      </DeferredContent>
       {harvestSheet && (
         <HarvestSheet
           plantingId={plantingId}

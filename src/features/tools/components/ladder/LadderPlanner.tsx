@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { MissingClimateCard } from '../../../../shared/climate/MissingClimateCard';
 import { useAppState } from '../../../../shared/hooks/useAppContext';
 import { Button } from '../../../../shared/ui/Button';
+import { DeferredContent } from '../../../../shared/ui/DeferredContent';
 import { ScreenScrollView } from '../../../../shared/ui/Screen';
 import { StateCard } from '../../../../shared/ui/StateCard';
 import { selectGardenClimate } from '../../../../store/climateSelectors';
@@ -33,29 +34,31 @@ export function LadderPlanner(params: LadderParams) {
   }
   const noLadderReason = crop?.lifecycle === 'annual' ? 'noWindow' : 'plantedOnce';
   return (
-    <ScreenScrollView>
-      <LadderFields planner={planner} />
-      {!crop && <CropSuggestions onChoose={planner.setCropId} />}
-      {crop && ladder === null && (
-        <StateCard
-          icon="calendar-remove-outline"
-          accent="orange"
-          title={t(`ladder.${noLadderReason}.title`, { crop: crop.name })}
-          message={t(`ladder.${noLadderReason}.message`)}
-        />
-      )}
-      {crop && ladder && (
-        <>
-          {bedFit && <LadderRotationNotice bedId={bedFit.bed.id} crop={crop} season={ladder.season} />}
-          <LadderPreview climate={climate} crop={crop} ladder={ladder} />
-          <Button
-            icon="calendar-plus"
-            label={t('ladder.save', { count: ladder.outdoorDates.length })}
-            isBusy={planner.isSaving}
-            onPress={planner.saveLadder}
+    <DeferredContent>
+      <ScreenScrollView>
+        <LadderFields planner={planner} />
+        {!crop && <CropSuggestions onChoose={planner.setCropId} />}
+        {crop && ladder === null && (
+          <StateCard
+            icon="calendar-remove-outline"
+            accent="orange"
+            title={t(`ladder.${noLadderReason}.title`, { crop: crop.name })}
+            message={t(`ladder.${noLadderReason}.message`)}
           />
-        </>
-      )}
-    </ScreenScrollView>
+        )}
+        {crop && ladder && (
+          <>
+            {bedFit && <LadderRotationNotice bedId={bedFit.bed.id} crop={crop} season={ladder.season} />}
+            <LadderPreview climate={climate} crop={crop} ladder={ladder} />
+            <Button
+              icon="calendar-plus"
+              label={t('ladder.save', { count: ladder.outdoorDates.length })}
+              isBusy={planner.isSaving}
+              onPress={planner.saveLadder}
+            />
+          </>
+        )}
+      </ScreenScrollView>
+    </DeferredContent>
   );
 }
