@@ -1,6 +1,6 @@
 import type { Clock } from '../../src/services/clock';
 import {
-  buildReminderNotifications,
+  generateReminderNotifications,
   type ReminderNotification,
 } from '../../src/services/reminderNotifications';
 import type { ReminderPermission, ReminderScheduler } from '../../src/services/reminderScheduler';
@@ -47,7 +47,7 @@ export function createFakeReminderScheduler(clock: Clock, mode: FakeMode = 'work
     calls: [],
     scheduleReminders(hour, tasks, options) {
       const registerNotifications = () => {
-        replaceNotifications(buildReminderNotifications(hour, tasks, options, clock.getNow()));
+        replaceNotifications([...generateReminderNotifications(hour, tasks, options, clock.getNow())]);
         return registeredNotifications[0]?.fireAt ?? null;
       };
       return recordCall('scheduleReminders', registerNotifications, null);

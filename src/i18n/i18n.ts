@@ -17,6 +17,8 @@ i18n.use(initReactI18next).init({
   resources: { en: englishResources },
   defaultNS: 'common',
   initAsync: false,
+  // No key contains a dot, so a missing plural form needs no search for one that does.
+  ignoreJSONStructure: false,
   // React Native draws text without markup, and a gardener's text is never parsed for placeholders.
   interpolation: { escapeValue: false, skipOnVariables: true },
 });

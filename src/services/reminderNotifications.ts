@@ -17,13 +17,16 @@ export interface ReminderNotification {
   taskIds: string[];
 }
 
-/** Builds the notifications that every `ReminderScheduler` registers, nearest first. */
-export function buildReminderNotifications(
+/**
+ * Yields the notifications that every `ReminderScheduler` registers, nearest first. Each text is built on
+ * demand, so a scheduler that awaits each registration never builds them all in one task.
+ */
+export function* generateReminderNotifications(
   hour: number,
   tasks: readonly Task[],
   { lastReminderDate, describeTask }: ReminderOptions,
   now: Date,
-): ReminderNotification[] {
+): Generator<ReminderNotification> {
   const tasksById = indexById(tasks);
   // An overdue task is listed on every day of the plan, so its line is built once.
   const overdueLines = new Map<Task, string>();
@@ -37,15 +40,14 @@ export function buildReminderNotifications(
     );
   }
 
-  return buildReminderPlan({ tasks, reminderHour: hour, now, lastReminderDate }).map(
-    ({ fireAt, taskIds }) => {
-      const date = toIsoDate(fireAt);
-      const listedTasks = taskIds.slice(0, MAX_LISTED_TASK_COUNT).flatMap((id) => tasksById.get(id) ?? []);
-      const lines = listedTasks.map((task) => buildLine(task, date));
-      if (taskIds.length > lines.length) {
-        lines.push(i18n.t('reminders:moreTasks', { count: taskIds.length - lines.length }));
-      }
-      return { date, fireAt, title: i18n.t('reminders:title', { count: taskIds.length }), lines, taskIds };
-    },
-  );
+  const plan = buildReminderPlan({ tasks, reminderHour: hour, now, lastReminderDate });
+  for (const { fireAt, taskIds } of plan) {
+    const date = toIsoDate(fireAt);
+    const listedTasks = taskIds.slice(0, MAX_LISTED_TASK_COUNT).flatMap((id) => tasksById.get(id) ?? []);
+    const lines = listedTasks.map((task) => buildLine(task, date));
+    if (taskIds.length > lines.length) {
+      lines.push(i18n.t('reminders:moreTasks', { count: taskIds.length - lines.length }));
+    }
+    yield { date, fireAt, title: i18n.t('reminders:title', { count: taskIds.length }), lines, taskIds };
+  }
 }

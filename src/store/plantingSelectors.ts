@@ -125,6 +125,23 @@ export const selectLearnedDtms = createSelector(
   (plantings, tasks, harvests, cropsById) => computeLearnedDtms({ plantings, tasks, harvests }, cropsById),
 );
 
+/** Reads only the records of `cropId`, so that a save in the planting editor does not time every crop. */
+export const selectCropLearnedDtms = createSelector(
+  [
+    selectPlantings,
+    selectTasksByPlantingId,
+    selectHarvestsByPlantingId,
+    selectCropsById,
+    (_state: AppState, cropId: string) => cropId,
+  ],
+  (allPlantings, tasksByPlantingId, harvestsByPlantingId, cropsById, cropId) => {
+    const plantings = allPlantings.filter((planting) => planting.cropId === cropId);
+    const tasks = plantings.flatMap(({ id }) => tasksByPlantingId.get(id) ?? []);
+    const harvests = plantings.flatMap(({ id }) => harvestsByPlantingId.get(id) ?? []);
+    return computeLearnedDtms({ plantings, tasks, harvests }, cropsById);
+  },
+);
+
 export const selectRotationHistoryByBedId = createSelector([selectRotationHistory], (history) =>
   groupBy(history, (entry) => entry.bedId),
 );

@@ -1,7 +1,7 @@
 import type { PageName, TabName } from '../../shared/navigation/routes';
 import type { IconName } from '../../shared/ui/Icon';
 
-interface Tab {
+export interface Tab {
   name: TabName;
   firstPageName: PageName;
   icon: IconName;

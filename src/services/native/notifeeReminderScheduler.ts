@@ -12,7 +12,7 @@ import notifee, {
 import { Platform } from 'react-native';
 import { i18n } from '../../i18n/i18n';
 import { systemClock, type Clock } from '../clock';
-import { buildReminderNotifications, type ReminderNotification } from '../reminderNotifications';
+import { generateReminderNotifications, type ReminderNotification } from '../reminderNotifications';
 import type { ReminderPermission, ReminderScheduler } from '../reminderScheduler';
 import { formatNotifeeText } from './notifeeContent';
 
@@ -76,11 +76,12 @@ export function createNotifeeReminderScheduler(clock: Clock = systemClock): Remi
       });
       // Cancelling first keeps the count under the platform's limit at every moment.
       await notifee.cancelTriggerNotifications();
-      const notifications = buildReminderNotifications(hour, tasks, options, clock.getNow());
-      for (const notification of notifications) {
+      let firstFireAt: Date | null = null;
+      for (const notification of generateReminderNotifications(hour, tasks, options, clock.getNow())) {
+        firstFireAt ??= notification.fireAt;
         await createTrigger(notification);
       }
-      return notifications[0]?.fireAt ?? null;
+      return firstFireAt;
     },
     cancelAllReminders: () => notifee.cancelTriggerNotifications(),
     getPermission: async () => resolvePermission(await notifee.getNotificationSettings()),

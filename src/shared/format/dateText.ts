@@ -4,9 +4,11 @@ import {
   countDaysBetween,
   getYear,
   parseIsoDate,
+  toIsoDate,
   type IsoDate,
   type MonthDay,
 } from '../../domain/dates/isoDate';
+import { getOrCompute } from '../../domain/records/collections';
 import type { common } from '../../i18n/en/common';
 import { i18n } from '../../i18n/i18n';
 
@@ -21,27 +23,29 @@ const RELATIVE_UNITS = [
   { name: 'week', dayCount: 7, fromDayCount: 21 },
 ] as const;
 
-function formatDate(date: Date, pattern: DatePattern): string {
-  return format(date, i18n.t(`datePatterns.${pattern}`));
-}
+/** A list repeats a few dates many times, and date-fns parses the pattern on every call. */
+const dateTexts = new Map<string, string>();
 
-function parseDay(day: IsoDate | MonthDay): Date {
-  return parseIsoDate(day.length === 'MM-DD'.length ? `${COMMON_YEAR}-${day}` : day);
+function formatDate(day: IsoDate | MonthDay, pattern: DatePattern): string {
+  return getOrCompute(dateTexts, `${pattern} ${day}`, () => {
+    const date = parseIsoDate(day.length === 'MM-DD'.length ? `${COMMON_YEAR}-${day}` : day);
+    return format(date, i18n.t(`datePatterns.${pattern}`));
+  });
 }
 
 /** "15 April" */
 export function formatDay(day: IsoDate | MonthDay): string {
-  return formatDate(parseDay(day), 'day');
+  return formatDate(day, 'day');
 }
 
 /** "15 Apr" */
 export function formatShortDay(day: IsoDate | MonthDay): string {
-  return formatDate(parseDay(day), 'shortDay');
+  return formatDate(day, 'shortDay');
 }
 
 /** "15 April 2027" */
 export function formatFullDate(date: IsoDate): string {
-  return formatDate(parseIsoDate(date), 'fullDate');
+  return formatDate(date, 'fullDate');
 }
 
 /** "15 April" in the year of `today`, and "15 April 2028" in any other. */
@@ -51,7 +55,7 @@ export function formatDayOrFullDate(date: IsoDate, today: IsoDate): string {
 
 /** "Thursday 15 April", with the year when it is not that of `today`. */
 export function formatWeekdayDate(date: IsoDate, today: IsoDate = date): string {
-  return formatDate(parseIsoDate(date), getYear(date) === getYear(today) ? 'weekdayDate' : 'fullDate');
+  return formatDate(date, getYear(date) === getYear(today) ? 'weekdayDate' : 'fullDate');
 }
 
 /** "Today", "Yesterday", "In 3 days" or "5 weeks ago". */
@@ -68,7 +72,7 @@ export function formatRelativeDay(date: IsoDate, today: IsoDate): string {
 
 /** "April 2027" */
 export function formatMonthYear(date: IsoDate): string {
-  return formatDate(parseIsoDate(date), 'monthYear');
+  return formatDate(date, 'monthYear');
 }
 
 /** "April", "Apr" or "A" for `monthIndex` 3. */
@@ -76,12 +80,12 @@ export function formatMonth(
   monthIndex: number,
   pattern: 'month' | 'shortMonth' | 'narrowMonth' = 'month',
 ): string {
-  return formatDate(new Date(COMMON_YEAR, monthIndex), pattern);
+  return formatDate(toIsoDate(new Date(COMMON_YEAR, monthIndex)), pattern);
 }
 
 /** "M" for `weekdayIndex` 1. Sunday is 0 and 7. */
 export function formatWeekdayInitial(weekdayIndex: number): string {
-  return formatDate(setDay(new Date(COMMON_YEAR, 0), weekdayIndex), 'weekdayInitial');
+  return formatDate(toIsoDate(setDay(new Date(COMMON_YEAR, 0), weekdayIndex)), 'weekdayInitial');
 }
 
 /** "08:05" for 485. */

@@ -1,7 +1,8 @@
+import { memo } from 'react';
 import { PixelRatio, Platform, StyleSheet, Text, type TextProps } from 'react-native';
 import type { AccentName, ThemeColors } from '../theme/colors';
 import { fontScaleLimits, typography } from '../theme/metrics';
-import { useTheme } from '../theme/theme';
+import { createStyles } from '../theme/theme';
 
 export type Tone = 'default' | 'secondary' | 'onPrimary' | AccentName;
 
@@ -26,9 +27,19 @@ interface AppTextProps extends TextProps {
 }
 
 const variantStyles = StyleSheet.create(typography);
-const styles = StyleSheet.create({ text: { flexShrink: 1 }, naturalLineHeight: { lineHeight: undefined } });
+const styles = StyleSheet.create({
+  text: { flexShrink: 1 },
+  naturalLineHeight: { lineHeight: undefined },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
 
-export function AppText({
+const useToneStyles = createStyles(({ colors }) => {
+  const tones = ['default', 'secondary', 'onPrimary', ...Object.keys(colors.accents)] as Tone[];
+  return Object.fromEntries(tones.map((tone) => [tone, { color: getToneColor(colors, tone) }]));
+});
+
+export const AppText = memo(function AppText({
   variant = 'body',
   tone = 'default',
   align,
@@ -36,7 +47,7 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps) {
-  const { colors } = useTheme();
+  const toneStyles = useToneStyles();
   // Android limits the font size to `maxFontSizeMultiplier` but keeps scaling `lineHeight`.
   const isLineHeightOversized =
     Platform.OS === 'android' && PixelRatio.getFontScale() > maxFontSizeMultiplier;
@@ -46,11 +57,12 @@ export function AppText({
       style={[
         styles.text,
         variantStyles[variant],
-        { color: getToneColor(colors, tone), textAlign: align },
+        toneStyles[tone],
+        align && styles[align],
         isLineHeightOversized && styles.naturalLineHeight,
         style,
       ]}
       {...textProps}
     />
   );
-}
+});

@@ -2,6 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
+import { memo } from 'react';
 import { sizes } from '../theme/metrics';
 import { useTheme } from '../theme/theme';
 import { getToneColor, type Tone } from './AppText';
@@ -15,7 +16,7 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the meaning for a screen reader. */
-export function Icon({ name, size = sizes.icon, tone = 'default' }: IconProps) {
+export const Icon = memo(function Icon({ name, size = sizes.icon, tone = 'default' }: IconProps) {
   const { colors } = useTheme();
   return <MaterialDesignIcons name={name} size={size} color={getToneColor(colors, tone)} aria-hidden />;
-}
+});

@@ -8,7 +8,7 @@ interface StackProps extends ViewProps {
 }
 
 export function Column({ gap, isFlexible, style, ...viewProps }: StackProps) {
-  return <View style={[gap && { gap: spacing[gap] }, isFlexible && styles.flexible, style]} {...viewProps} />;
+  return <View style={[gap && gapStyles[gap], isFlexible && styles.flexible, style]} {...viewProps} />;
 }
 
 interface RowProps extends StackProps {
@@ -26,6 +26,10 @@ export function Row({ gap = 'sm', isSpread, isWrapping, style, ...stackProps }: 
     />
   );
 }
+
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(spacing).map(([name, gap]) => [name, { gap }])),
+);
 
 const styles = StyleSheet.create({
   flexible: { flex: 1 },

@@ -1,7 +1,8 @@
+import { memo } from 'react';
 import { AppText } from '../../../shared/ui/AppText';
 import { Column } from '../../../shared/ui/Stack';
 
-export function StepHeading({ title, help }: { title: string; help?: string }) {
+export const StepHeading = memo(function StepHeading({ title, help }: { title: string; help?: string }) {
   return (
     <Column gap="xs">
       <AppText variant="title" role="heading">
@@ -10,4 +11,4 @@ export function StepHeading({ title, help }: { title: string; help?: string }) {
       {help !== undefined && <AppText tone="secondary">{help}</AppText>}
     </Column>
   );
-}
+});

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatSeason } from '../../../domain/dates/season';
@@ -17,7 +18,7 @@ import { selectHemisphere } from '../../../store/gardenSelectors';
 import { selectBedPlantings } from '../../../store/plantingSelectors';
 import { PaidToolLink } from './PaidToolLink';
 
-function PastPlanting({ planting }: { planting: Planting }) {
+const PastPlanting = memo(function PastPlanting({ planting }: { planting: Planting }) {
   const { t } = useTranslation('bedDetail');
   const navigation = useNavigation();
   const cropName = useAppState((state) => selectCropsById(state).get(planting.cropId)?.name ?? '');
@@ -33,7 +34,7 @@ function PastPlanting({ planting }: { planting: Planting }) {
       />
     </Column>
   );
-}
+});
 
 export function BedHistoryView({ bed }: { bed: Bed }) {
   const { t } = useTranslation('bedDetail');

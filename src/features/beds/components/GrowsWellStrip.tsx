@@ -22,6 +22,7 @@ import { useCropNavigation } from '../hooks/useCropNavigation';
 const MAX_TILE_COUNT = 12;
 const VISIBLE_TILE_COUNT = 5;
 const TILE_WIDTH = 96;
+const TILE_GAP = spacing.sm;
 const ILLUSTRATION_SIZE = 44;
 
 const CropTile = memo(function CropTile({ fit }: { fit: CropFit }) {
@@ -75,6 +76,7 @@ export function GrowsWellStrip({ bed }: { bed: Bed }) {
           keyExtractor={(fit) => fit.crop.id}
           renderItem={({ item }) => <CropTile fit={item} />}
           initialNumToRender={VISIBLE_TILE_COUNT}
+          maxToRenderPerBatch={VISIBLE_TILE_COUNT}
           showsHorizontalScrollIndicator={false}
           style={styles.strip}
           contentContainerStyle={styles.stripContent}
@@ -87,8 +89,8 @@ export function GrowsWellStrip({ bed }: { bed: Bed }) {
 const useStyles = createStyles(({ colors }) => ({
   // The strip scrolls across the page's gutters.
   strip: { marginHorizontal: -spacing.lg },
-  stripContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  tile: { flexGrow: 1, gap: 0, padding: 0, borderRadius: radii.tile },
+  stripContent: { paddingLeft: spacing.lg, paddingRight: spacing.lg - TILE_GAP },
+  tile: { flexGrow: 1, gap: 0, marginRight: TILE_GAP, padding: 0, borderRadius: radii.tile },
   crop: {
     flexGrow: 1,
     alignItems: 'center',

@@ -16,9 +16,9 @@ import { createSearchTextGetter } from './journalSearchText';
 
 export type JournalRow = JournalDay | JournalItem;
 
-/** The rows are built in a deferred render, not in a selector, so that neither a save nor a key waits for them. */
+/** The rows are built in a transition, not in a selector, so that neither a save nor a key waits for them. */
 export function useJournalRows(filter: JournalFilter): JournalRow[] {
-  const latestRecords = useAppState(
+  const records = useAppState(
     useShallow(({ records: { journalEntries, frostLogs, harvests, tasks } }) => ({
       journalEntries,
       frostLogs,
@@ -33,7 +33,6 @@ export function useJournalRows(filter: JournalFilter): JournalRow[] {
       plantingsById: selectPlantingsById(state),
     })),
   );
-  const records = useDeferredValue(latestRecords);
   const deferredFilter = useDeferredValue(filter);
 
   const { items, getSearchText } = useMemo(

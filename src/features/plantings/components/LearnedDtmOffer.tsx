@@ -5,13 +5,14 @@ import { useAppState } from '../../../shared/hooks/useAppContext';
 import { Chip } from '../../../shared/ui/Chip';
 import { Notice } from '../../../shared/ui/Notice';
 import { Row } from '../../../shared/ui/Stack';
-import { selectLearnedDtms } from '../../../store/plantingSelectors';
+import { selectCropLearnedDtms } from '../../../store/plantingSelectors';
 import type { PlantingForm } from '../hooks/usePlantingForm';
 
 export function LearnedDtmOffer({ form, cropId }: { form: PlantingForm; cropId: string }) {
   const { t } = useTranslation('plantings');
   const [variety, dtmText] = useWatch({ control: form.control, name: ['variety', 'dtm'] });
-  const learned = findLearnedDtm(useAppState(selectLearnedDtms), cropId, variety);
+  const learnedDtms = useAppState((state) => selectCropLearnedDtms(state, cropId));
+  const learned = findLearnedDtm(learnedDtms, cropId, variety);
   if (!learned) {
     return null;
   }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FULL_SUN_MIN_HOURS, PART_SUN_MIN_HOURS, type LightClass } from '../../../../domain/sun/lightClass';
 import type { BedFit, FitCheck } from '../../../../domain/tools/fitCheck';
@@ -19,7 +20,11 @@ interface BedFitCardProps {
   tagRating: LightClass;
 }
 
-export function BedFitCard({ fit, fitCheck: { period, openSkyFit }, tagRating }: BedFitCardProps) {
+export const BedFitCard = memo(function BedFitCard({
+  fit,
+  fitCheck: { period, openSkyFit },
+  tagRating,
+}: BedFitCardProps) {
   const { t } = useTranslation('tools');
   const { bed, verdict, meanEffHours, lightClass } = fit;
   const scaleHours = Math.max(openSkyFit.meanEffHours, meanEffHours, FULL_SUN_MIN_HOURS);
@@ -48,4 +53,4 @@ export function BedFitCard({ fit, fitCheck: { period, openSkyFit }, tagRating }:
       <AppText tone="secondary">{`${t(`fit.bedClass.${lightClass}`)} ${needText}`}</AppText>
     </Card>
   );
-}
+});

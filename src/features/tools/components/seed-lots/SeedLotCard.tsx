@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SeedLot } from '../../../../domain/records/crop';
 import {
@@ -22,10 +23,10 @@ interface SeedLotCardProps {
   seedLot: SeedLot;
   /** Undefined while the field's text is invalid. */
   plantCount: number | undefined;
-  onPress(): void;
+  onPress(seedLot: SeedLot): void;
 }
 
-export function SeedLotCard({ seedLot, plantCount, onPress }: SeedLotCardProps) {
+export const SeedLotCard = memo(function SeedLotCard({ seedLot, plantCount, onPress }: SeedLotCardProps) {
   const { t } = useTranslation('tools');
   const { getCropName } = useRecordText();
   const { cropId, label, sown, germinated } = seedLot;
@@ -42,7 +43,7 @@ export function SeedLotCard({ seedLot, plantCount, onPress }: SeedLotCardProps) 
   };
 
   return (
-    <PressableCard label={Object.values(texts).filter(Boolean).join(', ')} onPress={onPress}>
+    <PressableCard label={Object.values(texts).filter(Boolean).join(', ')} onPress={() => onPress(seedLot)}>
       <CropHeading cropId={cropId} title={texts.crop} subtitle={label} />
       <ValueBar label={texts.counts} valueText={texts.rate} fraction={rate} accent={GRADE_ACCENTS[grade]} />
       <Row isSpread isWrapping>
@@ -51,4 +52,4 @@ export function SeedLotCard({ seedLot, plantCount, onPress }: SeedLotCardProps) 
       </Row>
     </PressableCard>
   );
-}
+});

@@ -39,7 +39,7 @@ export function SeedLotList({ onOpenEditor }: { onOpenEditor(seedLot?: SeedLot):
       keyExtractor={(seedLot) => seedLot.id}
       renderItem={({ item, index }) => (
         <EntryAnimation index={index}>
-          <SeedLotCard seedLot={item} plantCount={plantCount} onPress={() => onOpenEditor(item)} />
+          <SeedLotCard seedLot={item} plantCount={plantCount} onPress={onOpenEditor} />
         </EntryAnimation>
       )}
       ListHeaderComponent={
