@@ -5,6 +5,6 @@ export interface FakeClock extends Clock {
 }
 
 export function createFakeClock(now: Date): FakeClock {
-  const clock: FakeClock = { now, getNow: () => clock.now };
+  const clock: FakeClock = { now, getNow: () => clock.now, yieldToEventLoop: async () => {} };
   return clock;
 }

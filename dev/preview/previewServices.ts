@@ -2,7 +2,7 @@ import { set } from 'date-fns/set';
 import { parseIsoDate } from '../../src/domain/dates/isoDate';
 import { createBundledClimateSource } from '../../src/services/bundled/climate/bundledClimateSource';
 import { createBundledPlaceSearch, createGazetteer } from '../../src/services/bundled/gazetteer';
-import type { Clock } from '../../src/services/clock';
+import { systemClock, type Clock } from '../../src/services/clock';
 import { createHttpPlantIdentifier } from '../../src/services/http/httpPlantIdentifier';
 import type { Services } from '../../src/services/services';
 import { createFakeBilling } from '../fakes/fakeBilling';
@@ -21,6 +21,7 @@ const CHOSEN_DATE_HOUR = 7;
 /** Each service reads `options` when it is called, so a change in the panel needs no reload. */
 export async function createPreviewServices(options: PreviewOptions) {
   const clock: Clock = {
+    ...systemClock,
     getNow: () =>
       options.today ? set(parseIsoDate(options.today), { hours: CHOSEN_DATE_HOUR }) : new Date(),
   };

@@ -12,11 +12,11 @@ export interface Commit {
 /** Writes one transaction, then updates the store. A rejection changes neither. */
 export function commitChanges(
   context: AppContext,
-  buildChanges: (state: AppState) => RecordChanges,
+  buildChanges: (state: AppState) => RecordChanges | Promise<RecordChanges>,
 ): Promise<Commit> {
   return context.enqueueWrite(async () => {
     const state = context.store.getState();
-    const changes = buildChanges(state);
+    const changes = await buildChanges(state);
     const diffs = diffRecords(state.records, changes);
     await writeDiffs(context.services.database, diffs);
     context.store.setState({ records: applyDiffs(state.records, diffs) });

@@ -1,11 +1,15 @@
 import type { GardenLocation } from '../domain/places/gardenLocation';
 import { buildRelocationChanges, type RelocationChoices } from '../domain/places/relocation';
 import { findTimeZone } from '../domain/places/timeZone';
+import type { Bed } from '../domain/records/bed';
 import type { ClimateSummary, Garden } from '../domain/records/garden';
 import { createRecordId } from '../domain/records/recordId';
 import type { UnitSystem } from '../domain/settings/settings';
+import { computeMonthlyEffectiveHours } from '../domain/sun/effectiveHours';
+import type { Clock } from '../services/clock';
 import type { ServiceResult } from '../services/serviceResult';
-import type { AppContext } from './appContext';
+import type { AppContext, AppState } from './appContext';
+import { selectBedObstacles } from './bedSelectors';
 import { requestClimateSummary } from './climateActions';
 import { commitChanges } from './commitChanges';
 import { selectGarden, selectHasGarden } from './gardenSelectors';
@@ -68,6 +72,17 @@ export function createGardenWithoutClimate(
   return saveNewGarden(context, buildNewGarden(location), [], units);
 }
 
+/** One bed a task: a whole garden takes several frames. */
+async function recomputeBedLight(state: AppState, location: GardenLocation, clock: Clock): Promise<Bed[]> {
+  const beds: Bed[] = [];
+  for (const bed of state.records.beds) {
+    await clock.yieldToEventLoop();
+    const obstacles = selectBedObstacles(state, bed.id);
+    beds.push({ ...bed, monthlyEffHours: computeMonthlyEffectiveHours(location, bed, obstacles) });
+  }
+  return beds;
+}
+
 /** Stores nothing when the climate source fails. */
 export async function changeLocation(
   context: AppContext,
@@ -81,12 +96,15 @@ export async function changeLocation(
   if (!climate.isOk) {
     return climate;
   }
-  const climateFetchedAt = context.services.clock.getNow().toISOString();
-  const { changes } = await commitChanges(context, (state) => {
+  const { clock } = context.services;
+  const climateFetchedAt = clock.getNow().toISOString();
+  const { changes } = await commitChanges(context, async (state) => {
     const garden = { ...selectGarden(state), ...buildLocationFields(location), climateFetchedAt };
+    const beds = await recomputeBedLight(state, location, clock);
+    await clock.yieldToEventLoop();
     return buildRelocationChanges(
       state.records,
-      { garden, climateSummary: climate.value, ...choices },
+      { garden, beds, climateSummary: climate.value, ...choices },
       state.today,
     );
   });

@@ -7,11 +7,11 @@ import { hasStarted, planPlanting, type PlantingPlan } from '../plantings/planti
 import { replanTasks } from '../plantings/replanTasks';
 import { isMovableTask } from '../plantings/taskDates';
 import { getTaskStatus, isOpenStatus } from '../plantings/taskStatus';
+import type { Bed } from '../records/bed';
 import { groupBy, indexById } from '../records/collections';
 import type { ClimateSummary, Garden } from '../records/garden';
 import type { Task } from '../records/planting';
 import type { RecordChanges, Records } from '../records/records';
-import { computeMonthlyEffectiveHours } from '../sun/effectiveHours';
 
 export interface RelocationChoices {
   shouldMoveTasks: boolean;
@@ -21,6 +21,8 @@ export interface RelocationChoices {
 export interface Relocation extends RelocationChoices {
   /** The stored garden with its new name, coordinates and time zone. */
   garden: Garden;
+  /** Every bed, with its light at the new coordinates. */
+  beds: readonly Bed[];
   climateSummary: ClimateSummary;
 }
 
@@ -64,18 +66,10 @@ export function buildRelocationChanges(
   relocation: Relocation,
   today: IsoDate,
 ): RecordChanges {
-  const { climateSummary, shouldMoveTasks, shouldKeepFrostLogs } = relocation;
+  const { beds, climateSummary, shouldMoveTasks, shouldKeepFrostLogs } = relocation;
   // The gardener's own frost dates describe the old location.
   const garden = { ...relocation.garden, ownSpringMedian: null, ownAutumnMedian: null };
-  const obstaclesByBedId = groupBy(records.obstacles, (obstacle) => obstacle.bedId);
-  const relocated = {
-    gardens: [garden],
-    climateSummaries: [climateSummary],
-    beds: records.beds.map((bed) => ({
-      ...bed,
-      monthlyEffHours: computeMonthlyEffectiveHours(garden, bed, obstaclesByBedId.get(bed.id) ?? []),
-    })),
-  };
+  const relocated = { gardens: [garden], climateSummaries: [climateSummary], beds };
 
   const isHemisphereChanged = getHemisphere(garden.lat) !== getHemisphere(records.gardens[0].lat);
   // A confirmed April frost would otherwise count as the end of a southern spring.

@@ -7,8 +7,13 @@ import { createStyles } from '../theme/theme';
 import { ScreenBackground } from '../ui/ScreenBackground';
 import { ModalFrame, type ModalFrameProps } from './ModalFrame';
 
-/** The modal frame as a whole page, for the routes that hide the tab bar. Like `Screen`, it draws its body second. */
-export function ModalPage({ children, ...frameProps }: Omit<ModalFrameProps, 'onClose' | 'isFullHeight'>) {
+/** The modal frame as a whole page, for the routes that hide the tab bar. Like `Screen`, it draws its header first. */
+export function ModalPage({
+  children,
+  pinnedContent,
+  actions,
+  ...frameProps
+}: Omit<ModalFrameProps, 'onClose' | 'isFullHeight'>) {
   const styles = useStyles();
   const isBodyMounted = useIsAfterFirstRender();
   const insets = useSafeAreaInsets();
@@ -21,7 +26,13 @@ export function ModalPage({ children, ...frameProps }: Omit<ModalFrameProps, 'on
       style={[styles.page, { paddingTop: insets.top + spacing.xs }]}
     >
       <ScreenBackground />
-      <ModalFrame isFullHeight onClose={navigation.goBack} {...frameProps}>
+      <ModalFrame
+        isFullHeight
+        onClose={navigation.goBack}
+        pinnedContent={isBodyMounted && pinnedContent}
+        actions={isBodyMounted ? actions : undefined}
+        {...frameProps}
+      >
         {isBodyMounted && children}
       </ModalFrame>
     </KeyboardAvoidingView>
