@@ -9,7 +9,7 @@ import { computeSowingSchedule } from '../sowing/sowingSchedule';
 import type { SowingSchedule, SowingTraits } from '../sowing/sowingWindow';
 import { findOpenOrNextWindow } from '../sowing/upcomingWindow';
 import type { PlantingDraft } from './plantingDraft';
-import { assessWindowFit, getPlantingTraits, type WindowFit } from './plantingWindow';
+import { assessWindowFit, findPlantingWindow, getPlantingTraits, type WindowFit } from './plantingWindow';
 import { findStageTask } from './taskDates';
 import { createTask, planTasks } from './taskPlan';
 import { getTaskDate } from './taskStatus';
@@ -28,6 +28,8 @@ export interface PlantingPlan {
   tasks: Task[];
   traits: SowingTraits;
   schedule: SowingSchedule;
+  /** The window of `schedule` in which the planting goes outside, or -1 when there is none. */
+  windowIndex: number;
   windowFit: WindowFit;
   /** False when a planting that has not been started could give no harvest in the chosen season. */
   canSave: boolean;
@@ -114,8 +116,11 @@ export function planPlanting(input: PlantingPlanInput): PlantingPlan {
 
   const schedule = computeSowingSchedule(climate, traits, planting.season);
   const outdoorTask = findStageTask(tasks, 'outdoor');
-  const windowFit = assessWindowFit(schedule, traits, outdoorTask ? getTaskDate(outdoorTask) : today);
+  const outdoorDate = outdoorTask ? getTaskDate(outdoorTask) : today;
+  const window = findPlantingWindow(schedule, outdoorDate);
+  const windowIndex = schedule.windows.findIndex((candidate) => candidate === window);
+  const windowFit = assessWindowFit(schedule, traits, outdoorDate);
   const canSave =
     isHarvestPossible(windowFit) || hasStarted(tasks) || existing?.planting.season === planting.season;
-  return { planting, tasks, traits, schedule, windowFit, canSave };
+  return { planting, tasks, traits, schedule, windowIndex, windowFit, canSave };
 }

@@ -58,13 +58,14 @@ export function computeCropRequirements(input: CropRequirementsInput): CropRequi
   return { minEffHours, schedule, growingPeriods };
 }
 
-/** Of two windows, the brighter one decides. */
 function findDecidingLight(
   { growingPeriods, minEffHours }: CropRequirements,
   monthlyEffHours: readonly number[],
+  windowIndex: number | undefined,
 ): DecidingLight | null {
+  const windowPeriod = windowIndex === undefined ? undefined : growingPeriods[windowIndex];
   let light: DecidingLight | null = null;
-  for (const period of growingPeriods) {
+  for (const period of windowPeriod ? [windowPeriod] : growingPeriods) {
     const meanEffHours = Math.round(computeMeanHours(period, monthlyEffHours) * 10) / 10;
     if (!light || meanEffHours > light.meanEffHours) {
       const { firstMonthIndex, monthlyDayCounts } = period;
@@ -74,13 +75,17 @@ function findDecidingLight(
   return light;
 }
 
-/** `requirements` comes from `computeCropRequirements` and serves any number of beds. */
+/**
+ * `requirements` comes from `computeCropRequirements` and serves any number of beds. The light is that of
+ * `schedule.windows[windowIndex]`; without that window, of the brightest one.
+ */
 export function assessBedSuitability(
   requirements: CropRequirements,
   monthlyEffHours: readonly number[],
+  windowIndex?: number,
 ): BedSuitability {
   const { schedule } = requirements;
-  const light = findDecidingLight(requirements, monthlyEffHours);
+  const light = findDecidingLight(requirements, monthlyEffHours, windowIndex);
   if (!light) {
     return { verdict: 'unsuited', reason: schedule.noWindowReason ?? 'seasonTooShort', light };
   }

@@ -47,8 +47,15 @@ export interface CropFit extends BedSuitability {
   bed: Bed;
 }
 
-export function assessCropFit({ climate, season }: SowingContext, crop: Crop, bed: Bed): CropFit {
-  const suitability = assessBedSuitability(getCropRequirements(climate, crop, season), bed.monthlyEffHours);
+/** Without `windowIndex`, the crop's brightest window decides. */
+export function assessCropFit(
+  { climate, season }: SowingContext,
+  crop: Crop,
+  bed: Bed,
+  windowIndex?: number,
+): CropFit {
+  const requirements = getCropRequirements(climate, crop, season);
+  const suitability = assessBedSuitability(requirements, bed.monthlyEffHours, windowIndex);
   const limit = findTemperatureLimit(climate, crop.id);
   if (limit === 'coldSummer') {
     return { crop, bed, verdict: 'unsuited', reason: limit, light: suitability.light };
@@ -59,8 +66,13 @@ export function assessCropFit({ climate, season }: SowingContext, crop: Crop, be
 }
 
 /** Orders `beds` by verdict, and keeps their order within one verdict. */
-export function rankBedsForCrop(context: SowingContext, crop: Crop, beds: readonly Bed[]): CropFit[] {
-  const fits = beds.map((bed) => assessCropFit(context, crop, bed));
+export function rankBedsForCrop(
+  context: SowingContext,
+  crop: Crop,
+  beds: readonly Bed[],
+  windowIndex?: number,
+): CropFit[] {
+  const fits = beds.map((bed) => assessCropFit(context, crop, bed, windowIndex));
   return SUITABILITY_VERDICTS.flatMap((verdict) => fits.filter((fit) => fit.verdict === verdict));
 }
 

@@ -1,6 +1,7 @@
 import { buildBed } from '../../../test/recordBuilders';
 import {
   buildClimate,
+  DESERT_CLIMATE,
   EQUATORIAL_CLIMATE,
   SOUTHERN_MARITIME_CLIMATE,
 } from '../../../test/sowing/sowingBuilders';
@@ -102,5 +103,26 @@ describe('buildSowNowPlan', () => {
     const [tomato] = buildPlan('2027-11-10', [buildBed()], EQUATORIAL_CLIMATE).open;
 
     expect(tomato).toMatchObject({ isAllYear: true, isLastChance: false });
+  });
+});
+
+describe('a crop with a spring and an autumn window', () => {
+  const tomato = crops.filter(({ id }) => id === 'tomato');
+  const buildDesertPlan = (monthlyEffHours) =>
+    buildSowNowPlan(
+      { climate: DESERT_CLIMATE, season: 2027 },
+      tomato,
+      [buildBed({ monthlyEffHours })],
+      '2027-09-02',
+    );
+
+  it('is offered for autumn in a bed that is bright all year', () => {
+    expect(buildDesertPlan(Array(12).fill(8)).open).toHaveLength(1);
+  });
+
+  it('waits for spring in a bed that is shaded in autumn', () => {
+    const plan = buildDesertPlan([8, 8, 8, 8, 8, 8, 8, 1, 1, 1, 1, 1]);
+
+    expect(plan).toMatchObject({ open: [], upcoming: [{ windowIndex: 0 }] });
   });
 });

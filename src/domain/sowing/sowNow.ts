@@ -1,5 +1,6 @@
 import { addDays, toEpochDay, type IsoDate } from '../dates/isoDate';
 import type { Bed } from '../records/bed';
+import { getOrCompute } from '../records/collections';
 import type { Crop } from '../records/crop';
 import type { SuitabilityVerdict } from './bedSuitability';
 import { assessCropFit, getCropRequirements, getCropWindows, type SowingContext } from './cropOutlook';
@@ -20,7 +21,7 @@ export interface SowNowEntry extends SowingOpportunity {
   crop: Crop;
   /** The opportunity ends within the week. */
   isLastChance: boolean;
-  /** No bed suits the crop, but at least one is marginal. */
+  /** No bed suits the crop in this window, but at least one is marginal. */
   isMarginal: boolean;
 }
 
@@ -52,7 +53,21 @@ function orderOpenEntries(entries: readonly SowNowEntry[]): SowNowEntry[] {
   ];
 }
 
-/** Leaves out a crop that is unsuited to every bed. */
+function findBestVerdict(
+  context: SowingContext,
+  crop: Crop,
+  beds: readonly Bed[],
+  windowIndex: number,
+): SuitabilityVerdict {
+  const hasVerdict = (verdict: SuitabilityVerdict) =>
+    beds.some((bed) => assessCropFit(context, crop, bed, windowIndex).verdict === verdict);
+  if (hasVerdict('suited')) {
+    return 'suited';
+  }
+  return hasVerdict('marginal') ? 'marginal' : 'unsuited';
+}
+
+/** Leaves out a window in which the crop is unsuited to every bed. */
 export function buildSowNowPlan(
   context: SowingContext,
   crops: readonly Crop[],
@@ -62,21 +77,18 @@ export function buildSowNowPlan(
 ): SowNowPlan {
   const weekEndDate = addDays(today, DAYS_AHEAD);
   const entries = crops.flatMap((crop): SowNowEntry[] => {
-    const hasVerdict = (verdict: SuitabilityVerdict) =>
-      beds.some((bed) => assessCropFit(context, crop, bed).verdict === verdict);
-    const isMarginal = !hasVerdict('suited');
-    if (isMarginal && !hasVerdict('marginal')) {
-      return [];
-    }
-    const opportunities = listCropOpportunities(context, crop).filter(
-      ({ method }) => filter === 'all' || (method === 'startIndoors') === (filter === 'indoors'),
-    );
+    const verdicts = new Map<number, SuitabilityVerdict>();
+    const getVerdict = ({ windowIndex }: SowingOpportunity) =>
+      getOrCompute(verdicts, windowIndex, () => findBestVerdict(context, crop, beds, windowIndex));
+    const opportunities = listCropOpportunities(context, crop)
+      .filter(({ method }) => filter === 'all' || (method === 'startIndoors') === (filter === 'indoors'))
+      .filter((opportunity) => getVerdict(opportunity) !== 'unsuited');
     const opportunity = findNextOpportunity(opportunities, today);
     if (!opportunity) {
       return [];
     }
     const isLastChance = !opportunity.isAllYear && opportunity.endDate <= weekEndDate;
-    return [{ ...opportunity, crop, isLastChance, isMarginal }];
+    return [{ ...opportunity, crop, isLastChance, isMarginal: getVerdict(opportunity) === 'marginal' }];
   });
   return {
     open: orderOpenEntries(entries.filter((entry) => entry.startDate <= weekEndDate)),

@@ -15,6 +15,8 @@ export interface SowingOpportunity extends DateRange {
   method: SowingMethod;
   /** The climate allows it on any day, and the dates only mark the season. */
   isAllYear: boolean;
+  /** The index of its window among those of one season. */
+  windowIndex: number;
 }
 
 /** False for a crop that starts as cloves, sets, tubers, crowns or plants. */
@@ -32,7 +34,11 @@ export function isOpenAllYear({ outdoorDate, lastSafeSowDate }: OutdoorDates): b
   return countRangeDays(toDayRange(outdoorDate, lastSafeSowDate)) >= COMMON_YEAR_DAYS;
 }
 
-function listWindowOpportunities(traits: SowingTraits, window: OutdoorDates): SowingOpportunity[] {
+function listWindowOpportunities(
+  traits: SowingTraits,
+  window: OutdoorDates,
+  windowIndex: number,
+): SowingOpportunity[] {
   const { outdoorDate, lastSafeSowDate } = window;
   const indoorStartDate = computeIndoorStartDate(traits, outdoorDate);
   const lastIndoorStartDate = computeIndoorStartDate(traits, lastSafeSowDate);
@@ -40,12 +46,13 @@ function listWindowOpportunities(traits: SowingTraits, window: OutdoorDates): So
   const outdoor = {
     method: getOutdoorMethod(traits),
     isAllYear,
+    windowIndex,
     startDate: outdoorDate,
     endDate: lastSafeSowDate,
   };
   return indoorStartDate && lastIndoorStartDate
     ? [
-        { method: 'startIndoors', isAllYear, startDate: indoorStartDate, endDate: lastIndoorStartDate },
+        { ...outdoor, method: 'startIndoors', startDate: indoorStartDate, endDate: lastIndoorStartDate },
         outdoor,
       ]
     : [outdoor];
@@ -56,7 +63,9 @@ export function listOpportunities(
   traits: SowingTraits,
   windows: readonly SeasonWindow[],
 ): SowingOpportunity[] {
-  const opportunities = windows.flatMap(({ window }) => listWindowOpportunities(traits, window));
+  const opportunities = windows.flatMap(({ window, schedule }) =>
+    listWindowOpportunities(traits, window, schedule.windows.indexOf(window)),
+  );
   // All-year windows adjoin, so the next one's indoor start also precedes this one's outdoor dates.
   return opportunities.at(0)?.isAllYear
     ? opportunities.sort(
@@ -74,10 +83,8 @@ export function listPartialHarvestOpportunities(
     return [];
   }
   const { outdoorDate, dayCount } = partialHarvest;
-  return listWindowOpportunities(traits, {
-    outdoorDate,
-    lastSafeSowDate: addDays(outdoorDate, dayCount - 1),
-  });
+  const lastSafeSowDate = addDays(outdoorDate, dayCount - 1);
+  return listWindowOpportunities(traits, { outdoorDate, lastSafeSowDate }, 0);
 }
 
 /** Returns the opportunity that can be taken soonest from `today`; of two that are open, the first. */

@@ -42,7 +42,7 @@ interface SowNowEntryCardProps {
 export const SowNowEntryCard = memo(function SowNowEntryCard({ context, entry }: SowNowEntryCardProps) {
   const today = useAppState((state) => state.today);
   const beds = useAppState((state) => state.records.beds);
-  const fits = rankBedsForCrop(context, entry.crop, beds);
+  const fits = rankBedsForCrop(context, entry.crop, beds, entry.windowIndex);
   const bestFit = fits.at(0);
   if (!bestFit) {
     return null;

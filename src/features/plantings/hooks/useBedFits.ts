@@ -16,7 +16,7 @@ export interface BedFit {
   suitability: BedSuitability | null;
 }
 
-/** Assesses every bed against the timings in the form, which may differ from the catalogue's. */
+/** Assesses every bed against the form's window and timings, which may differ from the catalogue's. */
 export function useBedFits(crop: Crop | undefined, plan: PlantingPlan | null): BedFit[] {
   const beds = useAppState((state) => state.records.beds);
   const climate = useAppState(selectGardenClimate);
@@ -32,7 +32,7 @@ export function useBedFits(crop: Crop | undefined, plan: PlantingPlan | null): B
         : null;
     return beds.map((bed) => ({
       bed,
-      suitability: requirements && assessBedSuitability(requirements, bed.monthlyEffHours),
+      suitability: requirements && assessBedSuitability(requirements, bed.monthlyEffHours, plan?.windowIndex),
     }));
   }, [beds, climate, crop, plan]);
 }

@@ -1,7 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 import type { TestOptions } from '../../../../test/createTestContext';
-import { buildBed, buildHarvest, buildPlanting, buildTask } from '../../../../test/recordBuilders';
+import {
+  buildBed,
+  buildClimateSummary,
+  buildHarvest,
+  buildPlanting,
+  buildTask,
+} from '../../../../test/recordBuilders';
 import { fillField, pickDate, pressButton, pressControl, renderPage } from '../../../../test/renderApp';
+import { DESERT_CLIMATE } from '../../../../test/sowing/sowingBuilders';
 import type { PlantingEditorParams } from '../../../shared/navigation/routes';
 import { refillReminders } from '../../../store/reminderSync';
 
@@ -63,6 +70,31 @@ describe('a new planting', () => {
     await renderEditor({ ...TOMATO, bedId: 'shady' });
 
     expect(screen.getByText('Too shady')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['2027-03-01', 'Bright enough'],
+    ['2027-09-02', 'Too shady'],
+  ])('judges the light of the window that it plans on %s', async (today, expectedVerdict) => {
+    const { monthlyMeanC, monthlyMeanMinC, monthlyHeatDays } = DESERT_CLIMATE;
+    const climateSummary = buildClimateSummary({
+      monthlyMeanC,
+      monthlyMeanMinC,
+      monthlyHeatDays,
+      winterMinC: 0,
+      lastSpringMedian: '01-10',
+      lastSpringSafe: '02-01',
+      firstAutumnMedian: '12-20',
+      firstAutumnSafe: '12-05',
+    });
+    const autumnShadedBed = buildBed({ monthlyEffHours: [8, 8, 8, 8, 8, 8, 8, 1, 1, 1, 1, 1] });
+
+    await renderEditor(TOMATO, {
+      today,
+      records: { beds: [autumnShadedBed], climateSummaries: [climateSummary] },
+    });
+
+    expect(screen.getByText(expectedVerdict)).toBeOnTheScreen();
   });
 
   it('fills the timings from a crop chosen among cropIds', async () => {
