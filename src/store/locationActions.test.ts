@@ -1,6 +1,7 @@
 import { createFakeClimateSource } from '../../dev/fakes/fakeClimateSource';
 import { createTestContext } from '../../test/createTestContext';
 import { buildBed, buildFrostLog, buildGarden, buildPlanting, buildTask } from '../../test/recordBuilders';
+import { countDaysBetween } from '../domain/dates/isoDate';
 import { replanTasks } from '../domain/plantings/replanTasks';
 import { EMPTY_RECORDS, type Records } from '../domain/records/records';
 import { SERVICE_TIMEOUT_MS } from '../services/serviceResult';
@@ -111,6 +112,21 @@ describe('changeLocation', () => {
 
     const { records } = await readStoredState();
     expect(records.tasks.find(({ kind }) => kind === 'transplant').plannedDate).toMatch(/^2027-(09|10|11)/);
+  });
+
+  it('keeps the spacing of a succession in the other hemisphere', async () => {
+    const plantings = ['first', 'second'].map((id) => buildPlanting({ id }));
+    const tasks = [
+      buildTask({ id: 'first-task', plantingId: 'first', plannedDate: '2027-05-04' }),
+      buildTask({ id: 'second-task', plantingId: 'second', plannedDate: '2027-05-18' }),
+    ];
+    const { context, readStoredState } = await createContext({ ...LONDON_RECORDS, plantings, tasks });
+
+    await changeLocation(context, MELBOURNE, KEEP_AND_MOVE);
+
+    const { records } = await readStoredState();
+    const [first, second] = records.tasks.filter(({ kind }) => kind === 'transplant');
+    expect(countDaysBetween(first.plannedDate, second.plannedDate)).toBe(14);
   });
 
   it('stops counting the confirmed frosts of the other hemisphere', async () => {

@@ -1,14 +1,11 @@
-import { listAllCrops } from '../crops/cropCatalog';
 import type { IsoDate } from '../dates/isoDate';
 import { getHemisphere } from '../dates/season';
-import { resolveGardenClimate } from '../frost/resolveGardenClimate';
-import { createEditDraft } from '../plantings/plantingDraft';
-import { hasStarted, planPlanting, type PlantingPlan } from '../plantings/plantingPlan';
+import { replanUnstartedPlantings } from '../plantings/hemisphereChange';
 import { replanTasks } from '../plantings/replanTasks';
 import { isMovableTask } from '../plantings/taskDates';
 import { getTaskStatus, isOpenStatus } from '../plantings/taskStatus';
 import type { Bed } from '../records/bed';
-import { groupBy, indexById } from '../records/collections';
+import { groupBy } from '../records/collections';
 import type { ClimateSummary, Garden } from '../records/garden';
 import type { Task } from '../records/planting';
 import type { RecordChanges, Records } from '../records/records';
@@ -34,22 +31,6 @@ export function listMovableTasks({ tasks, plantings }: Records, today: IsoDate):
     return plantingTasks.filter(
       (task) => isMovableTask(task) && isOpenStatus(getTaskStatus(task, planting, plantingTasks, today)),
     );
-  });
-}
-
-/** A season of the other hemisphere covers other months, so a planting not yet started takes its next window. */
-function replanUnstartedPlantings(records: Records, today: IsoDate): PlantingPlan[] {
-  const climate = resolveGardenClimate(records);
-  const cropsById = indexById(listAllCrops(records.customCrops));
-  const tasksByPlantingId = groupBy(records.tasks, (task) => task.plantingId);
-  return records.plantings.flatMap((planting) => {
-    const crop = cropsById.get(planting.cropId);
-    const tasks = tasksByPlantingId.get(planting.id) ?? [];
-    if (!climate || !crop || planting.finishedDate !== null || hasStarted(tasks)) {
-      return [];
-    }
-    const draft = { ...createEditDraft(planting), season: null };
-    return planPlanting({ climate, crop, draft, today, existing: { planting, tasks } });
   });
 }
 
