@@ -7,12 +7,11 @@ test('a succession ladder is saved as plantings, and Undo removes them all', asy
   await openTool(page, 'Succession ladder');
   await pressButton(page, 'Pea');
   await fillField(page, 'Sow every', '21');
-  const sowingCount = await page.getByRole('img', { name: /^Sowing \d+\./ }).count();
-  expect(sowingCount).toBeGreaterThan(1);
+  await expect(page.getByRole('img', { name: /^Sowing \d+\./ })).toHaveCount(5);
 
-  await pressButton(page, `Add ${sowingCount} sowings`);
+  await pressButton(page, 'Add 5 sowings');
 
-  await expectText(page, `${sowingCount} sowings added to your calendar`);
+  await expectText(page, '5 sowings added to your calendar');
   // The Tools tab features the most often planted quick crop, which the ladder has changed.
   await expectText(page, /^Pea, every 14 days/);
 
