@@ -89,11 +89,12 @@ export const common = {
     narrowMonth: 'MMMMM',
     clockTime: 'HH:mm',
   },
+  // A no-break space keeps a unit on the line of its number.
   measure: {
-    value: '{{value}} {{unit}}',
-    size: '{{width}} × {{length}} {{unit}}',
-    hours: '{{value}} h',
-    temperature: { metric: '{{value}} °C', imperial: '{{value}} °F' },
+    value: '{{value}}\u00A0{{unit}}',
+    size: '{{width}} × {{length}}\u00A0{{unit}}',
+    hours: '{{value}}\u00A0h',
+    temperature: { metric: '{{value}}\u00A0°C', imperial: '{{value}}\u00A0°F' },
   },
   compass: {
     n: 'north',

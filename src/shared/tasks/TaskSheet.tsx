@@ -6,7 +6,12 @@ import {
   getPlannedDateBounds,
   isWithinBounds,
 } from '../../domain/plantings/taskDateBounds';
-import { getTaskStage, isPendingTask, isSupersededTask } from '../../domain/plantings/taskStatus';
+import {
+  getTaskStage,
+  isActiveTask,
+  isPendingTask,
+  isSupersededTask,
+} from '../../domain/plantings/taskStatus';
 import type { Task } from '../../domain/records/planting';
 import { selectPlantingTasks } from '../../store/plantingSelectors';
 import { saveTaskNotes } from '../../store/taskActions';
@@ -97,7 +102,7 @@ export function TaskSheet({ task, title, canOpenPlanting, onClose }: TaskSheetPr
         />
       )}
       <Column gap="sm">
-        {isPendingTask(task) ? (
+        {isActiveTask(task, plantingTasks) && (
           <ListRow
             icon="debug-step-over"
             accent="orange"
@@ -105,7 +110,8 @@ export function TaskSheet({ task, title, canOpenPlanting, onClose }: TaskSheetPr
             trailing={null}
             onPress={() => closeAfterSave(actions.skipTask())}
           />
-        ) : (
+        )}
+        {!isPendingTask(task) && (
           <ListRow
             icon="restore"
             accent="orange"

@@ -3,9 +3,10 @@ import type { Bed } from '../../../domain/records/bed';
 import { getOrCompute } from '../../../domain/records/collections';
 import type { Crop } from '../../../domain/records/crop';
 import type { JournalEntry } from '../../../domain/records/journalEntry';
-import { TASK_KINDS, type Planting } from '../../../domain/records/planting';
+import { TASK_KINDS, type Planting, type Task } from '../../../domain/records/planting';
 import { foldText } from '../../../domain/text/foldText';
 import { i18n } from '../../../i18n/i18n';
+import { isPlantedNotSown } from '../../../store/plantingText';
 
 interface Lookups {
   bedsById: ReadonlyMap<string, Bed>;
@@ -16,6 +17,7 @@ interface Lookups {
 /** Returns a function that gives the folded words of an item's tile. Each distinct text is folded once. */
 export function createSearchTextGetter({ bedsById, cropsById, plantingsById }: Lookups) {
   const kindLabels = new Map(TASK_KINDS.map((kind) => [kind, foldText(i18n.t(`journal:doneKinds.${kind}`))]));
+  const plantedOutLabel = foldText(i18n.t('journal:plantedOut'));
   const harvestLabel = foldText(i18n.t('journal:harvested'));
   const foldedTexts = new Map<string, string>();
   const plantingTexts = new Map<string, string>();
@@ -34,6 +36,11 @@ export function createSearchTextGetter({ bedsById, cropsById, plantingsById }: L
 
   const getPlantingText = (plantingId: string) => getOrCompute(plantingTexts, plantingId, buildPlantingText);
 
+  function getTaskLabel({ kind, plantingId }: Task) {
+    const planting = kind === 'directSow' ? plantingsById.get(plantingId) : undefined;
+    return planting && isPlantedNotSown(planting) ? plantedOutLabel : kindLabels.get(kind);
+  }
+
   function buildSearchText({ type, record }: JournalItem): string {
     switch (type) {
       case 'note':
@@ -43,7 +50,7 @@ export function createSearchTextGetter({ bedsById, cropsById, plantingsById }: L
       case 'harvest':
         return `${harvestLabel} ${getPlantingText(record.plantingId)}`;
       case 'task':
-        return `${kindLabels.get(record.kind)} ${foldOnce(record.notes)} ${getPlantingText(record.plantingId)}`;
+        return `${getTaskLabel(record)} ${foldOnce(record.notes)} ${getPlantingText(record.plantingId)}`;
     }
   }
 

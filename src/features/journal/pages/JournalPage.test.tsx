@@ -77,6 +77,16 @@ describe('JournalPage', () => {
     expect(listItemKinds()).toEqual(expectedKinds);
   });
 
+  it('finds bought plants by the words on their tile', async () => {
+    const plantings = [buildPlanting({ startMethod: 'boughtPlants' })];
+    const tasks = [buildTask({ kind: 'directSow', actualDate: '2027-05-06' })];
+    await renderJournal({ records: { ...records, plantings, tasks } });
+
+    await fillField('Search the journal', 'planted out');
+
+    expect(screen.getByRole('button', { name: /Planted out/ })).toBeOnTheScreen();
+  });
+
   it('offers a way back when nothing matches', async () => {
     await renderJournal();
     await fillField('Search the journal', 'zebra');

@@ -109,6 +109,16 @@ describe('tasks', () => {
     });
   });
 
+  it('does not offer to skip a task that is no longer due', async () => {
+    await renderPlanting();
+    await pressButton('Options for Transplant: Tomato');
+    await pressButton('Skip this task');
+
+    await pressButton('Options for First harvest: Tomato');
+
+    expect(screen.queryByRole('button', { name: 'Skip this task' })).toBeNull();
+  });
+
   it('skips a task', async () => {
     await renderPlanting();
 
