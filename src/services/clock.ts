@@ -1,6 +1,6 @@
 export interface Clock {
   getNow(): Date;
-  /** Lets a pending touch or frame run, between the steps of a computation that is longer than a frame. */
+  /** Resolves in a later task, after any pending touch or frame. */
   yieldToEventLoop(): Promise<void>;
 }
 

@@ -1,6 +1,9 @@
-import type { TableDiff } from '../domain/records/recordDiff';
-import { TABLE_NAMES, TABLE_SCHEMAS, type Records } from '../domain/records/records';
+import { mapInSteps } from '../domain/records/collections';
+import type { StoredRecord, TableDiff } from '../domain/records/recordDiff';
+import { TABLE_NAMES, TABLE_SCHEMAS, type Records, type TableName } from '../domain/records/records';
 import type { Database, SqlStatement } from '../services/database';
+import { runInTasks } from '../services/runInTasks';
+import type { Services } from '../services/services';
 import { decodeRows, encodeRecord, getColumnNames } from './rowMapping';
 
 export async function readRecords(database: Database): Promise<Records> {
@@ -13,12 +16,8 @@ export async function readRecords(database: Database): Promise<Records> {
   return Object.fromEntries(tables);
 }
 
-/** Throws a ZodError for an invalid record, so that nothing is stored that a backup could not restore. */
-function buildSaveStatements({
-  tableName,
-  inserted,
-  updated,
-}: Pick<TableDiff, 'tableName' | 'inserted' | 'updated'>): SqlStatement[] {
+/** Each throws a ZodError for an invalid record, so that nothing is stored that a backup could not restore. */
+function createStatementBuilders(tableName: TableName) {
   const schema = TABLE_SCHEMAS[tableName];
   const columnNames = getColumnNames(tableName);
   const placeholders = columnNames.map(() => '?').join(', ');
@@ -26,16 +25,21 @@ function buildSaveStatements({
   const insertSql = `INSERT INTO ${tableName} (${columnNames.join(', ')}) VALUES (${placeholders})`;
   const updateSql = `UPDATE ${tableName} SET ${assignments} WHERE id = ?`;
 
-  return [
-    ...inserted.map((record) => ({
+  return {
+    buildInsert: (record: StoredRecord): SqlStatement => ({
       sql: insertSql,
       parameters: encodeRecord(schema.parse(record), columnNames),
-    })),
-    ...updated.map((record) => ({
+    }),
+    buildUpdate: (record: StoredRecord): SqlStatement => ({
       sql: updateSql,
       parameters: [...encodeRecord(schema.parse(record), columnNames), record.id],
-    })),
-  ];
+    }),
+  };
+}
+
+function buildSaveStatements({ tableName, inserted, updated }: TableDiff): SqlStatement[] {
+  const { buildInsert, buildUpdate } = createStatementBuilders(tableName);
+  return [...inserted.map(buildInsert), ...updated.map(buildUpdate)];
 }
 
 function buildDeleteStatements({ tableName, deleted }: TableDiff): SqlStatement[] {
@@ -50,11 +54,22 @@ export async function writeDiffs(database: Database, diffs: TableDiff[]): Promis
   ]);
 }
 
-export async function replaceRecords(database: Database, records: Records): Promise<void> {
-  await database.runTransaction([
-    ...[...TABLE_NAMES].reverse().map((tableName) => ({ sql: `DELETE FROM ${tableName}` })),
-    ...TABLE_NAMES.flatMap((tableName) =>
-      buildSaveStatements({ tableName, inserted: [...records[tableName]], updated: [] }),
-    ),
-  ]);
+export function* buildReplacementStatements(records: Records): Generator<void, SqlStatement[]> {
+  let statements: SqlStatement[] = [...TABLE_NAMES]
+    .reverse()
+    .map((tableName) => ({ sql: `DELETE FROM ${tableName}` }));
+  for (const tableName of TABLE_NAMES) {
+    const { buildInsert } = createStatementBuilders(tableName);
+    statements = statements.concat(
+      yield* mapInSteps<StoredRecord, SqlStatement>(records[tableName], buildInsert),
+    );
+  }
+  return statements;
+}
+
+export async function replaceRecords(
+  { clock, database }: Pick<Services, 'clock' | 'database'>,
+  records: Records,
+): Promise<void> {
+  await database.runTransaction(await runInTasks(clock, buildReplacementStatements(records)));
 }

@@ -14,6 +14,7 @@ import { parseBackupRecords } from '../domain/backup/backupRecords';
 import type { Records } from '../domain/records/records';
 import type { ProgressListener } from '../services/archiver';
 import type { FileStorage } from '../services/fileStorage';
+import { runInTasks } from '../services/runInTasks';
 import type { AppContext } from './appContext';
 import { createTransferDirectory, deleteTemporaryPath } from './transferFiles';
 
@@ -55,7 +56,7 @@ async function stageBackup(
   archivePath: string,
   onProgress: ProgressListener,
 ): Promise<StagedBackup> {
-  const { archiver, fileStorage } = context.services;
+  const { archiver, clock, fileStorage } = context.services;
   const byteCount = await archiver.getUncompressedByteCount(archivePath).catch(createRefusal('notAZip'));
   assertByteCountWithin(byteCount, MAX_BACKUP_BYTE_COUNT);
 
@@ -65,9 +66,8 @@ async function stageBackup(
     const manifest = parseBackupManifest(
       await readJsonFile(fileStorage, `${directory}/${MANIFEST_FILE_NAME}`, 'foreign'),
     );
-    const records = parseBackupRecords(
-      await readJsonFile(fileStorage, `${directory}/${RECORDS_FILE_NAME}`, 'damaged'),
-    );
+    const recordsJson = await readJsonFile(fileStorage, `${directory}/${RECORDS_FILE_NAME}`, 'damaged');
+    const records = await runInTasks(clock, parseBackupRecords(recordsJson));
     await assertPhotosComplete(fileStorage, directory, manifest);
     return { directory, manifest, records };
   } catch (error) {

@@ -34,7 +34,7 @@ export function commitReplacement(
   records: Records,
 ): Promise<void> {
   return enqueueWrite(async () => {
-    await replaceRecords(services.database, records);
+    await replaceRecords(services, records);
     store.setState({ records });
   });
 }

@@ -6,7 +6,7 @@ import type { ClimateSummary, Garden } from '../domain/records/garden';
 import { createRecordId } from '../domain/records/recordId';
 import type { UnitSystem } from '../domain/settings/settings';
 import { computeMonthlyEffectiveHours } from '../domain/sun/effectiveHours';
-import type { Clock } from '../services/clock';
+import { runInTasks } from '../services/runInTasks';
 import type { ServiceResult } from '../services/serviceResult';
 import type { AppContext, AppState } from './appContext';
 import { selectBedObstacles } from './bedSelectors';
@@ -72,14 +72,14 @@ export function createGardenWithoutClimate(
   return saveNewGarden(context, buildNewGarden(location), [], units);
 }
 
-/** One bed a task: a whole garden takes several frames. */
-async function recomputeBedLight(state: AppState, location: GardenLocation, clock: Clock): Promise<Bed[]> {
+function* recomputeBedLight(state: AppState, location: GardenLocation): Generator<void, Bed[]> {
   const beds: Bed[] = [];
   for (const bed of state.records.beds) {
-    await clock.yieldToEventLoop();
+    yield;
     const obstacles = selectBedObstacles(state, bed.id);
     beds.push({ ...bed, monthlyEffHours: computeMonthlyEffectiveHours(location, bed, obstacles) });
   }
+  yield;
   return beds;
 }
 
@@ -100,8 +100,7 @@ export async function changeLocation(
   const climateFetchedAt = clock.getNow().toISOString();
   const { changes } = await commitChanges(context, async (state) => {
     const garden = { ...selectGarden(state), ...buildLocationFields(location), climateFetchedAt };
-    const beds = await recomputeBedLight(state, location, clock);
-    await clock.yieldToEventLoop();
+    const beds = await runInTasks(clock, recomputeBedLight(state, location));
     return buildRelocationChanges(
       state.records,
       { garden, beds, climateSummary: climate.value, ...choices },

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { listAllCrops } from '../crops/cropCatalog';
-import { groupBy } from '../records/collections';
+import { groupBy, mapInSteps } from '../records/collections';
 import { MAX_BED_COUNT, MAX_OBSTACLES_PER_BED } from '../records/limits';
 import { TABLE_NAMES, TABLE_SCHEMAS, type Records } from '../records/records';
 import { BackupError } from './backupFormat';
 
-const recordsSchema = z.object(
-  Object.fromEntries(TABLE_NAMES.map((tableName) => [tableName, z.array(TABLE_SCHEMAS[tableName])])),
+const tablesSchema = z.object(
+  Object.fromEntries(TABLE_NAMES.map((tableName) => [tableName, z.array(z.unknown())])),
 );
 
 function collectIds(table: readonly { id: string }[]): Set<string> {
@@ -49,14 +49,25 @@ function findBrokenConstraint(records: Records): string | undefined {
   return Object.entries(constraints).find(([, isMet]) => !isMet)?.[0];
 }
 
-/** Throws a `BackupError` unless every record is valid and the tables agree with each other. */
-export function parseBackupRecords(json: unknown): Records {
-  const result = recordsSchema.safeParse(json);
+function parseValue<Value>(schema: z.ZodType<Value>, json: unknown, parentPath: PropertyKey[]): Value {
+  const result = schema.safeParse(json);
   if (!result.success) {
     const [{ path, message }] = result.error.issues;
-    throw new BackupError('damaged', `${path.join('.')}: ${message}`);
+    throw new BackupError('damaged', `${[...parentPath, ...path].join('.')}: ${message}`);
   }
-  const records = result.data as unknown as Records;
+  return result.data;
+}
+
+/** Throws a `BackupError` unless every record is valid and the tables agree with each other. */
+export function* parseBackupRecords(json: unknown): Generator<void, Records> {
+  const tables = parseValue(tablesSchema, json, []);
+  for (const tableName of TABLE_NAMES) {
+    tables[tableName] = yield* mapInSteps(tables[tableName], (record, index) =>
+      parseValue<unknown>(TABLE_SCHEMAS[tableName], record, [tableName, index]),
+    );
+  }
+  yield;
+  const records = tables as unknown as Records;
   const problem = findBrokenConstraint(records) ?? findBrokenReference(records);
   if (problem) {
     throw new BackupError('damaged', problem);

@@ -49,3 +49,21 @@ export function insertSorted<Item>(
   }
   sortedItems.splice(startIndex, 0, item);
 }
+
+/** Validating this many records takes under half a frame on Hermes. */
+const ITEMS_PER_STEP = 200;
+
+/** Like `map`, but yields before every `ITEMS_PER_STEP` items. */
+export function* mapInSteps<Item, Result>(
+  items: readonly Item[],
+  mapItem: (item: Item, index: number) => Result,
+): Generator<void, Result[]> {
+  const results: Result[] = [];
+  for (let index = 0; index < items.length; index++) {
+    if (index % ITEMS_PER_STEP === 0) {
+      yield;
+    }
+    results.push(mapItem(items[index], index));
+  }
+  return results;
+}
