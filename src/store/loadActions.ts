@@ -18,5 +18,8 @@ export async function loadStoredState({ store, services }: AppContext): Promise<
 }
 
 export function refreshToday({ store, services }: AppContext): void {
-  store.setState({ today: toIsoDate(services.clock.getNow()) });
+  const today = toIsoDate(services.clock.getNow());
+  if (today !== store.getState().today) {
+    store.setState({ today });
+  }
 }

@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { startTransition, useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AppContext } from '../../store/appContext';
 import { useSnackbar } from '../overlays/snackbar';
@@ -23,7 +23,8 @@ export function useActionRunner() {
         return { isOk: false };
       }
       isRunningRef.current = true;
-      setIsRunning(true);
+      // `isRunningRef` already blocks a second tap, so the page need not render in the task of the write.
+      startTransition(() => setIsRunning(true));
       try {
         return { isOk: true, value: await action(context) };
       } catch {
@@ -31,7 +32,7 @@ export function useActionRunner() {
         return { isOk: false };
       } finally {
         isRunningRef.current = false;
-        setIsRunning(false);
+        startTransition(() => setIsRunning(false));
       }
     },
     [context, showError, t],

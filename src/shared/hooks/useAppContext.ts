@@ -48,3 +48,11 @@ export function useAppState<Selected>(selector: (state: AppState) => Selected): 
 
   return selected;
 }
+
+/**
+ * For a slow selector. `useAppState` runs its selector in the task that changes the store; this one renders
+ * on every change and runs it there, in a slice of the transition. A frozen page does not run it at all.
+ */
+export function useComputedState<Computed>(selector: (state: AppState) => Computed): Computed {
+  return selector(useAppState((state) => state));
+}

@@ -7,7 +7,7 @@ import { listMovableTasks } from '../../domain/places/relocation';
 import { selectGarden } from '../../store/gardenSelectors';
 import { changeLocation } from '../../store/locationActions';
 import { SwitchField } from '../forms/SwitchField';
-import { useAppState } from '../hooks/useAppContext';
+import { useAppState, useComputedState } from '../hooks/useAppContext';
 import { useSnackbar } from '../overlays/snackbar';
 import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
@@ -18,7 +18,7 @@ export function RelocationSheet({ candidate, onClose }: CandidateProps) {
   const navigation = useNavigation();
   const { showMessage } = useSnackbar();
   const garden = useAppState(selectGarden);
-  const taskCount = useAppState((state) => listMovableTasks(state.records, state.today).length);
+  const taskCount = useComputedState((state) => listMovableTasks(state.records, state.today).length);
   const frostLogCount = useAppState((state) => state.records.frostLogs.length);
   const { location } = candidate;
   const [shouldMoveTasks, setShouldMoveTasks] = useState(true);

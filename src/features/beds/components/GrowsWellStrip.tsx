@@ -6,7 +6,7 @@ import type { Bed } from '../../../domain/records/bed';
 import type { CropFit } from '../../../domain/sowing/cropOutlook';
 import { MissingClimateCard } from '../../../shared/climate/MissingClimateCard';
 import { CropIllustration } from '../../../shared/crops/CropIllustration';
-import { useAppState } from '../../../shared/hooks/useAppContext';
+import { useComputedState } from '../../../shared/hooks/useAppContext';
 import { radii, sizes, spacing } from '../../../shared/theme/metrics';
 import { createStyles } from '../../../shared/theme/theme';
 import { AppText } from '../../../shared/ui/AppText';
@@ -52,7 +52,7 @@ export function GrowsWellStrip({ bed }: { bed: Bed }) {
   const { t } = useTranslation('sowing');
   const styles = useStyles();
   const navigation = useNavigation();
-  const fits = useAppState((state) => selectBedCropFits(state, bed.id));
+  const fits = useComputedState((state) => selectBedCropFits(state, bed.id));
   if (!fits) {
     return <MissingClimateCard />;
   }

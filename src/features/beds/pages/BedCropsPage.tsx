@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useAppState } from '../../../shared/hooks/useAppContext';
+import { useAppState, useComputedState } from '../../../shared/hooks/useAppContext';
 import type { PageProps } from '../../../shared/navigation/routes';
 import { MissingRecordScreen } from '../../../shared/ui/MissingRecordScreen';
 import { selectBedCropFits, selectSowingContext } from '../../../store/sowingSelectors';
@@ -12,7 +12,7 @@ export function BedCropsPage({ route }: PageProps<'BedCrops'>) {
   const { bedId } = route.params;
   const bed = useBed(bedId);
   const context = useAppState(selectSowingContext);
-  const fits = useAppState((state) => selectBedCropFits(state, bedId));
+  const fits = useComputedState((state) => selectBedCropFits(state, bedId));
 
   if (!bed) {
     return <MissingRecordScreen />;

@@ -2,7 +2,7 @@ import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SOW_NOW_FILTERS, type SowNowFilter } from '../../../domain/sowing/sowNow';
 import { formatDay } from '../../../shared/format/dateText';
-import { useAppState } from '../../../shared/hooks/useAppContext';
+import { useAppState, useComputedState } from '../../../shared/hooks/useAppContext';
 import type { PageProps } from '../../../shared/navigation/routes';
 import { Button } from '../../../shared/ui/Button';
 import { EntryAnimation } from '../../../shared/ui/EntryAnimation';
@@ -38,7 +38,7 @@ export function SowNowPage({ navigation }: PageProps<'SowNow'>) {
   const [filter, setFilter] = useState<SowNowFilter>('all');
   // Deferred, so that the controls render before the list does.
   const listedFilter = useDeferredValue(filter);
-  const plan = useAppState((state) => selectSowNowPlan(state, listedFilter));
+  const plan = useComputedState((state) => selectSowNowPlan(state, listedFilter));
   const emptyState = useAppState((state) => (state.records.beds.length > 0 ? 'nothingSuited' : 'noBeds'));
   const [expandedGroups, setExpandedGroups] = useState<SowNowGroup[]>([]);
   const rows = useMemo(() => (plan ? listSowNowRows(plan, expandedGroups) : []), [plan, expandedGroups]);

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatShortDay } from '../../../shared/format/dateText';
-import { useAppState } from '../../../shared/hooks/useAppContext';
+import { useComputedState } from '../../../shared/hooks/useAppContext';
 import { useIsAfterFirstRender } from '../../../shared/hooks/useIsAfterFirstRender';
 import { useIsLargeText } from '../../../shared/hooks/useIsLargeText';
 import { sizes, spacing } from '../../../shared/theme/metrics';
@@ -20,7 +20,7 @@ export function SowNowCard() {
   const isLargeText = useIsLargeText();
   // The plan dates the whole catalogue, which must not delay the app's first frame.
   const isAfterFirstRender = useIsAfterFirstRender();
-  const plan = useAppState((state) => (isAfterFirstRender ? selectSowNowPlan(state, 'all') : null));
+  const plan = useComputedState((state) => (isAfterFirstRender ? selectSowNowPlan(state, 'all') : null));
   const { open = [], upcoming = [] } = plan ?? {};
 
   function formatSummary(): string {

@@ -6,7 +6,7 @@ import type { Crop } from '../../../domain/records/crop';
 import type { Planting } from '../../../domain/records/planting';
 import { findLatestConflict } from '../../../domain/tools/rotationGrid';
 import { formatFamily } from '../../../shared/crops/familyText';
-import { useAppState } from '../../../shared/hooks/useAppContext';
+import { useAppState, useComputedState } from '../../../shared/hooks/useAppContext';
 import { AppText } from '../../../shared/ui/AppText';
 import { Button } from '../../../shared/ui/Button';
 import { Chip } from '../../../shared/ui/Chip';
@@ -30,7 +30,7 @@ interface RotationWarningProps {
 export function RotationWarning({ crop, planting, bed, brightBeds, onChooseBed }: RotationWarningProps) {
   const { t } = useTranslation('plantings');
   const navigation = useNavigation();
-  const historyByBedId = useAppState(selectRotationHistoryByBedId);
+  const historyByBedId = useComputedState(selectRotationHistoryByBedId);
   const cropsById = useAppState(selectCropsById);
   const hemisphere = useAppState(selectHemisphere);
   const findConflict = ({ id: bedId }: Bed) =>

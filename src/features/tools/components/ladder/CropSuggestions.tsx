@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { PAID_FEATURES } from '../../../../shared/billing/paidFeatures';
 import { CropIllustration } from '../../../../shared/crops/CropIllustration';
-import { useAppState } from '../../../../shared/hooks/useAppContext';
+import { useComputedState } from '../../../../shared/hooks/useAppContext';
 import { radii, spacing } from '../../../../shared/theme/metrics';
 import { createStyles } from '../../../../shared/theme/theme';
 import { AppText } from '../../../../shared/ui/AppText';
@@ -20,7 +20,7 @@ export function CropSuggestions({ onChoose }: { onChoose(cropId: string): void }
   const { t } = useTranslation('tools');
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
-  const crops = useAppState(selectSuggestedLadderCrops).slice(0, SUGGESTION_COUNT);
+  const crops = useComputedState(selectSuggestedLadderCrops).slice(0, SUGGESTION_COUNT);
   return (
     <Card>
       <CardTitle {...PAID_FEATURES.successionLadder} title={t('ladder.suggestions.title')} />

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Crop } from '../../../../domain/records/crop';
 import { findLatestConflict } from '../../../../domain/tools/rotationGrid';
-import { useAppState } from '../../../../shared/hooks/useAppContext';
+import { useComputedState } from '../../../../shared/hooks/useAppContext';
 import { Notice } from '../../../../shared/ui/Notice';
 import { selectRotationHistoryByBedId } from '../../../../store/plantingSelectors';
 import { useRecordText } from '../../hooks/useRecordText';
@@ -15,7 +15,7 @@ interface LadderRotationNoticeProps {
 export function LadderRotationNotice({ bedId, crop, season }: LadderRotationNoticeProps) {
   const { t } = useTranslation('tools');
   const { formatConflict } = useRecordText();
-  const bedHistory = useAppState(selectRotationHistoryByBedId).get(bedId) ?? [];
+  const bedHistory = useComputedState(selectRotationHistoryByBedId).get(bedId) ?? [];
   const conflict = findLatestConflict({ bedId, family: crop.family, season }, bedHistory);
   return (
     conflict && (

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Leaderboard } from '../../../../domain/tools/leaderboard';
-import { useAppState } from '../../../../shared/hooks/useAppContext';
+import { useComputedState } from '../../../../shared/hooks/useAppContext';
 import { EntryAnimation } from '../../../../shared/ui/EntryAnimation';
 import { ScreenList } from '../../../../shared/ui/Screen';
 import { selectLeaderboards } from '../../../../store/toolSelectors';
@@ -18,7 +18,7 @@ function renderLeaderboard({ item, index }: { item: Leaderboard; index: number }
 
 export function LeaderboardList() {
   const { t } = useTranslation('tools');
-  const leaderboards = useAppState(selectLeaderboards);
+  const leaderboards = useComputedState(selectLeaderboards);
   if (leaderboards.length === 0) {
     return (
       <ToolEmptyState

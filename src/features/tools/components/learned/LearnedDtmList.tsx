@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { computeMedianDifferenceDays, type DtmComparison } from '../../../../domain/tools/dtmComparison';
 import { getVarietyKey } from '../../../../domain/tools/varieties';
 import { PAID_FEATURES } from '../../../../shared/billing/paidFeatures';
-import { useAppState } from '../../../../shared/hooks/useAppContext';
+import { useComputedState } from '../../../../shared/hooks/useAppContext';
 import { EntryAnimation } from '../../../../shared/ui/EntryAnimation';
 import { ScreenList } from '../../../../shared/ui/Screen';
 import { StatTile, TileGrid } from '../../../../shared/ui/StatTile';
@@ -22,7 +22,7 @@ function renderComparison({ item, index }: { item: DtmComparison; index: number 
 
 export function LearnedDtmList() {
   const { t } = useTranslation('tools');
-  const comparisons = useAppState(selectDtmComparisons);
+  const comparisons = useComputedState(selectDtmComparisons);
   if (comparisons.length === 0) {
     return (
       <ToolEmptyState

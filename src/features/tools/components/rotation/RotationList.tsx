@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useAppState } from '../../../../shared/hooks/useAppContext';
+import { useAppState, useComputedState } from '../../../../shared/hooks/useAppContext';
 import { EntryAnimation } from '../../../../shared/ui/EntryAnimation';
 import { ScreenList } from '../../../../shared/ui/Screen';
 import { StatTile, TileGrid } from '../../../../shared/ui/StatTile';
@@ -21,8 +21,8 @@ function renderRow({ item, index }: { item: RotationRow; index: number }) {
 
 export function RotationList() {
   const { t } = useTranslation('tools');
-  const rows = useAppState(selectRotationRows);
-  const count = useAppState(selectRotationConflictCount);
+  const rows = useComputedState(selectRotationRows);
+  const count = useComputedState(selectRotationConflictCount);
   const hasPlantings = useAppState((state) => state.records.plantings.length > 0);
   if (!hasPlantings) {
     return (
