@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { preloadTimeFormat } from '../domain/sun/gardenClock';
 import type { Services } from '../services/services';
 import { createAppContext, type AppContext } from '../store/appContext';
 import { loadStoredState } from '../store/loadActions';
@@ -23,6 +24,8 @@ export function App({ services }: { services: Services }) {
 
   useEffect(() => {
     loadStoredState(context);
+    // JavaScript is idle while the database opens on its own thread.
+    preloadTimeFormat();
   }, [context]);
 
   return <AppRoot context={context} />;

@@ -12,6 +12,11 @@ function createTimeFormat(timeZone: string): Intl.DateTimeFormat {
   return new Intl.DateTimeFormat('en-GB', { timeZone, hour: '2-digit', minute: '2-digit', hourCycle: 'h23' });
 }
 
+/** The first `Intl.DateTimeFormat` of a launch loads the locale data, which takes about a frame. */
+export function preloadTimeFormat(): void {
+  createTimeFormat('UTC');
+}
+
 function createInstantFormatter({ tz, lon }: Pick<Garden, 'tz' | 'lon'>): (instantMs: number) => string {
   try {
     const timeFormat = createTimeFormat(tz);
