@@ -18,6 +18,6 @@ async function waitUntilQuiet(quietPeriodMs: number): Promise<void> {
   observer?.disconnect();
 }
 
-export function waitForStablePage(page: Page): Promise<void> {
-  return page.evaluate(waitUntilQuiet, QUIET_PERIOD_MS);
+export function waitForStablePage(page: Page, quietPeriodMs = QUIET_PERIOD_MS): Promise<void> {
+  return page.evaluate(waitUntilQuiet, quietPeriodMs);
 }
