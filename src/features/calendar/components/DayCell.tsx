@@ -1,6 +1,8 @@
+import { createContext, memo, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { DateData } from 'react-native-calendars';
+import type { IsoDate } from '../../../domain/dates/isoDate';
 import type { TaskKind } from '../../../domain/records/planting';
 import { formatFullDate } from '../../../shared/format/dateText';
 import { TASK_ACCENTS } from '../../../shared/theme/accents';
@@ -14,11 +16,13 @@ const DOT_SIZE = 6;
 const MAX_DOT_COUNT = 4;
 
 export interface DayMarking {
-  selected?: boolean;
   today?: boolean;
   taskCount?: number;
   kinds?: TaskKind[];
 }
+
+/** The selection bypasses the library's markings, whose change makes it compare the props of every cell. */
+export const SelectedDateContext = createContext<IsoDate | null>(null);
 
 interface DayCellProps {
   date?: DateData;
@@ -26,26 +30,31 @@ interface DayCellProps {
   onPress?(date?: DateData): void;
 }
 
-export function DayCell({ date, marking = {}, onPress }: DayCellProps) {
+const DayButton = memo(function DayButton({
+  date,
+  marking = {},
+  onPress,
+  isSelected,
+}: DayCellProps & { isSelected: boolean }) {
   const { t } = useTranslation('calendar');
   const { colors } = useTheme();
   const styles = useStyles();
-  const { selected = false, today, taskCount = 0, kinds = [] } = marking;
+  const { today, taskCount = 0, kinds = [] } = marking;
   if (!date) {
     return null;
   }
   return (
     <Touchable
       role="radio"
-      aria-checked={selected}
+      aria-checked={isSelected}
       label={`${formatFullDate(date.dateString)}, ${t('taskCount', { count: taskCount })}`}
       onPress={() => onPress?.(date)}
       style={styles.cell}
     >
-      <View style={[styles.disc, today && styles.todayDisc, selected && styles.selectedDisc]}>
+      <View style={[styles.disc, today && styles.todayDisc, isSelected && styles.selectedDisc]}>
         <AppText
-          variant={selected || today ? 'heading' : 'body'}
-          tone={selected ? 'onPrimary' : 'default'}
+          variant={isSelected || today ? 'heading' : 'body'}
+          tone={isSelected ? 'onPrimary' : 'default'}
           maxFontSizeMultiplier={fontScaleLimits.fixedWidth}
         >
           {date.day}
@@ -61,6 +70,11 @@ export function DayCell({ date, marking = {}, onPress }: DayCellProps) {
       </View>
     </Touchable>
   );
+});
+
+export function DayCell({ date, marking, onPress }: DayCellProps) {
+  const isSelected = useContext(SelectedDateContext) === date?.dateString;
+  return <DayButton date={date} marking={marking} onPress={onPress} isSelected={isSelected} />;
 }
 
 const useStyles = createStyles(({ colors }) => ({

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
@@ -12,7 +12,7 @@ import { fontScaleLimits, spacing } from '../../../shared/theme/metrics';
 import { AppText } from '../../../shared/ui/AppText';
 import { Card } from '../../../shared/ui/Card';
 import { selectUnsortedTasksInRange } from '../../../store/taskSelectors';
-import { DayCell, type DayMarking } from './DayCell';
+import { DayCell, SelectedDateContext, type DayMarking } from './DayCell';
 import { PeriodStepper } from './PeriodStepper';
 
 const SUNDAY = 0;
@@ -40,16 +40,46 @@ function WeekdayHeader({ firstDay }: { firstDay: number }) {
   );
 }
 
-function buildMarkings(tasks: readonly Task[], selectedDate: IsoDate, today: IsoDate) {
+function buildMarkings(tasks: readonly Task[], today: IsoDate) {
   const markings: Record<IsoDate, DayMarking> = {};
   for (const [date, dayTasks] of groupBy(tasks, getTaskDate)) {
     const kinds = dayTasks.filter((task) => !task.isSkipped).map((task) => task.kind);
     markings[date] = { taskCount: kinds.length, kinds: TASK_KINDS.filter((kind) => kinds.includes(kind)) };
   }
   markings[today] = { ...markings[today], today: true };
-  markings[selectedDate] = { ...markings[selectedDate], selected: true };
   return markings;
 }
+
+interface DayCellsProps {
+  /** The first day of the month. */
+  startDate: IsoDate;
+  onSelect(date: IsoDate): void;
+}
+
+const DayCells = memo(function DayCells({ startDate, onSelect }: DayCellsProps) {
+  const today = useAppState((state) => state.today);
+  // The countries that use feet start the week on Sunday.
+  const firstDay = useAppState((state) => (state.settings.units === 'imperial' ? SUNDAY : MONDAY));
+  const { endDate } = useMemo(() => getMonthBounds(startDate), [startDate]);
+  const tasks = useAppState((state) => selectUnsortedTasksInRange(state, startDate, endDate));
+  // A stable callback lets the library skip the cells whose marking has not changed.
+  const selectDay = useCallback(({ dateString }: DateData) => onSelect(dateString), [onSelect]);
+
+  // With `initialDate` in place of `key` and `current`, the library renders every cell twice.
+  return (
+    <Calendar
+      key={startDate}
+      current={startDate}
+      firstDay={firstDay}
+      hideExtraDays
+      theme={CALENDAR_THEME}
+      customHeader={WeekdayHeader}
+      dayComponent={DayCell}
+      markedDates={buildMarkings(tasks, today)}
+      onDayPress={selectDay}
+    />
+  );
+});
 
 interface MonthGridProps {
   selectedDate: IsoDate;
@@ -59,16 +89,9 @@ interface MonthGridProps {
 export function MonthGrid({ selectedDate, onSelect }: MonthGridProps) {
   const { t } = useTranslation('calendar');
   const today = useAppState((state) => state.today);
-  // The countries that use feet start the week on Sunday.
-  const firstDay = useAppState((state) => (state.settings.units === 'imperial' ? SUNDAY : MONDAY));
   const selectedMonthStart = getMonthBounds(selectedDate).startDate;
   // The title changes at once, and another month's cells follow in a transition.
   const startDate = useDeferredValue(selectedMonthStart);
-  const { endDate } = useMemo(() => getMonthBounds(startDate), [startDate]);
-  const tasks = useAppState((state) => selectUnsortedTasksInRange(state, startDate, endDate));
-
-  // A stable callback lets the library skip the cells whose marking has not changed.
-  const selectDay = useCallback(({ dateString }: DateData) => onSelect(dateString), [onSelect]);
 
   function stepMonth(offset: number) {
     const month = getMonthBounds(addMonths(selectedMonthStart, offset));
@@ -85,18 +108,9 @@ export function MonthGrid({ selectedDate, onSelect }: MonthGridProps) {
         onStep={stepMonth}
       />
       <View role="radiogroup" aria-label={formatMonthYear(startDate)}>
-        {/* With `initialDate` in place of `key` and `current`, the library renders every cell twice. */}
-        <Calendar
-          key={startDate}
-          current={startDate}
-          firstDay={firstDay}
-          hideExtraDays
-          theme={CALENDAR_THEME}
-          customHeader={WeekdayHeader}
-          dayComponent={DayCell}
-          markedDates={buildMarkings(tasks, selectedDate, today)}
-          onDayPress={selectDay}
-        />
+        <SelectedDateContext value={selectedDate}>
+          <DayCells startDate={startDate} onSelect={onSelect} />
+        </SelectedDateContext>
       </View>
     </Card>
   );
