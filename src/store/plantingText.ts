@@ -13,8 +13,13 @@ export function formatPlantingName({ planting, crop }: NamedPlanting): string {
 }
 
 /** Cloves, tubers and plants are not sown, so their `directSow` and `lastSow` tasks speak of planting. */
-export function isPlantedNotSown(planting: Planting): boolean {
+function isPlantedNotSown(planting: Planting): boolean {
   return !isGrownFromSeed(planting) || planting.startMethod === 'boughtPlants';
+}
+
+/** True for the done task that the journal calls "Planted out". */
+export function isPlantOutTask({ kind }: Pick<Task, 'kind'>, planting: Planting): boolean {
+  return kind === 'directSow' && isPlantedNotSown(planting);
 }
 
 export function formatTaskKind({ kind }: Pick<Task, 'kind'>, planting: Planting): string {

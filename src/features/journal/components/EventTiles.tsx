@@ -18,7 +18,7 @@ import { PressableCard } from '../../../shared/ui/Card';
 import { Icon } from '../../../shared/ui/Icon';
 import { IconDisc } from '../../../shared/ui/IconDisc';
 import { selectPlantingDetails, type PlantingDetails } from '../../../store/plantingSelectors';
-import { formatTaskTitle, isPlantedNotSown } from '../../../store/plantingText';
+import { formatTaskTitle, isPlantOutTask } from '../../../store/plantingText';
 
 interface EventTileProps extends Omit<TileContentProps, 'trailing'> {
   accent: AccentName;
@@ -66,11 +66,7 @@ export function DoneTaskTile({ task }: { task: Task }) {
       <EventTile
         {...buildPlantingHeading(details)}
         accent={TASK_ACCENTS[task.kind]}
-        overline={
-          task.kind === 'directSow' && isPlantedNotSown(details.planting)
-            ? t('plantedOut')
-            : t(`doneKinds.${task.kind}`)
-        }
+        overline={isPlantOutTask(task, details.planting) ? t('plantedOut') : t(`doneKinds.${task.kind}`)}
         notes={task.notes}
         onPress={() => setIsSheetOpen(true)}
       />

@@ -6,7 +6,7 @@ import type { JournalEntry } from '../../../domain/records/journalEntry';
 import { TASK_KINDS, type Planting, type Task } from '../../../domain/records/planting';
 import { foldText } from '../../../domain/text/foldText';
 import { i18n } from '../../../i18n/i18n';
-import { isPlantedNotSown } from '../../../store/plantingText';
+import { isPlantOutTask } from '../../../store/plantingText';
 
 interface Lookups {
   bedsById: ReadonlyMap<string, Bed>;
@@ -36,9 +36,9 @@ export function createSearchTextGetter({ bedsById, cropsById, plantingsById }: L
 
   const getPlantingText = (plantingId: string) => getOrCompute(plantingTexts, plantingId, buildPlantingText);
 
-  function getTaskLabel({ kind, plantingId }: Task) {
-    const planting = kind === 'directSow' ? plantingsById.get(plantingId) : undefined;
-    return planting && isPlantedNotSown(planting) ? plantedOutLabel : kindLabels.get(kind);
+  function getTaskLabel(task: Task) {
+    const planting = plantingsById.get(task.plantingId);
+    return planting && isPlantOutTask(task, planting) ? plantedOutLabel : kindLabels.get(task.kind);
   }
 
   function buildSearchText({ type, record }: JournalItem): string {
