@@ -12,7 +12,9 @@ import { computeMonthlyEffectiveHours, computeOpenSkyHours } from '../../../doma
 
 function getBedHours(bedName: string): number {
   const card = screen.getByRole('button', { name: new RegExp(`^${bedName}, `) });
-  return Number(/, ([\d.]+)\sh in June/.exec(card.props['aria-label'] ?? card.props.accessibilityLabel)?.[1]);
+  return Number(
+    /, ([\d.]+)\u00A0h in June/.exec(card.props['aria-label'] ?? card.props.accessibilityLabel)?.[1],
+  );
 }
 
 describe('GardenPage', () => {
