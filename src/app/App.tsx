@@ -24,7 +24,7 @@ export function App({ services }: { services: Services }) {
 
   useEffect(() => {
     loadStoredState(context);
-    // JavaScript is idle while the database opens on its own thread.
+    // Runs while the settings are read on a native thread, and not when the Sun ribbon first opens.
     preloadTimeFormat();
   }, [context]);
 
