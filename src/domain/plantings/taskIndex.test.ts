@@ -21,6 +21,18 @@ it("keeps the identity of another planting's tasks when one task is updated", ()
   expect(next.tasksByPlantingId.get('a')).toBe(previous.tasksByPlantingId.get('a'));
 });
 
+it("keeps the identity of another planting's tasks when a task is inserted and one is deleted", () => {
+  const [first, second] = [buildTask({ plantingId: 'a' }), buildTask({ plantingId: 'b' })];
+  const previous = buildTaskIndex([first, second]);
+
+  const next = updateTaskIndex(
+    previous,
+    changeTasks(previous.tasks, [buildTask({ plantingId: 'c' })], [second]),
+  );
+
+  expect(next.tasksByPlantingId.get('a')).toBe(previous.tasksByPlantingId.get('a'));
+});
+
 it('lists the same tasks as a rebuilt index after any series of changes', () => {
   const fields = fc.record({
     id: fc.constantFrom('1', '2', '3'),

@@ -1,11 +1,11 @@
 import { getYearMonth, type IsoDate } from '../dates/isoDate';
 import { getOrCompute, groupBy, insertSorted } from '../records/collections';
 import type { Task } from '../records/planting';
-import { findUpdatedIndexes } from '../records/rowUpdates';
+import { listRowChanges, type RowChange } from '../records/rowChanges';
 import { compareTasks, getTaskDate, isActiveTask } from './taskStatus';
 
-/** Each patch copies its groups, so a rebuild is faster for a bulk change such as new frost dates. */
-const MAX_PATCHED_TASK_COUNT = 32;
+/** A patch costs more per task than a rebuild, which is faster for a bulk change such as a restore. */
+const MAX_PATCHED_TASK_COUNT = 200;
 
 type TaskGroups = ReadonlyMap<string, readonly Task[]>;
 export type TaskLookup = Pick<TaskGroups, 'get'>;
@@ -47,22 +47,27 @@ export function buildTaskIndex(tasks: readonly Task[]): TaskIndex {
   };
 }
 
-/** Returns only the groups that `replacements`, pairs of an old and a new task, change. */
+/** Returns only the groups that `changes` touches. A task that stays in its group keeps its position. */
 function regroupTasks(
   previous: TaskLookup,
   getKey: (task: Task) => string,
-  replacements: [Task, Task][],
+  changes: RowChange<Task>[],
 ): TaskGroups {
   const groups = new Map<string, Task[]>();
-  const getGroupCopy = (key: string) => getOrCompute(groups, key, () => previous.get(key)?.concat() ?? []);
-  for (const [oldTask, newTask] of replacements) {
-    const oldGroup = getGroupCopy(getKey(oldTask));
-    const newGroup = getGroupCopy(getKey(newTask));
-    if (oldGroup === newGroup) {
-      oldGroup[oldGroup.indexOf(oldTask)] = newTask;
-    } else {
-      oldGroup.splice(oldGroup.indexOf(oldTask), 1);
-      newGroup.push(newTask);
+  const getGroupCopy = (task: Task) =>
+    getOrCompute(groups, getKey(task), (key) => previous.get(key)?.concat() ?? []);
+  for (const { oldRow, newRow } of changes) {
+    if (oldRow && newRow && getKey(oldRow) === getKey(newRow)) {
+      const group = getGroupCopy(oldRow);
+      group[group.indexOf(oldRow)] = newRow;
+      continue;
+    }
+    if (oldRow) {
+      const group = getGroupCopy(oldRow);
+      group.splice(group.indexOf(oldRow), 1);
+    }
+    if (newRow) {
+      getGroupCopy(newRow).push(newRow);
     }
   }
   return groups;
@@ -78,21 +83,17 @@ function patchOutstandingTasks(previous: readonly Task[], changedPlantingGroups:
   return outstandingTasks;
 }
 
-/**
- * Returns the index of `tasks`. After an update only the groups of updated rows are replaced, and the others
- * keep their identity. An insert or a delete rebuilds the index.
- */
+/** Returns the index of `tasks`. Only the groups of changed rows are replaced; the others keep their identity. */
 export function updateTaskIndex(previous: TaskIndex, tasks: readonly Task[]): TaskIndex {
   if (tasks === previous.tasks) {
     return previous;
   }
-  const updatedIndexes = findUpdatedIndexes(previous.tasks, tasks);
-  if (!updatedIndexes || updatedIndexes.length > MAX_PATCHED_TASK_COUNT) {
+  const changes = listRowChanges(previous.tasks, tasks);
+  if (changes.length > MAX_PATCHED_TASK_COUNT) {
     return buildTaskIndex(tasks);
   }
-  const replacements = updatedIndexes.map((index): [Task, Task] => [previous.tasks[index], tasks[index]]);
-  const plantingGroups = regroupTasks(previous.tasksByPlantingId, getPlantingId, replacements);
-  const monthGroups = regroupTasks(previous.tasksByMonth, getTaskMonth, replacements);
+  const plantingGroups = regroupTasks(previous.tasksByPlantingId, getPlantingId, changes);
+  const monthGroups = regroupTasks(previous.tasksByMonth, getTaskMonth, changes);
   const { builtGroups, patchedGroups } = previous.tasksByPlantingId;
   return {
     tasks,
