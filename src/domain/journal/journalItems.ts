@@ -96,9 +96,11 @@ export function filterJournalItems(
   return predicates.reduce((matches, predicate) => matches.filter(predicate), items);
 }
 
-/** The latest day first. Sorting the distinct dates is much cheaper than sorting the items. */
+/** The latest day first. An object lists integer keys in ascending order, which is faster than a sort. */
 export function groupItemsByDay(items: readonly JournalItem[]): JournalDay[] {
-  const itemsByDate = groupBy(items, (item) => item.date);
-  const dates = [...itemsByDate.keys()].sort().reverse();
-  return dates.map((date) => ({ date, items: itemsByDate.get(date) ?? [] }));
+  const daysByDateNumber: Record<number, JournalDay> = {};
+  groupBy(items, (item) => item.date).forEach((dayItems, date) => {
+    daysByDateNumber[Number(date.replaceAll('-', ''))] = { date, items: dayItems };
+  });
+  return Object.values(daysByDateNumber).reverse();
 }
