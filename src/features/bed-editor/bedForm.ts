@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { shallow } from 'zustand/vanilla/shallow';
 import { OBSTACLE_TYPES, type BedShape, type ObstacleShape } from '../../domain/records/bed';
 import { RANGES, type NumberRange } from '../../domain/records/limits';
 import type { DisplayUnit } from '../../domain/units/measures';
@@ -70,10 +71,23 @@ export function toFormValues(name: string, layout: BedLayout, unit: DisplayUnit)
   };
 }
 
-/** A field that is invalid, as while it is being retyped, keeps its value from `previous`. */
+function isSameLayout(first: BedLayout, second: BedLayout): boolean {
+  return (
+    first.widthM === second.widthM &&
+    first.lengthM === second.lengthM &&
+    first.facingDeg === second.facingDeg &&
+    first.obstacles.length === second.obstacles.length &&
+    first.obstacles.every((obstacle, index) => shallow(obstacle, second.obstacles[index]))
+  );
+}
+
+/**
+ * A field that is invalid, as while it is being retyped, keeps its value from `previous`. Returns `previous`
+ * itself when nothing differs, so that the plan and its light are not rendered again.
+ */
 export function parseLayout({ shape }: BedFormSchema, values: BedFormValues, previous: BedLayout): BedLayout {
   const obstacleShape = shape.obstacles.element.shape;
-  return {
+  const layout = {
     widthM: shape.widthM.safeParse(values.widthM).data ?? previous.widthM,
     lengthM: shape.lengthM.safeParse(values.lengthM).data ?? previous.lengthM,
     facingDeg: shape.facingDeg.safeParse(values.facingDeg).data ?? previous.facingDeg,
@@ -90,4 +104,5 @@ export function parseLayout({ shape }: BedFormSchema, values: BedFormValues, pre
       };
     }),
   };
+  return isSameLayout(layout, previous) ? previous : layout;
 }

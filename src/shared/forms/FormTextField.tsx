@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useController, type Control, type FieldPathByValue, type FieldValues } from 'react-hook-form';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -25,9 +26,9 @@ export function FormTextField<Values extends FieldValues, Output>({
   );
 }
 
-/** Holds text, which `createNumberSchema` parses. Pass `inputMode="numeric"` for whole numbers. */
-export function FormNumberField<Values extends FieldValues, Output>(
-  props: FormTextFieldProps<Values, Output>,
-) {
+function NumberField<Values extends FieldValues, Output>(props: FormTextFieldProps<Values, Output>) {
   return <FormTextField inputMode="decimal" returnKeyType="done" selectTextOnFocus {...props} />;
 }
+
+/** Holds text, which `createNumberSchema` parses. Pass `inputMode="numeric"` for whole numbers. */
+export const FormNumberField = memo(NumberField) as typeof NumberField;

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 import { useFieldArray, useForm } from 'react-hook-form';
 import { getDefaultBedShape, getDefaultObstacle } from '../../../domain/beds/bedDefaults';
 import type { ObstacleShape, ObstacleType } from '../../../domain/records/bed';
@@ -67,8 +67,13 @@ export function useBedForm(bedId: string) {
     },
     addObstacle(type: ObstacleType) {
       const obstacle = getDefaultObstacle(type, layout, layout.obstacles, units);
-      append(toObstacleValues(obstacle, unit), { shouldFocus: false });
-      selectObstacle(fields.length);
+      // `append` reports its values from an effect, which would mount the obstacle's fields in one task.
+      startTransition(() => {
+        append(toObstacleValues(obstacle, unit), { shouldFocus: false });
+        const values = form.getValues();
+        setLayout((previous) => parseLayout(schema, values, previous));
+        selectObstacle(values.obstacles.length - 1);
+      });
     },
     moveObstacle(index: number, { bearingDeg, distanceM }: ObstaclePosition) {
       // Validating the whole form on every frame of a drag is slow, and a dragged position is always valid.
