@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import type { PageName, PageParams } from '../../shared/navigation/routes';
+import { DeferredPage } from './DeferredPage';
 import { MODAL_PAGE_NAMES, PAGE_LOADERS } from './pages';
 
 const Stack = createNativeStackNavigator<PageParams>();
@@ -10,6 +11,10 @@ export function PageStack({ firstPageName }: { firstPageName: PageName }) {
   return (
     <Stack.Navigator
       initialRouteName={firstPageName}
+      // A first page does not slide in, so an empty first frame would show as a flash.
+      screenLayout={({ route, children }) =>
+        route.name === firstPageName ? children : <DeferredPage>{children}</DeferredPage>
+      }
       screenOptions={({ route }) => ({
         headerShown: false,
         freezeOnBlur: true,

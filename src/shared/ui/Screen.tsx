@@ -41,7 +41,7 @@ export function Screen({ addAction, children, ...headerProps }: ScreenProps) {
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <ScreenBackground />
+      {isBodyMounted && <ScreenBackground />}
       <ScreenHeader {...headerProps} />
       <View style={styles.body}>
         <CoveredHeightContext value={coveredHeight}>{isBodyMounted && children}</CoveredHeightContext>
@@ -75,7 +75,6 @@ export function ScreenScrollView(props: ScrollViewProps) {
 /** Small, frequent batches keep each render short. `strictMode` stops a batch from rendering earlier rows. */
 const LIST_BATCHING = {
   initialNumToRender: 8,
-  maxToRenderPerBatch: 2,
   updateCellsBatchingPeriod: 16,
   windowSize: 5,
   strictMode: true,
@@ -85,17 +84,24 @@ const RowSeparator = memo(function RowSeparator() {
   return <View style={useStyles().separator} />;
 });
 
+interface ScreenListProps<Item> extends FlatListProps<Item> {
+  /** Adds one row a batch instead of two, for rows that each hold a chart or many lines. */
+  hasTallRows?: boolean;
+  ref?: Ref<FlatList<Item>>;
+}
+
 /**
  * A virtualised list whose rows update in a transition. Put the content above the rows in
  * `ListHeaderComponent`, which updates at once and so can hold a text input.
  */
-export function ScreenList<Item>(props: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> }) {
+export function ScreenList<Item>(props: ScreenListProps<Item>) {
   const styles = useStyles();
-  const deferredProps = useDeferredValue(props);
+  const { hasTallRows, ...deferredProps } = useDeferredValue(props);
   const hasBody = Boolean(deferredProps.data?.length || deferredProps.ListEmptyComponent);
   return (
     <FlatList
       {...LIST_BATCHING}
+      maxToRenderPerBatch={hasTallRows ? 1 : 2}
       // No `gap`: when the edge of its window falls between two cells, `FlatList` renders every remaining row.
       {...useScrollProps(0)}
       ItemSeparatorComponent={RowSeparator}

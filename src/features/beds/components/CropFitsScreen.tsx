@@ -92,6 +92,7 @@ export function CropFitsScreen({ context, bed, fits }: CropFitsScreenProps) {
       }
     >
       <ScreenList
+        hasTallRows
         ref={listRef}
         data={filter.visibleFits}
         initialNumToRender={VISIBLE_CARD_COUNT}

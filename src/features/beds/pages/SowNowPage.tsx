@@ -62,6 +62,7 @@ export function SowNowPage({ navigation }: PageProps<'SowNow'>) {
       }
     >
       <ScreenList
+        hasTallRows
         key={listedFilter}
         data={rows}
         renderItem={({ item, index }) => (

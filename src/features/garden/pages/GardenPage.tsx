@@ -57,6 +57,7 @@ export function GardenPage({ navigation }: PageProps<'Garden'>) {
   return (
     <Screen title={t('title')} subtitle={garden.name} addAction={addAction}>
       <ScreenList
+        hasTallRows
         data={beds}
         renderItem={renderBed}
         ListHeaderComponent={

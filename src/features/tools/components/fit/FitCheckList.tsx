@@ -33,6 +33,7 @@ export function FitCheckList({ initialCropId }: { initialCropId?: string }) {
   }
   return (
     <ScreenList
+      hasTallRows
       data={fitCheck.bedFits}
       keyExtractor={(fit) => fit.bed.id}
       renderItem={({ item }) => <BedFitCard fit={item} fitCheck={fitCheck} tagRating={query.tagRating} />}

@@ -30,6 +30,7 @@ export function LeaderboardList() {
   }
   return (
     <ScreenList
+      hasTallRows
       data={leaderboards}
       keyExtractor={({ cropId, unit }) => `${cropId}/${unit}`}
       renderItem={renderLeaderboard}

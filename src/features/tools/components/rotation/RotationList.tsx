@@ -36,6 +36,7 @@ export function RotationList() {
   const clearCount = rows.filter((row) => row.activeConflicts.length === 0).length;
   return (
     <ScreenList
+      hasTallRows
       data={rows}
       keyExtractor={(row) => row.bed.id}
       renderItem={renderRow}
