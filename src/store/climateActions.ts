@@ -19,8 +19,10 @@ export async function commitClimateChanges(
   context: AppContext,
   buildChanges: (state: AppState) => RecordChanges,
 ): Promise<ClimateCommit> {
-  const commit = await commitChanges(context, (state) => {
+  const commit = await commitChanges(context, async (state) => {
     const changes = buildChanges(state);
+    // Replanning reads every task, so it does not share a task with the touch.
+    await context.services.clock.yieldToEventLoop();
     const nextRecords = applyDiffs(state.records, diffRecords(state.records, changes));
     return { ...changes, saved: { ...changes.saved, tasks: replanTasks(nextRecords, state.today) } };
   });

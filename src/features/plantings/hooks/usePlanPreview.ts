@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { PlantingPlan } from '../../../domain/plantings/plantingPlan';
 import { useAppState } from '../../../shared/hooks/useAppContext';
@@ -14,8 +14,9 @@ const SCHEDULE_FIELD_NAMES = scheduleFormSchema.keyof().options;
  */
 export function usePlanPreview({ control }: PlantingForm, plantingId?: string): PlantingPlan | null {
   const state = useAppState((appState) => appState);
-  const cropId = useWatch({ control, name: 'cropId' });
-  const scheduleValues = useWatch({ control, name: SCHEDULE_FIELD_NAMES });
+  // The field answers first, and the plan follows in a transition.
+  const cropId = useDeferredValue(useWatch({ control, name: 'cropId' }));
+  const scheduleValues = useDeferredValue(useWatch({ control, name: SCHEDULE_FIELD_NAMES }));
 
   const plan = useMemo(() => {
     const entries = SCHEDULE_FIELD_NAMES.map((name, index) => [name, scheduleValues[index]]);

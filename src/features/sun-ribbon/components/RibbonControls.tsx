@@ -12,6 +12,7 @@ import { formatDay, formatMonth } from '../../../shared/format/dateText';
 import { spacing } from '../../../shared/theme/metrics';
 import { AppText } from '../../../shared/ui/AppText';
 import { Card } from '../../../shared/ui/Card';
+import { DeferredContent } from '../../../shared/ui/DeferredContent';
 import { Icon } from '../../../shared/ui/Icon';
 import { Row } from '../../../shared/ui/Stack';
 import { describeDayEnds, describeDayLight } from '../dayText';
@@ -78,7 +79,9 @@ export function RibbonControls({ model }: { model: RibbonModel }) {
           isPlaying={playhead.playbackKind === 'day'}
           onTogglePlayback={() => playhead.togglePlayback('day')}
         >
-          <DayTrack sunlitShares={dayLight.sunlitShares} />
+          <DeferredContent>
+            <DayTrack sunlitShares={dayLight.sunlitShares} />
+          </DeferredContent>
         </RibbonSlider>
         <RibbonSlider
           label={t('dayOfYear')}
