@@ -3,7 +3,7 @@ import { RANGES } from '../../domain/records/limits';
 import { normalizeBearing, toDegrees } from '../../domain/sun/angles';
 import { clampValue, convertToMetric, roundToDecimals, type DisplayUnit } from '../../domain/units/measures';
 import { getFrontDownRotationDeg, type PlanPoint } from '../../shared/light/plan/planGeometry';
-import type { ObstaclePosition } from './hooks/useBedForm';
+import type { ObstaclePosition } from './hooks/useBedLayout';
 
 /** Most fences and walls are square to the bed, so a drag that ends this close to square becomes square. */
 const SQUARE_SNAP_DEG = 5;

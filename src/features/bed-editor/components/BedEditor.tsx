@@ -8,11 +8,7 @@ import { StepProgress } from '../../../shared/ui/StepProgress';
 import { useBedCommands } from '../hooks/useBedCommands';
 import { useBedForm } from '../hooks/useBedForm';
 import { EDITOR_STEPS, useEditorSteps } from '../hooks/useEditorSteps';
-import { FacingStep } from './FacingStep';
-import { ShadeStep } from './ShadeStep';
-import { SizeStep } from './SizeStep';
-
-const STEP_COMPONENTS = { size: SizeStep, facing: FacingStep, shade: ShadeStep };
+import { CurrentStep } from './CurrentStep';
 
 /** A new bed goes through the steps in order. An existing bed has them as tabs and saves from any. */
 export function BedEditor({ bedId, isNewBed }: { bedId: string; isNewBed: boolean }) {
@@ -27,7 +23,6 @@ export function BedEditor({ bedId, isNewBed }: { bedId: string; isNewBed: boolea
   useBackButton(steps.openPreviousStep, isNewBed && steps.stepIndex > 0);
   // The tabs or the progress bar move first, and the step follows in a transition.
   const visibleStep = useDeferredValue(steps.step);
-  const StepComponent = STEP_COMPONENTS[visibleStep];
 
   const saveAction: ButtonProps = {
     label: t('save'),
@@ -52,7 +47,7 @@ export function BedEditor({ bedId, isNewBed }: { bedId: string; isNewBed: boolea
         }
         actions={[saveAction]}
       >
-        <StepComponent bedForm={bedForm} />
+        <CurrentStep step={visibleStep} bedForm={bedForm} />
         {visibleStep === 'size' && (
           <Button
             variant="danger"
@@ -87,7 +82,7 @@ export function BedEditor({ bedId, isNewBed }: { bedId: string; isNewBed: boolea
       }
       actions={steps.stepIndex === 0 ? [forwardAction] : [backAction, forwardAction]}
     >
-      <StepComponent bedForm={bedForm} />
+      <CurrentStep step={visibleStep} bedForm={bedForm} />
     </ModalPage>
   );
 }

@@ -8,7 +8,7 @@ import {
   type PlanPoint,
 } from '../../../shared/light/plan/planGeometry';
 import { sizes } from '../../../shared/theme/metrics';
-import type { BedForm } from '../hooks/useBedForm';
+import type { BedLayoutForm } from '../hooks/useBedLayout';
 import { toObstaclePosition } from '../planDrag';
 import { ObstacleHandle } from './ObstacleHandle';
 import { PLAN_HEIGHT, PlanFrame } from './PlanFrame';
@@ -25,7 +25,7 @@ function getOverflowRatio({ x, y }: PlanPoint, planWidth: number): number {
   );
 }
 
-export function DraggablePlan({ bedForm }: { bedForm: BedForm }) {
+export function DraggablePlan({ bedForm }: { bedForm: BedLayoutForm }) {
   const { layout, unit, units, selectedIndex } = bedForm;
   // Zooming during a drag would move the obstacle out from under the finger.
   const [dragScale, setDragScale] = useState<number | null>(null);

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { formatCompassPoint } from '../../../shared/format/measureText';
 import { FormNumberField } from '../../../shared/forms/FormTextField';
-import type { BedForm } from '../hooks/useBedForm';
+import type { BedLayoutForm } from '../hooks/useBedLayout';
 import { CompassPicker } from './CompassPicker';
 import { StepHeading } from './StepHeading';
 
-export function FacingStep({ bedForm: { form, layout, setFacing } }: { bedForm: BedForm }) {
+export function FacingStep({ bedForm: { form, layout, setFacing } }: { bedForm: BedLayoutForm }) {
   const { t } = useTranslation('bedEditor');
   return (
     <>

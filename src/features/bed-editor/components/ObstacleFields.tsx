@@ -8,10 +8,10 @@ import { formatObstacle, OBSTACLE_ICONS } from '../../../shared/light/obstacleTe
 import { Card } from '../../../shared/ui/Card';
 import { CardTitle } from '../../../shared/ui/CardTitle';
 import { IconButton } from '../../../shared/ui/IconButton';
-import type { BedForm } from '../hooks/useBedForm';
+import type { BedLayoutForm } from '../hooks/useBedLayout';
 
 /** The fields of the selected obstacle. */
-export function ObstacleFields({ bedForm, obstacle }: { bedForm: BedForm; obstacle: ObstacleShape }) {
+export function ObstacleFields({ bedForm, obstacle }: { bedForm: BedLayoutForm; obstacle: ObstacleShape }) {
   const { t } = useTranslation('bedEditor');
   const { form, layout, unit, selectedIndex } = bedForm;
   const path = `obstacles.${selectedIndex}` as const;

@@ -4,16 +4,17 @@ import { ScrollView } from 'react-native';
 import { MAX_OBSTACLES_PER_BED } from '../../../domain/records/limits';
 import { formatObstacle, OBSTACLE_ICONS } from '../../../shared/light/obstacleText';
 import { Chip } from '../../../shared/ui/Chip';
+import { DeferredContent } from '../../../shared/ui/DeferredContent';
 import { Notice } from '../../../shared/ui/Notice';
 import { Column, Row } from '../../../shared/ui/Stack';
-import type { BedForm } from '../hooks/useBedForm';
+import type { BedLayoutForm } from '../hooks/useBedLayout';
 import { AddObstacleButtons } from './AddObstacleButtons';
 import { DraggablePlan } from './DraggablePlan';
 import { LightPreview } from './LightPreview';
 import { ObstacleFields } from './ObstacleFields';
 import { StepHeading } from './StepHeading';
 
-export function ShadeStep({ bedForm }: { bedForm: BedForm }) {
+export function ShadeStep({ bedForm }: { bedForm: BedLayoutForm }) {
   const { t } = useTranslation('bedEditor');
   const { layout, selectedIndex, selectedKey } = bedForm;
   const { obstacles } = layout;
@@ -28,26 +29,30 @@ export function ShadeStep({ bedForm }: { bedForm: BedForm }) {
         help={t(obstacles.length === 0 ? 'shade.help' : 'shade.dragHint')}
       />
       {obstacles.length < MAX_OBSTACLES_PER_BED ? (
-        <AddObstacleButtons onAdd={bedForm.addObstacle} />
+        <DeferredContent>
+          <AddObstacleButtons onAdd={bedForm.addObstacle} />
+        </DeferredContent>
       ) : (
         <Notice message={t('shade.limit', { max: MAX_OBSTACLES_PER_BED })} />
       )}
       <DraggablePlan bedForm={bedForm} />
       <LightPreview layout={deferredLayout} />
       {obstacles.length > 1 && (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
-          <Row>
-            {obstacles.map((obstacle, index) => (
-              <Chip
-                key={index}
-                label={formatObstacle(obstacle)}
-                icon={OBSTACLE_ICONS[obstacle.type]}
-                isSelected={index === selectedIndex}
-                onPress={() => bedForm.selectObstacle(index)}
-              />
-            ))}
-          </Row>
-        </ScrollView>
+        <DeferredContent>
+          <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+            <Row>
+              {obstacles.map((obstacle, index) => (
+                <Chip
+                  key={index}
+                  label={formatObstacle(obstacle)}
+                  icon={OBSTACLE_ICONS[obstacle.type]}
+                  isSelected={index === selectedIndex}
+                  onPress={() => bedForm.selectObstacle(index)}
+                />
+              ))}
+            </Row>
+          </ScrollView>
+        </DeferredContent>
       )}
       {selectedKey !== undefined && selectedObstacle && (
         <ObstacleFields key={selectedKey} bedForm={bedForm} obstacle={selectedObstacle} />

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { FieldRow } from '../../../shared/forms/FieldRow';
 import { FormNumberField, FormTextField } from '../../../shared/forms/FormTextField';
 import { computePlanScale } from '../../../shared/light/plan/planGeometry';
-import type { BedForm } from '../hooks/useBedForm';
+import type { BedLayoutForm } from '../hooks/useBedLayout';
 import { PlanFrame } from './PlanFrame';
 import { StepHeading } from './StepHeading';
 
-export function SizeStep({ bedForm: { form, layout, unit, units } }: { bedForm: BedForm }) {
+export function SizeStep({ bedForm: { form, layout, unit, units } }: { bedForm: BedLayoutForm }) {
   const { t } = useTranslation('bedEditor');
   const lengthProps = { control: form.control, suffix: unit.symbol };
   return (

@@ -5,7 +5,7 @@ import type { BedFormValues } from '../bedForm';
 import type { BedForm } from './useBedForm';
 
 export const EDITOR_STEPS = ['size', 'facing', 'shade'] as const;
-type EditorStep = (typeof EDITOR_STEPS)[number];
+export type EditorStep = (typeof EDITOR_STEPS)[number];
 
 const STEP_FIELDS: Record<EditorStep, (keyof BedFormValues)[]> = {
   size: ['name', 'widthM', 'lengthM'],
