@@ -107,6 +107,8 @@ export async function changeLocation(
       state.today,
     );
   });
+  // The store's subscribers have just read every moved task, so the page closes in a later task.
+  await clock.yieldToEventLoop();
   const movedTaskCount = choices.shouldMoveTasks ? (changes.saved?.tasks?.length ?? 0) : 0;
   return { isOk: true, value: { movedTaskCount } };
 }

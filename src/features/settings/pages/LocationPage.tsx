@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppState } from '../../../shared/hooks/useAppContext';
 import type { LocationCandidate } from '../../../shared/location/locationCandidate';
@@ -20,7 +20,7 @@ export function LocationPage() {
       <LocationPicker
         title={t(isNewGarden ? 'title' : 'changeTitle')}
         subtitle={isNewGarden ? undefined : t('currentLocation', { name: gardenName })}
-        onChoose={setCandidate}
+        onChoose={(chosenCandidate) => startTransition(() => setCandidate(chosenCandidate))}
       />
       {candidate && <ConfirmationSheet candidate={candidate} onClose={() => setCandidate(null)} />}
     </>
