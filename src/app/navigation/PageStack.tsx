@@ -1,7 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
 import type { PageName, PageParams } from '../../shared/navigation/routes';
-import { DeferredPage } from './DeferredPage';
+import { DeferredMount } from '../../shared/ui/DeferredMount';
 import { MODAL_PAGE_NAMES, PAGE_LOADERS } from './pages';
 
 const Stack = createNativeStackNavigator<PageParams>();
@@ -11,9 +11,10 @@ export function PageStack({ firstPageName }: { firstPageName: PageName }) {
   return (
     <Stack.Navigator
       initialRouteName={firstPageName}
-      // A first page does not slide in, so an empty first frame would show as a flash.
+      // React Navigation renders a change of page in one task, so the page follows it while it slides in.
+      // A first page does not slide in, and its empty frame would show as a flash.
       screenLayout={({ route, children }) =>
-        route.name === firstPageName ? children : <DeferredPage>{children}</DeferredPage>
+        route.name === firstPageName ? children : <DeferredMount>{children}</DeferredMount>
       }
       screenOptions={({ route }) => ({
         headerShown: false,

@@ -74,7 +74,7 @@ export function ScreenScrollView(props: ScrollViewProps) {
 
 /** Small, frequent batches keep each render short. `strictMode` stops a batch from rendering earlier rows. */
 const LIST_BATCHING = {
-  initialNumToRender: 8,
+  initialNumToRender: 10,
   updateCellsBatchingPeriod: 16,
   windowSize: 5,
   strictMode: true,

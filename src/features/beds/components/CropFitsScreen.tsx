@@ -18,7 +18,7 @@ import { formatSowingBasis } from '../basisText';
 import { useCropFitFilter } from '../hooks/useCropFitFilter';
 import { CropFitCard } from './CropFitCard';
 
-const VISIBLE_CARD_COUNT = 4;
+const INITIAL_CARD_COUNT = 5;
 
 function NoMatchCard({ bedId, query }: { bedId: string; query: string }) {
   const { t } = useTranslation('sowing');
@@ -95,7 +95,7 @@ export function CropFitsScreen({ context, bed, fits }: CropFitsScreenProps) {
         hasTallRows
         ref={listRef}
         data={filter.visibleFits}
-        initialNumToRender={VISIBLE_CARD_COUNT}
+        initialNumToRender={INITIAL_CARD_COUNT}
         keyboardDismissMode="on-drag"
         keyExtractor={(fit) => fit.crop.id}
         renderItem={({ item }) => <CropFitCard context={context} fit={item} hasBadge={isSearching} />}

@@ -37,7 +37,7 @@ export function FitCheckList({ initialCropId }: { initialCropId?: string }) {
       data={fitCheck.bedFits}
       keyExtractor={(fit) => fit.bed.id}
       renderItem={({ item }) => <BedFitCard fit={item} fitCheck={fitCheck} tagRating={query.tagRating} />}
-      initialNumToRender={2}
+      initialNumToRender={3}
       maxToRenderPerBatch={1}
       ListHeaderComponent={
         <Column gap="md">

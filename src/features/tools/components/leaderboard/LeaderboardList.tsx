@@ -34,7 +34,7 @@ export function LeaderboardList() {
       data={leaderboards}
       keyExtractor={({ cropId, unit }) => `${cropId}/${unit}`}
       renderItem={renderLeaderboard}
-      initialNumToRender={3}
+      initialNumToRender={4}
       ListFooterComponent={<Footnote text={t('leaderboard.footnote')} />}
     />
   );

@@ -5,18 +5,23 @@ import { CropIllustration } from '../../../../shared/crops/CropIllustration';
 import { fontScaleLimits, radii, sizes, spacing } from '../../../../shared/theme/metrics';
 import { createStyles } from '../../../../shared/theme/theme';
 import { AppText } from '../../../../shared/ui/AppText';
+import { DeferredMount } from '../../../../shared/ui/DeferredMount';
 import { Icon } from '../../../../shared/ui/Icon';
 import { useRecordText } from '../../hooks/useRecordText';
 
 const ILLUSTRATION_SIZE = 26;
 const RING_WIDTH = 2;
+const RING_SIZE = ILLUSTRATION_SIZE + 2 * (spacing.xxs + RING_WIDTH);
 const MARKER_SIZE = 14;
 
 function FamilyMarker({ item }: { item: RotationItem }) {
   const styles = useStyles();
   return (
     <View style={[styles.item, item.conflict && styles.conflictItem]}>
-      <CropIllustration cropId={item.cropId} size={ILLUSTRATION_SIZE} />
+      {/* A card holds dozens of these, and its list mounts it in one task. */}
+      <DeferredMount>
+        <CropIllustration cropId={item.cropId} size={ILLUSTRATION_SIZE} />
+      </DeferredMount>
       {item.conflict && (
         <View style={styles.marker}>
           <Icon name="alert-circle" size={MARKER_SIZE} tone="orange" />
@@ -87,6 +92,8 @@ const useStyles = createStyles(({ colors }) => ({
     gap: spacing.xxs,
   },
   item: {
+    width: RING_SIZE,
+    height: RING_SIZE,
     padding: spacing.xxs,
     borderRadius: radii.round,
     borderWidth: RING_WIDTH,
