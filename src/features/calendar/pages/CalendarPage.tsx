@@ -4,6 +4,7 @@ import type { IsoDate } from '../../../domain/dates/isoDate';
 import { useAppState } from '../../../shared/hooks/useAppContext';
 import type { PageProps } from '../../../shared/navigation/routes';
 import type { IconButtonProps } from '../../../shared/ui/IconButton';
+import { DeferredMount } from '../../../shared/ui/DeferredMount';
 import { Screen } from '../../../shared/ui/Screen';
 import { SegmentedControl } from '../../../shared/ui/SegmentedControl';
 import { CalendarView, VIEW_NAMES, type ViewName } from '../components/CalendarView';
@@ -12,8 +13,8 @@ export function CalendarPage({ navigation, route: { params } }: PageProps<'Calen
   const { t } = useTranslation('calendar');
   const hasBeds = useAppState((state) => state.records.beds.length > 0);
   const [view, setView] = useState<ViewName>('month');
-  // The segment moves and the old view leaves at once; the new view follows in a transition.
-  const isViewReady = useDeferredValue(view) === view;
+  // The segment moves, the old view unmounts and the new view mounts, each in a task of its own.
+  const visibleView = useDeferredValue(view);
   const [chosenDate, setChosenDate] = useState<IsoDate | null>(params?.date ?? null);
 
   useEffect(() => {
@@ -45,7 +46,9 @@ export function CalendarPage({ navigation, route: { params } }: PageProps<'Calen
         />
       }
     >
-      {isViewReady && <CalendarView view={view} chosenDate={chosenDate} onChooseDate={setChosenDate} />}
+      <DeferredMount key={visibleView}>
+        <CalendarView view={visibleView} chosenDate={chosenDate} onChooseDate={setChosenDate} />
+      </DeferredMount>
     </Screen>
   );
 }

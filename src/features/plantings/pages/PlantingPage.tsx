@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Harvest } from '../../../domain/records/planting';
 import type { PageProps } from '../../../shared/navigation/routes';
@@ -33,6 +33,7 @@ export function PlantingPage({ route, navigation }: PageProps<'Planting'>) {
     );
   }
 
+  const openHarvestSheet = (harvest?: Harvest) => startTransition(() => setHarvestSheet({ harvest }));
   const openEditor = () => navigation.navigate('PlantingEditor', { plantingId });
   return (
     <Screen
@@ -44,9 +45,7 @@ export function PlantingPage({ route, navigation }: PageProps<'Planting'>) {
         <ScreenList
           data={harvests}
           keyExtractor={(harvest) => harvest.id}
-          renderItem={({ item }) => (
-            <HarvestRow harvest={item} onPress={() => setHarvestSheet({ harvest: item })} />
-          )}
+          renderItem={({ item }) => <HarvestRow harvest={item} onPress={() => openHarvestSheet(item)} />}
           ListHeaderComponent={
             <Column gap="md">
               <PlantingSummaryCard {...details} tasks={tasks} />
@@ -58,7 +57,7 @@ export function PlantingPage({ route, navigation }: PageProps<'Planting'>) {
                 ))}
               </Column>
               <SectionHeading title={t('page.harvests')} />
-              <HarvestTotalCard harvests={harvests} onAdd={() => setHarvestSheet({})} />
+              <HarvestTotalCard harvests={harvests} onAdd={() => openHarvestSheet()} />
             </Column>
           }
           ListFooterComponent={

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { startTransition, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { SeedLot } from '../../../domain/records/crop';
 import { PaidFeatureGate } from '../../../shared/billing/PaidFeatureGate';
@@ -11,7 +11,7 @@ export function SeedLotsPage() {
   const { t } = useTranslation('tools');
   const hasAddButton = useAppState((state) => state.settings.isPro && state.records.seedLots.length > 0);
   const [editor, setEditor] = useState<{ seedLot?: SeedLot } | null>(null);
-  const openEditor = useCallback((seedLot?: SeedLot) => setEditor({ seedLot }), []);
+  const openEditor = useCallback((seedLot?: SeedLot) => startTransition(() => setEditor({ seedLot })), []);
   return (
     <Screen
       title={t('seedLots.title')}
