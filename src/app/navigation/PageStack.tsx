@@ -18,7 +18,6 @@ export function PageStack({ firstPageName }: { firstPageName: PageName }) {
       }
       screenOptions={({ route }) => ({
         headerShown: false,
-        freezeOnBlur: true,
         animation: MODAL_PAGE_NAMES.has(route.name) ? 'slide_from_bottom' : 'default',
         // The iOS swipe from anywhere on the page would compete with the sliders and the plan's drag.
         fullScreenGestureEnabled: false,

@@ -10,7 +10,8 @@ export function TabNavigator() {
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false, freezeOnBlur: true }}
+      // No `freezeOnBlur`: a frozen tab renders every missed change in the task that shows it again.
+      screenOptions={{ headerShown: false }}
     >
       {TABS.map(({ name, firstPageName }) => (
         <Tabs.Screen key={name} name={name}>

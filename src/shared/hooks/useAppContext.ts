@@ -51,7 +51,7 @@ export function useAppState<Selected>(selector: (state: AppState) => Selected): 
 
 /**
  * For a slow selector. `useAppState` runs its selector in the task that changes the store; this one renders
- * on every change and runs it there, in a slice of the transition. A frozen page does not run it at all.
+ * on every change and runs it there, in a slice of the transition.
  */
 export function useComputedState<Computed>(selector: (state: AppState) => Computed): Computed {
   return selector(useAppState((state) => state));

@@ -5,7 +5,6 @@ import { BackHandler, Platform } from 'react-native';
 export function useBackButton(onPress: () => void, isEnabled = true): void {
   const handlePress = useEffectEvent(onPress);
 
-  // A page that is frozen in the background removes its layout effects, but keeps its passive effects.
   useLayoutEffect(() => {
     if (!isEnabled || Platform.OS !== 'android') {
       return;

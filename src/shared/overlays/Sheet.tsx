@@ -1,4 +1,4 @@
-import { NavigationContext } from '@react-navigation/native';
+import { NavigationContext, useIsFocused } from '@react-navigation/native';
 import { useContext, useEffect } from 'react';
 import { Keyboard, KeyboardAvoidingView, Pressable } from 'react-native';
 import { Portal } from 'react-native-paper';
@@ -28,11 +28,7 @@ function SheetPanel(frameProps: ModalFrameProps) {
   );
 }
 
-/**
- * The modal frame over the current page, open while mounted. It is a portal and not a native modal, so
- * that the snackbar stays above it and one sheet can open as another closes, which iOS modals cannot.
- */
-export function Sheet({ hasEdits, onClose, ...frameProps }: SheetProps) {
+function OpenSheet({ hasEdits, onClose, ...frameProps }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useContext(NavigationContext);
@@ -67,6 +63,20 @@ export function Sheet({ hasEdits, onClose, ...frameProps }: SheetProps) {
       </NavigationContext>
     </Portal>
   );
+}
+
+/** A tapped reminder can hide a page whose sheet is open. The sheet returns with its page. */
+function PageSheet(props: SheetProps) {
+  return useIsFocused() && <OpenSheet {...props} />;
+}
+
+/**
+ * The modal frame over the current page, open while mounted. It is a portal and not a native modal, so
+ * that the snackbar stays above it and one sheet can open as another closes, which iOS modals cannot.
+ */
+export function Sheet(props: SheetProps) {
+  const isInPage = useContext(NavigationContext) !== undefined;
+  return isInPage ? <PageSheet {...props} /> : <OpenSheet {...props} />;
 }
 
 const useStyles = createStyles(({ colors }) => ({

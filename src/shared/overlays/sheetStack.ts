@@ -9,7 +9,6 @@ export function useSheetRegistration(onBackPress: () => void): boolean {
   const store = useOverlayStore();
   useBackButton(onBackPress);
 
-  // A page that is frozen in the background removes its portals and layout effects, but keeps passive effects.
   useLayoutEffect(() => {
     store.setState(({ sheetIds }) => ({ sheetIds: [...sheetIds, sheetId] }));
     return () => store.setState(({ sheetIds }) => ({ sheetIds: sheetIds.filter((id) => id !== sheetId) }));

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBackButton } from '../../../shared/hooks/useBackButton';
@@ -20,7 +21,8 @@ export function BedEditor({ bedId, isNewBed }: { bedId: string; isNewBed: boolea
     isNewBed,
     bedForm.form.formState.isDirty,
   );
-  useBackButton(steps.openPreviousStep, isNewBed && steps.stepIndex > 0);
+  const isFocused = useIsFocused();
+  useBackButton(steps.openPreviousStep, isFocused && isNewBed && steps.stepIndex > 0);
   // The tabs or the progress bar move first, and the step follows in a transition.
   const visibleStep = useDeferredValue(steps.step);
 
