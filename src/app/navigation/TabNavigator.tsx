@@ -3,6 +3,7 @@ import type { TabParams } from '../../shared/navigation/routes';
 import { PageStack } from './PageStack';
 import { TabBar } from './TabBar';
 import { TABS } from './tabs';
+import { TabTheme } from './TabTheme';
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
@@ -13,9 +14,13 @@ export function TabNavigator() {
       // No `freezeOnBlur`: a frozen tab renders every missed change in the task that shows it again.
       screenOptions={{ headerShown: false }}
     >
-      {TABS.map(({ name, firstPageName }) => (
+      {TABS.map(({ name, firstPageName }, tabIndex) => (
         <Tabs.Screen key={name} name={name}>
-          {() => <PageStack firstPageName={firstPageName} />}
+          {() => (
+            <TabTheme tabIndex={tabIndex}>
+              <PageStack firstPageName={firstPageName} />
+            </TabTheme>
+          )}
         </Tabs.Screen>
       ))}
     </Tabs.Navigator>
