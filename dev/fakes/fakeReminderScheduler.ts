@@ -32,9 +32,9 @@ export function createFakeReminderScheduler(clock: Clock, mode: FakeMode = 'work
 
   async function recordCall<Value>(
     name: keyof ReminderScheduler,
-    getValue: () => Value,
+    getValue: () => Value | Promise<Value>,
     refusedValue: Value,
-  ) {
+  ): Promise<Value> {
     scheduler.calls.push(name);
     const result = await respondInMode(scheduler.mode, getValue);
     return result.isOk ? result.value : refusedValue;
@@ -46,8 +46,14 @@ export function createFakeReminderScheduler(clock: Clock, mode: FakeMode = 'work
     permissionAnswer: 'granted',
     calls: [],
     scheduleReminders(hour, tasks, options) {
-      const registerNotifications = () => {
-        replaceNotifications([...generateReminderNotifications(hour, tasks, options, clock.getNow())]);
+      const registerNotifications = async () => {
+        const notifications: ReminderNotification[] = [];
+        for (const notification of generateReminderNotifications(hour, tasks, options, clock.getNow())) {
+          notifications.push(notification);
+          // A phone awaits a native call for each notification.
+          await clock.yieldToEventLoop();
+        }
+        replaceNotifications(notifications);
         return registeredNotifications[0]?.fireAt ?? null;
       };
       return recordCall('scheduleReminders', registerNotifications, null);
