@@ -4,7 +4,7 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { useEffect, useMemo } from 'react';
+import { useDeferredValue, useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useAppContext } from '../../shared/hooks/useAppContext';
 import { useTheme } from '../../shared/theme/theme';
@@ -20,11 +20,19 @@ function useNavigationTheme() {
   }, [colors, scheme]);
 }
 
+/** Onboarding, a restore and deleting all data each change it; no open page outlives them. */
+function usePhotoDirectory(): string | undefined {
+  const { store } = useAppContext();
+  // `useStore` unmounts the pages at once, before one can render without its garden.
+  const photoDirectory = useStore(store, (state) => state.records.gardens[0]?.photoDirectory);
+  // Onboarding requires no garden, so it can stay until the tabs have rendered in a transition.
+  const isOnboarding = useDeferredValue(photoDirectory === undefined);
+  return isOnboarding ? undefined : photoDirectory;
+}
+
 export function RootNavigator() {
   const context = useAppContext();
-  // Onboarding, a restore and deleting all data each change it; no open page outlives them.
-  // `useStore` unmounts the pages at once, before one can render without its garden.
-  const photoDirectory = useStore(context.store, (state) => state.records.gardens[0]?.photoDirectory);
+  const photoDirectory = usePhotoDirectory();
   const hasGarden = photoDirectory !== undefined;
   const navigation = useNavigationContainerRef();
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { startTransition, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createCropDraft, type CropDraft, type CropNames } from '../../domain/crops/customCrop';
 import type { Crop } from '../../domain/records/crop';
@@ -46,7 +46,8 @@ export function CropPickerField({
 
   function chooseCrop(crop: Crop) {
     setIsPickerOpen(false);
-    onChange(crop);
+    // The picker closes first, and the form that depends on the crop follows.
+    startTransition(() => onChange(crop));
   }
 
   function handleCropSaved(crop: Crop) {

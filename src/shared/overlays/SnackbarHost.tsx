@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,7 +23,8 @@ export function SnackbarHost() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const store = useOverlayStore();
-  const snackbar = useStore(store, (state) => state.snackbar);
+  // A message usually comes with a write and a change of page, and follows them in a transition.
+  const snackbar = useDeferredValue(useStore(store, (state) => state.snackbar));
 
   useEffect(() => {
     if (!snackbar) {

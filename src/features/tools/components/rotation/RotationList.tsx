@@ -40,7 +40,7 @@ export function RotationList() {
       data={rows}
       keyExtractor={(row) => row.bed.id}
       renderItem={renderRow}
-      initialNumToRender={3}
+      initialNumToRender={2}
       maxToRenderPerBatch={1}
       ListHeaderComponent={
         <TileGrid>
