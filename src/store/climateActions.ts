@@ -40,6 +40,8 @@ export async function requestClimateSummary(
   if (!result.isOk) {
     return result;
   }
+  // The bundled source computes its history in JavaScript, so the estimate takes a task of its own.
+  await services.clock.yieldToEventLoop();
   const id = store.getState().records.climateSummaries[0]?.id ?? garden.id;
   const estimate = estimateClimate(getHemisphere(garden.lat), result.value);
   return { isOk: true, value: { id, gardenId: garden.id, ...estimate } };

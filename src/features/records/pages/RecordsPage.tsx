@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppState } from '../../../shared/hooks/useAppContext';
 import type { PageProps } from '../../../shared/navigation/routes';
@@ -14,7 +15,8 @@ import { useRecordsPage } from '../hooks/useRecordsPage';
 export function RecordsPage({ route }: PageProps<'Records'>) {
   const { t } = useTranslation('backup');
   const records = useAppState((state) => state.records);
-  const hasGarden = useAppState(selectHasGarden);
+  // Read once, so that a restore during onboarding does not add cards while the page closes.
+  const [hasGarden] = useState(useAppState(selectHasGarden));
   const { status, stagedBackup, ...actions } = useRecordsPage(route.params);
 
   return (
