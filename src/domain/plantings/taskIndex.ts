@@ -88,8 +88,9 @@ export function updateTaskIndex(previous: TaskIndex, tasks: readonly Task[]): Ta
   if (tasks === previous.tasks) {
     return previous;
   }
-  const changes = listRowChanges(previous.tasks, tasks);
-  if (changes.length > MAX_PATCHED_TASK_COUNT) {
+  const isResized = Math.abs(tasks.length - previous.tasks.length) > MAX_PATCHED_TASK_COUNT;
+  const changes = isResized ? null : listRowChanges(previous.tasks, tasks);
+  if (!changes || changes.length > MAX_PATCHED_TASK_COUNT) {
     return buildTaskIndex(tasks);
   }
   const plantingGroups = regroupTasks(previous.tasksByPlantingId, getPlantingId, changes);
