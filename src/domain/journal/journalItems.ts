@@ -28,36 +28,52 @@ export interface JournalFilter {
 
 type JournalRecords = Pick<Records, 'journalEntries' | 'frostLogs' | 'harvests' | 'tasks'>;
 
-/** Leaves out a first-harvest task that only repeats a harvest of the same day. */
-function listTaskItems({ tasks, harvests }: JournalRecords): JournalItem[] {
-  const harvestsByPlantingId = groupBy(harvests, (harvest) => harvest.plantingId);
-  const items: JournalItem[] = [];
+/** A first-harvest task without a note adds nothing to a harvest of the same day. */
+function repeatsHarvest(task: Task, dayItems: readonly JournalItem[]): boolean {
+  return (
+    task.kind === 'harvestStart' &&
+    task.notes === '' &&
+    dayItems.some((item) => item.type === 'harvest' && item.record.plantingId === task.plantingId)
+  );
+}
+
+/** An object lists integer keys such as 20270502 in ascending order, which on Hermes is faster than a sort. */
+function orderDays(itemsByDate: ReadonlyMap<IsoDate, JournalItem[]>): JournalDay[] {
+  const daysByDateNumber: Record<number, JournalDay> = {};
+  itemsByDate.forEach((items, date) => {
+    daysByDateNumber[Number(date.replace('-', '').replace('-', ''))] = { date, items };
+  });
+  return Object.values(daysByDateNumber).reverse();
+}
+
+/** Everything that happened, the latest day first. A day shows its latest note first and its tasks last. */
+export function listJournalDays({
+  journalEntries,
+  frostLogs,
+  harvests,
+  tasks,
+}: JournalRecords): JournalDay[] {
+  const loggedItems = journalEntries
+    .map((record): JournalItem => ({ type: 'note', date: record.date, record }))
+    .reverse()
+    .concat(
+      frostLogs.map((record) => ({ type: 'frost', date: record.date, record })),
+      harvests.map((record) => ({ type: 'harvest', date: record.date, record })),
+    );
+  const itemsByDate = groupBy(loggedItems, (item) => item.date);
   for (const record of tasks) {
     const date = record.actualDate;
     if (date === null) {
       continue;
     }
-    const isRepeated =
-      record.kind === 'harvestStart' &&
-      record.notes === '' &&
-      harvestsByPlantingId.get(record.plantingId)?.some((harvest) => harvest.date === date);
-    if (!isRepeated) {
-      items.push({ type: 'task', date, record });
+    const dayItems = itemsByDate.get(date);
+    if (!dayItems) {
+      itemsByDate.set(date, [{ type: 'task', date, record }]);
+    } else if (!repeatsHarvest(record, dayItems)) {
+      dayItems.push({ type: 'task', date, record });
     }
   }
-  return items;
-}
-
-/** Everything that happened, in the order in which one day shows it: the latest note first, tasks last. */
-export function listJournalItems(records: JournalRecords): JournalItem[] {
-  return [
-    ...records.journalEntries
-      .map((record): JournalItem => ({ type: 'note', date: record.date, record }))
-      .reverse(),
-    ...records.frostLogs.map((record): JournalItem => ({ type: 'frost', date: record.date, record })),
-    ...records.harvests.map((record): JournalItem => ({ type: 'harvest', date: record.date, record })),
-    ...listTaskItems(records),
-  ];
+  return orderDays(itemsByDate);
 }
 
 export function hasJournalItems({ journalEntries, frostLogs, harvests, tasks }: JournalRecords): boolean {
@@ -78,13 +94,27 @@ function getItemSubject(
   return item.type === 'note' ? item.record : plantingsById.get(item.record.plantingId);
 }
 
+function keepMatchingItems(
+  days: readonly JournalDay[],
+  isMatch: (item: JournalItem) => boolean,
+): readonly JournalDay[] {
+  const matchingDays: JournalDay[] = [];
+  for (const { date, items } of days) {
+    const matchingItems = items.filter(isMatch);
+    if (matchingItems.length > 0) {
+      matchingDays.push({ date, items: matchingItems });
+    }
+  }
+  return matchingDays;
+}
+
 /** `getSearchText` returns an item's text after `foldText`. Every word of the search must occur in it. */
-export function filterJournalItems(
-  items: readonly JournalItem[],
+export function filterJournalDays(
+  days: readonly JournalDay[],
   { bedId, cropId, searchText }: JournalFilter,
   plantingsById: ReadonlyMap<string, Planting>,
   getSearchText: (item: JournalItem) => string,
-): readonly JournalItem[] {
+): readonly JournalDay[] {
   const words = foldText(searchText).split(' ').filter(Boolean);
   const predicates = words.map((word) => (item: JournalItem) => getSearchText(item).includes(word));
   if (cropId !== null) {
@@ -93,14 +123,5 @@ export function filterJournalItems(
   if (bedId !== null) {
     predicates.unshift((item) => getItemSubject(item, plantingsById)?.bedId === bedId);
   }
-  return predicates.reduce((matches, predicate) => matches.filter(predicate), items);
-}
-
-/** The latest day first. An object lists integer keys in ascending order, which is faster than a sort. */
-export function groupItemsByDay(items: readonly JournalItem[]): JournalDay[] {
-  const daysByDateNumber: Record<number, JournalDay> = {};
-  groupBy(items, (item) => item.date).forEach((dayItems, date) => {
-    daysByDateNumber[Number(date.replaceAll('-', ''))] = { date, items: dayItems };
-  });
-  return Object.values(daysByDateNumber).reverse();
+  return predicates.reduce(keepMatchingItems, days);
 }

@@ -1,9 +1,8 @@
 import { useDeferredValue, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import {
-  filterJournalItems,
-  groupItemsByDay,
-  listJournalItems,
+  filterJournalDays,
+  listJournalDays,
   type JournalDay,
   type JournalFilter,
   type JournalItem,
@@ -35,12 +34,12 @@ export function useJournalRows(filter: JournalFilter): JournalRow[] {
   );
   const deferredFilter = useDeferredValue(filter);
 
-  const { items, getSearchText } = useMemo(
-    () => ({ items: listJournalItems(records), getSearchText: createSearchTextGetter(lookups) }),
+  const { days, getSearchText } = useMemo(
+    () => ({ days: listJournalDays(records), getSearchText: createSearchTextGetter(lookups) }),
     [lookups, records],
   );
   return useMemo(() => {
-    const matchingItems = filterJournalItems(items, deferredFilter, lookups.plantingsById, getSearchText);
-    return groupItemsByDay(matchingItems).flatMap((day): JournalRow[] => [day, ...day.items]);
-  }, [deferredFilter, getSearchText, items, lookups]);
+    const matchingDays = filterJournalDays(days, deferredFilter, lookups.plantingsById, getSearchText);
+    return matchingDays.flatMap((day): JournalRow[] => [day, ...day.items]);
+  }, [days, deferredFilter, getSearchText, lookups]);
 }
