@@ -21,7 +21,7 @@ export async function commitClimateChanges(
 ): Promise<ClimateCommit> {
   const commit = await commitChanges(context, async (state) => {
     const changes = buildChanges(state);
-    // Replanning reads every task, so it does not share a task with the touch.
+    // `replanTasks` scans the whole task table, so it runs after the touch's event-loop task.
     await context.services.clock.yieldToEventLoop();
     const nextRecords = applyDiffs(state.records, diffRecords(state.records, changes));
     return { ...changes, saved: { ...changes.saved, tasks: replanTasks(nextRecords, state.today) } };

@@ -3,9 +3,9 @@ import { useContext, useEffect } from 'react';
 import { Keyboard, KeyboardAvoidingView, Pressable } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsAfterFirstRender } from '../hooks/useIsAfterFirstRender';
 import { spacing } from '../theme/metrics';
 import { createStyles } from '../theme/theme';
+import { DeferredMount } from '../ui/DeferredMount';
 import { EntryAnimation } from '../ui/EntryAnimation';
 import { useConfirmDiscard } from './confirmation';
 import { ModalFrame, type ModalFrameProps } from './ModalFrame';
@@ -14,18 +14,6 @@ import { useSheetRegistration } from './sheetStack';
 export interface SheetProps extends ModalFrameProps {
   /** When true, closing asks first. */
   hasEdits?: boolean;
-}
-
-/** A portal mounts its children synchronously, so the transition that follows the scrim starts inside it. */
-function SheetPanel(frameProps: ModalFrameProps) {
-  const styles = useStyles();
-  return (
-    useIsAfterFirstRender() && (
-      <EntryAnimation style={frameProps.isFullHeight ? styles.fullHeight : styles.fitted}>
-        <ModalFrame {...frameProps} />
-      </EntryAnimation>
-    )
-  );
 }
 
 function OpenSheet({ hasEdits, onClose, ...frameProps }: SheetProps) {
@@ -58,7 +46,12 @@ function OpenSheet({ hasEdits, onClose, ...frameProps }: SheetProps) {
           style={[styles.overlay, { paddingTop: insets.top + spacing.lg }]}
         >
           <Pressable aria-hidden tabIndex={-1} onPress={requestClose} style={styles.scrim} />
-          <SheetPanel onClose={requestClose} {...frameProps} />
+          {/* A portal mounts its children synchronously, so the transition that follows the scrim starts inside it. */}
+          <DeferredMount>
+            <EntryAnimation style={frameProps.isFullHeight ? styles.fullHeight : styles.fitted}>
+              <ModalFrame onClose={requestClose} {...frameProps} />
+            </EntryAnimation>
+          </DeferredMount>
         </KeyboardAvoidingView>
       </NavigationContext>
     </Portal>
